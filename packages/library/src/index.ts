@@ -1,0 +1,2 @@
+export * from "./content-database";
+export * from "./texts";
