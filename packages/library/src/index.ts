@@ -1,2 +1,4 @@
 export * from "./content-database";
+export * from "./programmes";
+export * from "./questions";
 export * from "./texts";
