@@ -1,0 +1,7 @@
+import type { Database } from "@sqlite.org/sqlite-wasm";
+import type { Corpus } from "./corpus";
+
+export type BuildStep = (db: Database, corpus: Corpus) => void;
+
+/** Run in order, in one transaction, after the texts are written. */
+export const STEPS: BuildStep[] = [];
