@@ -1,0 +1,56 @@
+import type { ContentDatabase } from "../content-database";
+import type { Piece } from "../texts";
+import type { PlanSlot } from "./schema";
+
+export interface Devotion {
+  prayer: Piece;
+  quote: Piece;
+  reading: Piece;
+}
+
+export interface DayPlan {
+  evening: Devotion;
+  morning: Devotion;
+  passage: Piece;
+}
+
+export interface PlanDay {
+  dayIndex: number;
+  holyDayId: string | null;
+}
+
+/** A Holy Day's own texts take the place of those of the day it falls on. */
+export const planKeyOf = ({ dayIndex, holyDayId }: PlanDay): string =>
+  holyDayId ?? String(dayIndex);
+
+export async function readDayPlan(
+  db: ContentDatabase,
+  day: PlanDay
+): Promise<DayPlan> {
+  const key = planKeyOf(day);
+  const rows = await db.all<{ slot: PlanSlot; piece: string }>(
+    `select slot, piece from plan_slot
+     join plan_piece on plan_piece.id = piece_id
+     where day = ?`,
+    [key]
+  );
+
+  const pieceIn = (slot: PlanSlot): Piece => {
+    const row = rows.find((candidate) => candidate.slot === slot);
+    if (!row) {
+      throw new Error(`The library has no ${slot} for day "${key}".`);
+    }
+    return JSON.parse(row.piece);
+  };
+  const devotionOf = (occasion: "morning" | "evening"): Devotion => ({
+    quote: pieceIn(`${occasion}.quote`),
+    reading: pieceIn(`${occasion}.reading`),
+    prayer: pieceIn(`${occasion}.prayer`),
+  });
+
+  return {
+    passage: pieceIn("passage"),
+    morning: devotionOf("morning"),
+    evening: devotionOf("evening"),
+  };
+}

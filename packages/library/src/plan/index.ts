@@ -1,0 +1,2 @@
+export * from "./day-plan";
+export * from "./schema";
