@@ -1,0 +1,3 @@
+export { BrokenReferenceError, parseReference } from "./reference";
+export { resolveReference, textOf } from "./resolve";
+export { countWords, splitSentences } from "./sentences";

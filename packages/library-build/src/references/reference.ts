@@ -1,0 +1,60 @@
+/** Both ends are included, and counting starts at 1. */
+export interface Range {
+  first: number;
+  last: number;
+}
+
+export type Reference =
+  | { kind: "whole"; id: string }
+  | { kind: "paragraphs"; sectionId: string; range: Range }
+  | { kind: "sentences"; paragraphId: string; range: Range };
+
+const ID = "[a-z][a-z0-9-]*(?:\\.[a-z0-9_-]+)+";
+const NUMBER = "[1-9]\\d{0,3}";
+const WHOLE = new RegExp(`^${ID}$`);
+const PARAGRAPHS = new RegExp(`^(${ID})\\.(${NUMBER})-(${NUMBER})$`);
+const SENTENCES = new RegExp(`^(${ID}):(${NUMBER})(?:-(${NUMBER}))?$`);
+
+export class BrokenReferenceError extends Error {
+  constructor(reference: string, reason: string) {
+    super(`Broken reference "${reference}": ${reason}.`);
+    this.name = "BrokenReferenceError";
+  }
+}
+
+function matchRange(pattern: RegExp, text: string) {
+  const [, id, first, last = first] = pattern.exec(text) ?? [];
+  if (id === undefined) {
+    return;
+  }
+  const range = { first: Number(first), last: Number(last) };
+  if (range.last < range.first) {
+    throw new BrokenReferenceError(text, "the range runs backwards");
+  }
+  return { id, range };
+}
+
+/**
+ * Reads `gleanings.5` (a section), `gleanings.5.2` (a paragraph),
+ * `gleanings.5.2-4` (paragraphs), and `gleanings.5.2:3` or `gleanings.5.2:3-4`
+ * (sentences of a paragraph).
+ */
+export function parseReference(text: string): Reference {
+  const sentences = matchRange(SENTENCES, text);
+  if (sentences) {
+    const { id, range } = sentences;
+    return { kind: "sentences", paragraphId: id, range };
+  }
+  const paragraphs = matchRange(PARAGRAPHS, text);
+  if (paragraphs) {
+    const { id, range } = paragraphs;
+    return { kind: "paragraphs", sectionId: id, range };
+  }
+  if (WHOLE.test(text)) {
+    return { kind: "whole", id: text };
+  }
+  throw new BrokenReferenceError(
+    text,
+    "write it like gleanings.5, gleanings.5.2, gleanings.5.2-4 or gleanings.5.2:3-4"
+  );
+}

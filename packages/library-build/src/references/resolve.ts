@@ -1,0 +1,105 @@
+import type { Paragraph, Piece } from "@devotional/library";
+import type { Corpus, CorpusSection } from "../corpus";
+import {
+  BrokenReferenceError,
+  parseReference,
+  type Reference,
+} from "./reference";
+import { splitSentences } from "./sentences";
+import { STARTER_DRIFT } from "./starter-drift";
+
+const LEFT_OUT_OF_STARTER = [
+  "hidden-words.persian-64",
+  "hidden-words.persian-77",
+  "gleanings.18",
+  "gleanings.67",
+  "gleanings.97",
+  "gleanings.129",
+];
+
+function idOf(reference: Reference): string {
+  if (reference.kind === "whole") {
+    return reference.id;
+  }
+  return reference.kind === "paragraphs"
+    ? reference.sectionId
+    : reference.paragraphId;
+}
+
+function isBeyondStarter(corpus: Corpus, reference: Reference): boolean {
+  const id = idOf(reference);
+  const [bookId = "", sectionKey] = id.split(".");
+  return (
+    !corpus.book(bookId) ||
+    LEFT_OUT_OF_STARTER.includes(`${bookId}.${sectionKey}`) ||
+    (reference.kind === "sentences" &&
+      reference.range.last > (STARTER_DRIFT[id] ?? Number.POSITIVE_INFINITY))
+  );
+}
+
+function toPiece(
+  section: CorpusSection,
+  paragraphs: Paragraph[],
+  isExcerpt = false
+): Piece {
+  return {
+    author: section.author,
+    citation: section.citation,
+    isExcerpt,
+    paragraphs: paragraphs.map(({ id, kind, text }) => ({ id, kind, text })),
+  };
+}
+
+/**
+ * Gives the referenced text, or null for what only the full edition holds.
+ * Throws a BrokenReferenceError for a reference that points at nothing.
+ */
+export function resolveReference(corpus: Corpus, text: string): Piece | null {
+  const reference = parseReference(text);
+  if (corpus.edition === "starter" && isBeyondStarter(corpus, reference)) {
+    return null;
+  }
+
+  const id = idOf(reference);
+  const paragraph = corpus.paragraph(id);
+  const section = corpus.section(paragraph?.sectionId ?? id);
+  if (!section) {
+    throw new BrokenReferenceError(
+      text,
+      `the ${corpus.edition} edition has no ${id}`
+    );
+  }
+  if (reference.kind === "whole") {
+    return toPiece(section, paragraph ? [paragraph] : section.paragraphs);
+  }
+
+  const { first, last } = reference.range;
+  const pick = <Item>(items: Item[]) => {
+    if (last > items.length) {
+      throw new BrokenReferenceError(
+        text,
+        `${id} has only ${items.length} ${reference.kind}`
+      );
+    }
+    return items.slice(first - 1, last);
+  };
+  if (reference.kind === "paragraphs") {
+    if (paragraph) {
+      throw new BrokenReferenceError(text, `${id} is not a section`);
+    }
+    return toPiece(section, pick(section.paragraphs));
+  }
+  if (!paragraph) {
+    throw new BrokenReferenceError(text, `${id} is not a paragraph`);
+  }
+  const excerpt = pick(splitSentences(paragraph.text)).join("").trimEnd();
+  return toPiece(
+    section,
+    [{ ...paragraph, text: excerpt }],
+    excerpt !== paragraph.text
+  );
+}
+
+export function textOf(piece: Piece): string {
+  return piece.paragraphs.map(({ text }) => text).join("\n\n");
+}

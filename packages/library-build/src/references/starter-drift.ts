@@ -1,0 +1,6 @@
+/**
+ * Paragraphs that the starter's older printings punctuate differently, each with
+ * the number of opening sentences that still agree with the publisher's text. A
+ * sentence range that reaches further is passed over in the starter.
+ */
+export const STARTER_DRIFT: Readonly<Record<string, number>> = {};
