@@ -1,0 +1,22 @@
+export {
+  completeDevotion,
+  type DevotionDay,
+  type DevotionLog,
+  listDevotionDays,
+  readDevotionLogsOn,
+} from "./devotions";
+export type { SqlDriver, SqlParam } from "./driver";
+export { NewerDatabaseError } from "./migrate";
+export {
+  listScheduledReminders,
+  replaceScheduledReminders,
+  type ScheduledReminder,
+} from "./reminders";
+export {
+  DEFAULT_SETTINGS,
+  readSettings,
+  type Settings,
+  saveSettings,
+} from "./settings";
+export { openStorage, type Storage } from "./storage";
+export { type Occasion, TEXT_SIZE_RANGE } from "./vocabulary";

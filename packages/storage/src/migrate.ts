@@ -1,0 +1,30 @@
+import { inTransaction, type SqlDriver } from "./driver";
+
+export class NewerDatabaseError extends Error {
+  constructor() {
+    super(
+      "Your data was saved by a newer version of this app. Update the app to open it. Nothing has been changed."
+    );
+    this.name = "NewerDatabaseError";
+  }
+}
+
+/** `user_version` counts the scripts applied, so an up-to-date file costs one read. */
+export async function migrate(
+  driver: SqlDriver,
+  scripts: readonly string[]
+): Promise<void> {
+  const [row] = await driver.run("PRAGMA user_version", []);
+  const applied = Number(row?.[0]);
+  if (applied > scripts.length) {
+    throw new NewerDatabaseError();
+  }
+  for (const [position, script] of scripts.entries()) {
+    if (position >= applied) {
+      // biome-ignore lint/performance/noAwaitInLoops: each migration builds on the last
+      await inTransaction(driver, () =>
+        driver.exec(`${script}\nPRAGMA user_version = ${position + 1}`)
+      );
+    }
+  }
+}

@@ -1,0 +1,87 @@
+import type { Database, Sqlite3Static } from "@sqlite.org/sqlite-wasm";
+import type { SqlDriver, SqlParam } from "../driver";
+import { openStorage, type Storage } from "../storage";
+
+const WRITE = /^\s*(insert|update|delete|replace)\b/i;
+
+export interface TestDriver extends SqlDriver {
+  /** The database file as it stands. */
+  bytes: () => Uint8Array;
+  /** Fails one writing statement as a full disk does, after letting `after` pass. */
+  failNextWrite: (options?: { after: number }) => void;
+  /** Every statement asked for so far. */
+  statements: string[];
+}
+
+function openInMemory(sqlite: Sqlite3Static, file?: Uint8Array): Database {
+  const db = new sqlite.oo1.DB(":memory:");
+  if (file) {
+    const { capi, wasm } = sqlite;
+    const pointer = wasm.alloc(file.length);
+    wasm.heap8u().set(file, pointer);
+    const flags =
+      capi.SQLITE_DESERIALIZE_FREEONCLOSE + capi.SQLITE_DESERIALIZE_RESIZEABLE;
+    const size = file.length;
+    db.checkRc(
+      capi.sqlite3_deserialize(db, "main", pointer, size, size, flags)
+    );
+  }
+  return db;
+}
+
+/** Real SQLite in memory, empty or holding a copy of `file`. */
+export function createTestDriver(
+  sqlite: Sqlite3Static,
+  file?: Uint8Array
+): TestDriver {
+  const db = openInMemory(sqlite, file);
+  const statements: string[] = [];
+  let writesBeforeFailure = Number.POSITIVE_INFINITY;
+
+  const execute = async (sql: string, params: SqlParam[]) => {
+    statements.push(sql);
+    await Promise.resolve();
+    if (WRITE.test(sql)) {
+      writesBeforeFailure -= 1;
+      if (writesBeforeFailure < 0) {
+        writesBeforeFailure = Number.POSITIVE_INFINITY;
+        throw new Error("database or disk is full");
+      }
+    }
+    return db.exec(sql, {
+      bind: params.length > 0 ? params : undefined,
+      rowMode: "array",
+      returnValue: "resultRows",
+    });
+  };
+
+  return {
+    statements,
+    run: execute,
+    exec: async (sql) => {
+      await execute(sql, []);
+    },
+    bytes: () => sqlite.capi.sqlite3_js_db_export(db),
+    failNextWrite: (options) => {
+      writesBeforeFailure = options?.after ?? 0;
+    },
+  };
+}
+
+let idsGiven = 0;
+
+/** A migrated database with counted ids and, unless given, a fixed clock. */
+export async function openTestStorage(
+  sqlite: Sqlite3Static,
+  {
+    now = () => new Date("2027-01-06T12:00:00Z"),
+    file,
+  }: { now?: () => Date; file?: Uint8Array } = {}
+): Promise<Storage & { driver: TestDriver }> {
+  const driver = createTestDriver(sqlite, file);
+  const newId = () => {
+    idsGiven += 1;
+    return `id-${idsGiven}`;
+  };
+  return { ...(await openStorage({ driver, now, newId })), driver };
+}
