@@ -12,6 +12,7 @@ describe("splitSentences", () => {
     ["an invocation in capitals", ["O KEEPER! Mind the hive.", "Go."]],
     ["a chain of invocations", ["Go.", "Say: O cook! O baker! Rise.", "Eat."]],
     ["an exclamation mid-sentence", ["Alas! the milk is spilt.", "Mop it."]],
+    ["an interjection", ["I looked, and lo! Tea was laid.", "We sat."]],
     ["a whole quotation", ["She said: “Sit. Eat.”", "We sat."]],
     ["straight quotation marks", ['She said: "Sit. Eat."', "We sat."]],
     ["a quotation left open", ["“Sit down.", "Eat."]],

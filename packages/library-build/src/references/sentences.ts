@@ -8,6 +8,8 @@ const QUOTATION = /“[^“”]*”|"[^"]*"/g;
 const ABBREVIATION =
   /(?:^|[\s(“"])(?:Mrs?|Messrs|Dr|Prof|Rev|Hon|St|Mt|Gen|Matt|[Cc]f|[Vv]ol|viz|i\.e|e\.g|[A-HJ-Z]|(?:[A-Z]\.)+[A-Z])\.\s+$/;
 const INVOCATION = /^[…“"]*(?:Say[:,] )?Oh?,? [^.?]*!\s+$/i;
+const INTERJECTION = /\blo!\s+$/i;
+const RUNS_ON = [ABBREVIATION, INVOCATION, INTERJECTION];
 const WORD = /\S*[\p{L}\p{N}]\S*/gu;
 
 /**
@@ -27,13 +29,7 @@ export function splitSentences(text: string): string[] {
   for (const match of text.matchAll(SENTENCE_END)) {
     const end = match.index + match[0].length;
     const sentence = text.slice(start, end);
-    if (
-      !(
-        isQuoted(end) ||
-        ABBREVIATION.test(sentence) ||
-        INVOCATION.test(sentence)
-      )
-    ) {
+    if (!(isQuoted(end) || RUNS_ON.some((ending) => ending.test(sentence)))) {
       sentences.push(sentence);
       start = end;
     }
