@@ -1,7 +1,8 @@
 import type { Database } from "@sqlite.org/sqlite-wasm";
 import type { Corpus } from "./corpus";
+import { writeCities } from "./places/write-cities";
 
 export type BuildStep = (db: Database, corpus: Corpus) => void;
 
 /** Run in order, in one transaction, after the texts are written. */
-export const STEPS: BuildStep[] = [];
+export const STEPS: BuildStep[] = [writeCities];
