@@ -1,5 +1,6 @@
 export * from "./books";
 export * from "./content-database";
+export * from "./courses";
 export * from "./fold";
 export * from "./places";
 export * from "./plan";

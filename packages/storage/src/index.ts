@@ -7,6 +7,7 @@ export {
 } from "./devotions";
 export type { SqlDriver, SqlParam } from "./driver";
 export { NewerDatabaseError } from "./migrate";
+export * from "./progress";
 export {
   listScheduledReminders,
   replaceScheduledReminders,

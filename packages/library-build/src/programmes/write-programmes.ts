@@ -1,0 +1,55 @@
+import { holyDaysOf } from "@devotional/almanac";
+import {
+  PROGRAMMES_SCHEMA,
+  type Programme,
+  type ProgrammeReading,
+} from "@devotional/library";
+import { z } from "zod";
+import { type Citer, createCiter } from "../authored/citations";
+import { prose, readDataFile, sourcedParagraph } from "../authored/data-file";
+import type { BuildStep } from "../steps";
+import { startOf } from "./reading-start";
+
+/** Every year has the same eleven Holy Days. */
+const ANY_YEAR = 183;
+
+const programmeSchema = z.strictObject({
+  history: z
+    .array(
+      sourcedParagraph.refine(
+        ({ sources }) => sources.length > 0,
+        "A history cites its sources."
+      )
+    )
+    .min(1),
+  readings: z.array(z.strictObject({ title: prose, reference: prose })).min(1),
+  reflection: prose,
+  customaryTime: prose.nullable(),
+});
+
+function programmeOf(holyDayId: string, citer: Citer): Programme {
+  const { history, readings, reflection, customaryTime } = readDataFile(
+    `programmes/${holyDayId}.json`,
+    programmeSchema
+  );
+  return {
+    history: history.map(({ text }) => text),
+    sources: citer.sourcesOf(history),
+    readings: readings.map(({ title, reference }): ProgrammeReading => {
+      const { author, citation, piece } = citer.cite(reference);
+      return { title, author, citation, start: piece && startOf(piece) };
+    }),
+    reflection,
+    customaryTime,
+  };
+}
+
+export const writeProgrammes: BuildStep = (db, corpus) => {
+  db.exec(PROGRAMMES_SCHEMA);
+  const citer = createCiter(corpus);
+  for (const { id } of holyDaysOf(ANY_YEAR)) {
+    db.exec("insert into programme values (?, ?)", {
+      bind: [id, JSON.stringify(programmeOf(id, citer))],
+    });
+  }
+};

@@ -1,0 +1,1 @@
+export { completeLesson, listCompletedLessons } from "./lessons";
