@@ -1,0 +1,114 @@
+import { assert, integer, property, string } from "fast-check";
+import { describe, expect, it } from "vitest";
+import { addDays } from "../civil-date";
+import { SEEDED } from "../test/arbitraries";
+import { calendarDay, calendarMonth, calendarYear, shiftMonth } from "./months";
+import { sheetHtml } from "./sheet-html";
+import { cautionFor, formatSpan, observancesOf } from "./wording";
+import { yearSheet } from "./year-sheet";
+
+const CHICAGO = { lat: 41.85, lon: -87.65, zone: "America/Chicago" };
+const sheetFor = (changes = {}) =>
+  yearSheet({ year: 183, place: CHICAGO, placeName: "Chicago", ...changes });
+
+describe("the year starting in 2025", () => {
+  const months = calendarYear(182);
+
+  it("opens with Naw-Rúz on 20 March", () => {
+    expect(months[0].first).toBe("2025-03-20");
+    expect(observancesOf(months[0].days[0])).toEqual([
+      "Naw-Rúz",
+      "Feast of Bahá",
+    ]);
+  });
+
+  it("has five Intercalary Days, with no Feast, before the month of fasting", () => {
+    const [intercalary, last] = months.slice(-2);
+    expect(intercalary.days.map(observancesOf)).toEqual(
+      new Array(5).fill(["Intercalary Day"])
+    );
+    expect(last.meaning).toBe("Loftiness");
+    expect(observancesOf(last.days[0])).toEqual([
+      "Feast of ‘Alá’",
+      "Day of fasting",
+    ]);
+  });
+});
+
+describe("moving by month", () => {
+  it("leaves no day out, forwards or back", () => {
+    assert(
+      property(integer({ min: -400, max: 2000 }), (steps) => {
+        const month = shiftMonth({ year: 183, month: 16 }, steps);
+        const next = shiftMonth(month, 1);
+        expect(calendarMonth(next).first).toBe(
+          addDays(calendarMonth(month).last, 1)
+        );
+        expect(shiftMonth(next, -1)).toEqual(month);
+      }),
+      SEEDED
+    );
+  });
+});
+
+describe("wording", () => {
+  it.each([
+    ["2027-03-02", "2027-03-20", "2–20 Mar 2027"],
+    ["2027-02-26", "2027-03-01", "26 Feb – 1 Mar 2027"],
+    ["2026-03-21", "2027-03-20", "21 Mar 2026 – 20 Mar 2027"],
+  ])("writes %s to %s as %s", (first, last, span) => {
+    expect(formatSpan({ first, last })).toBe(span);
+  });
+
+  it("names nothing on an ordinary day", () => {
+    expect(observancesOf(calendarDay("2027-01-06"))).toEqual([]);
+  });
+
+  it("cautions only outside the published years", () => {
+    expect(
+      [171, 172, 221, 222].map((year) => cautionFor(year) !== null)
+    ).toEqual([true, false, false, true]);
+  });
+});
+
+describe("the printed year", () => {
+  it("lists 11 Holy Days, 19 Feasts and 19 days of fasting", () => {
+    const { holyDays, feasts, fast } = sheetFor();
+    expect([holyDays, feasts, fast].map(({ rows }) => rows.length)).toEqual([
+      11, 19, 19,
+    ]);
+    expect(feasts.rows[16]).toEqual(["Sulṭán", "Mon 18 Jan", "Tue 19 Jan"]);
+  });
+
+  it("shows Chicago's Fast jumping an hour on 14 March 2027", () => {
+    const html = sheetHtml(sheetFor());
+    expect(html).toContain("<td>Sat 13 Mar</td><td>06:06</td><td>17:55</td>");
+    expect(html).toContain("<td>Sun 14 Mar</td><td>07:04</td><td>18:56</td>");
+  });
+
+  it("explains the clock rule only where it applies", () => {
+    const polar = sheetFor({ place: { lat: 89.5, lon: 0, zone: "UTC" } }).fast;
+    expect(polar.rows[0].slice(2)).toEqual(["06:00 †", "18:00 †"]);
+    expect(polar.notes.join()).toContain("No sunrise/sunset");
+    expect(sheetFor().fast.notes.join()).not.toContain("No sunrise/sunset");
+  });
+
+  it("refers to nothing outside itself", () => {
+    expect(sheetHtml(sheetFor())).not.toMatch(
+      /src=|href=|url\(|@import|<script/
+    );
+  });
+
+  it("keeps a place's name as text", () => {
+    const tagsOf = (placeName) =>
+      sheetHtml(sheetFor({ placeName })).match(/[<>]/g).length;
+    const plain = tagsOf("Chicago");
+    assert(
+      property(string(), (name) => tagsOf(`<b>${name}`) === plain),
+      { ...SEEDED, numRuns: 10 }
+    );
+    expect(sheetHtml(sheetFor({ placeName: "A & <B>" }))).toContain(
+      "Times for A &amp; &lt;B&gt;"
+    );
+  });
+});

@@ -1,0 +1,38 @@
+import type { CivilDate } from "@devotional/almanac";
+
+interface Notice {
+  body: string;
+  /** The same in every plan, so scheduling it again replaces it. */
+  id: string;
+  title: string;
+}
+
+export interface DatedReminder extends Notice {
+  fireAt: Date;
+  kind: "feast" | "holyDay";
+  targetDate: CivilDate;
+}
+
+/** Repeats by the phone's clock, so it goes on while the app stays closed. */
+export interface DailyReminder extends Notice {
+  hour: number;
+  kind: "daily";
+  minute: number;
+  occasion: "morning" | "evening";
+}
+
+export type Reminder = DatedReminder | DailyReminder;
+
+/** "undetermined" has yet to be asked; "unavailable" is a browser. */
+export type ReminderPermission =
+  | "granted"
+  | "denied"
+  | "undetermined"
+  | "unavailable";
+
+export interface ReminderScheduler {
+  cancelAll: () => Promise<void>;
+  permissionStatus: () => Promise<ReminderPermission>;
+  /** Does nothing unless permission is granted. */
+  schedule: (reminder: Reminder) => Promise<void>;
+}
