@@ -43,11 +43,17 @@ CREATE TABLE `journal_entry` (
 	`question_day_index` integer,
 	`created_at` text NOT NULL,
 	`updated_at` text NOT NULL,
+	`search_text` text NOT NULL,
 	`body` text NOT NULL,
 	CONSTRAINT "journal_entry_length" CHECK(length("journal_entry"."body") between 1 and 20000)
 );
 --> statement-breakpoint
 CREATE INDEX `journal_entry_by_date` ON `journal_entry` (`local_date`,`created_at`,`id`);--> statement-breakpoint
+CREATE TABLE `note_draft` (
+	`paragraph_id` text PRIMARY KEY NOT NULL,
+	`body` text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `reading_position` (
 	`book_id` text PRIMARY KEY NOT NULL,
 	`paragraph_id` text NOT NULL,

@@ -102,6 +102,12 @@ export const annotation = sqliteTable(
   ]
 );
 
+/** A note that is being written. */
+export const noteDraft = sqliteTable("note_draft", {
+  paragraphId: text("paragraph_id").primaryKey(),
+  body: text("body").notNull(),
+});
+
 export const readingPosition = sqliteTable("reading_position", {
   bookId: text("book_id").primaryKey(),
   paragraphId: text("paragraph_id").notNull(),
@@ -126,6 +132,8 @@ export const journalEntry = sqliteTable(
     questionDayIndex: integer("question_day_index"),
     createdAt: text("created_at").notNull(),
     updatedAt: text("updated_at").notNull(),
+    // The body as `foldForSearch` gives it: the web's SQLite has no FTS.
+    searchText: text("search_text").notNull(),
     body: text("body").notNull(),
   },
   (table) => [

@@ -1,2 +1,2 @@
 export { createTestDriver, openTestStorage, type TestDriver } from "./driver";
-export { aDevotionLog, aMark, seed } from "./rows";
+export { aDevotionLog, aMark, anEntry, seed } from "./rows";

@@ -1,4 +1,5 @@
 import type { DevotionLog } from "../devotions";
+import { type Entry, putEntries } from "../journal/entry";
 import { putRows } from "../put-rows";
 import { annotation, devotionLog } from "../schema";
 import type { Storage } from "../storage";
@@ -33,12 +34,30 @@ export function aMark(given: Partial<Mark> = {}): Mark {
   };
 }
 
+export function anEntry(given: Partial<Entry> = {}): Entry {
+  const { localDate = "2027-01-05" } = given;
+  return {
+    id: `entry-${localDate}`,
+    localDate,
+    questionDayIndex: null,
+    createdAt: `${localDate}T21:00:00.000Z`,
+    updatedAt: `${localDate}T21:00:00.000Z`,
+    body: "Walked by the river before work.",
+    ...given,
+  };
+}
+
 /** Stores any number of rows in one transaction. */
 export const seed = (
   storage: Storage,
-  { logs = [], marks = [] }: { logs?: DevotionLog[]; marks?: Mark[] }
+  {
+    logs = [],
+    marks = [],
+    entries = [],
+  }: { logs?: DevotionLog[]; marks?: Mark[]; entries?: Entry[] }
 ): Promise<void> =>
   storage.write(async (db) => {
     await putRows(db, devotionLog, logs);
     await putRows(db, annotation, marks);
+    await putEntries(db, entries);
   });

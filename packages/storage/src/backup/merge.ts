@@ -1,0 +1,106 @@
+import type { Settings } from "../settings";
+import type { Backup, Records } from "./format";
+import { mergeDrafts, mergeEntries, newerFirst } from "./merge-texts";
+
+type Mark = Records["marks"][number];
+
+function unite<Row>({
+  rows,
+  keyOf,
+  choose = (ours) => ours,
+}: {
+  rows: Row[];
+  keyOf: (row: Row) => string | string[];
+  choose?: (ours: Row, theirs: Row) => Row;
+}): Row[] {
+  const united = new Map<string, Row>();
+  for (const row of rows) {
+    const key = String(keyOf(row));
+    const present = united.get(key);
+    united.set(key, present ? choose(present, row) : row);
+  }
+  return [...united.values()];
+}
+
+/** A paragraph has one note, so two different ones are joined. */
+function chooseMark(ours: Mark, theirs: Mark): Mark {
+  const [newer, older] = newerFirst(ours, theirs);
+  const [kept, other] = [newer.noteText ?? "", older.noteText ?? ""];
+  if (kept.includes(other)) {
+    return newer === ours ? ours : { ...theirs, id: ours.id };
+  }
+  const noteText = other.includes(kept) ? other : `${kept}\n\n${other}`;
+  return { ...newer, id: ours.id, noteText };
+}
+
+/** Writing a mark under an id that another holds would replace that other. */
+function withOwnIds(marks: Mark[], newId: () => string): Mark[] {
+  const taken = new Set<string>();
+  return marks.map((mark) => {
+    const own = taken.has(mark.id) ? { ...mark, id: newId() } : mark;
+    taken.add(own.id);
+    return own;
+  });
+}
+
+/** Both sides together. A row of ours that needs no change is the same object. */
+export function mergeRecords({
+  ours,
+  theirs,
+  newId,
+}: {
+  ours: Records;
+  theirs: Records;
+  newId: () => string;
+}): Records {
+  const entries = mergeEntries(ours.entries, theirs.entries);
+  const marks = unite({
+    rows: [...ours.marks, ...theirs.marks],
+    keyOf: (mark) => [mark.paragraphId, mark.kind],
+    choose: chooseMark,
+  });
+  return {
+    entries,
+    drafts: mergeDrafts([ours, theirs], entries),
+    marks: withOwnIds(marks, newId),
+    devotions: unite({
+      rows: [...ours.devotions, ...theirs.devotions],
+      keyOf: (log) => [log.localDate, log.occasion],
+    }),
+    positions: unite({
+      rows: [...ours.positions, ...theirs.positions],
+      keyOf: (position) => position.bookId,
+      choose: (one, other) => newerFirst(one, other)[0],
+    }),
+    lessons: unite({
+      rows: [...ours.lessons, ...theirs.lessons],
+      keyOf: (lesson) => [lesson.courseId, lesson.lessonId],
+    }),
+  };
+}
+
+/** The backup's settings, except that no place replaces a place and the lock is left alone. */
+export function settingsFrom({ settings }: Backup): Partial<Settings> {
+  const {
+    locationMode,
+    lat,
+    lon,
+    tz,
+    placeName,
+    placeUtcOffsetMinutes,
+    journalLock,
+    ...choices
+  } = settings;
+  const hasPlace = locationMode !== "none" && lat !== null && lon !== null;
+  return hasPlace
+    ? {
+        ...choices,
+        locationMode,
+        lat,
+        lon,
+        tz,
+        placeName,
+        placeUtcOffsetMinutes,
+      }
+    : choices;
+}

@@ -1,0 +1,95 @@
+import { z } from "zod";
+import { EXPORT_TITLE } from "../journal/export";
+import { type Backup, backupSchema, HEADER } from "./format";
+
+const MAX_MEGABYTES = 100;
+export const MAX_BACKUP_BYTES = MAX_MEGABYTES * 1_000_000;
+
+/** Its message is written for the user. */
+export class BackupRefusedError extends Error {
+  constructor(fileName: string, cause: string) {
+    super(`“${fileName}” ${cause}`);
+    this.name = "BackupRefusedError";
+  }
+}
+
+export interface BackupFile {
+  name: string;
+  size: number;
+  text: () => Promise<string>;
+}
+
+const headerSchema = z.object({
+  format: z.literal(HEADER.format),
+  version: z.int().positive(),
+  encoding: z.unknown(),
+});
+
+const NOT_A_BACKUP =
+  "is not a backup from this app. Choose the file that “Make a backup” saved, whose name ends in .json.";
+const OTHER_ENCODING =
+  "was saved again in an encoding other than UTF-8, which changes its text. Use the original file.";
+
+function whyUnreadable(text: string): string {
+  if (text === "") {
+    return "is empty. Copy the backup across again.";
+  }
+  if (text.startsWith(EXPORT_TITLE)) {
+    return "is the journal’s text export, which is for reading and cannot be restored. Choose the file that “Make a backup” saved.";
+  }
+  if (!text.startsWith("{")) {
+    return NOT_A_BACKUP;
+  }
+  return "is cut short or damaged. Copy the backup across again.";
+}
+
+function parseJson(text: string): unknown {
+  try {
+    return JSON.parse(text);
+  } catch {
+    return undefined;
+  }
+}
+
+/** "entries, item 3, body" */
+const describePath = (path: PropertyKey[] = []) =>
+  path
+    .map((step) =>
+      typeof step === "number" ? `item ${step + 1}` : String(step)
+    )
+    .join(", ");
+
+/** Reads and checks the whole of a file, touching no database. */
+export async function readBackup(file: BackupFile): Promise<Backup> {
+  const refusal = (cause: string) => new BackupRefusedError(file.name, cause);
+  if (file.size > MAX_BACKUP_BYTES) {
+    throw refusal(
+      `is larger than ${MAX_MEGABYTES} MB, the most that can be restored.`
+    );
+  }
+  // Trimming also drops a byte-order mark.
+  const text = (await file.text()).trim();
+  const json = parseJson(text);
+  if (json === undefined) {
+    throw refusal(whyUnreadable(text));
+  }
+  const header = headerSchema.safeParse(json).data;
+  if (!header) {
+    throw refusal(NOT_A_BACKUP);
+  }
+  if (header.version > HEADER.version) {
+    throw refusal(
+      `was made by a newer version of this app (backup version ${header.version}). Update the app, then restore it.`
+    );
+  }
+  if (header.encoding !== HEADER.encoding) {
+    throw refusal(OTHER_ENCODING);
+  }
+  const { data, error } = backupSchema.safeParse(json);
+  if (!data) {
+    throw refusal(
+      `is damaged: a value is missing or wrong at ${describePath(error.issues[0]?.path)}.`
+    );
+  }
+  return data;
+}

@@ -1,0 +1,97 @@
+import { EARLIER_VERSION, putEntries } from "../journal/entry";
+import { putRows } from "../put-rows";
+import {
+  annotation,
+  courseProgress,
+  devotionLog,
+  journalDraft,
+  readingPosition,
+} from "../schema";
+import { type Settings, selectSettings, updateSettings } from "../settings";
+import type { Database, Storage } from "../storage";
+import type { Backup, Records } from "./format";
+import { mergeRecords, settingsFrom } from "./merge";
+import { selectRecords } from "./records";
+
+/** How many of each kind a restore adds or brings up to date. */
+export interface RestorePreview {
+  changesSettings: boolean;
+  counts: Record<keyof Records | "earlierVersions", number>;
+}
+
+function changed<Row>(before: Row[], after: Row[]): Row[] {
+  const unchanged = new Set(before);
+  return after.filter((row) => !unchanged.has(row));
+}
+
+async function plan(db: Database, backup: Backup, newId: () => string) {
+  const ours = await selectRecords(db);
+  const merged = mergeRecords({ ours, theirs: backup, newId });
+  const changes: Records = {
+    devotions: changed(ours.devotions, merged.devotions),
+    marks: changed(ours.marks, merged.marks),
+    positions: changed(ours.positions, merged.positions),
+    lessons: changed(ours.lessons, merged.lessons),
+    entries: changed(ours.entries, merged.entries),
+    drafts: changed(ours.drafts, merged.drafts),
+  };
+  return { merged, changes, settings: await selectSettings(db) };
+}
+
+export async function previewRestore(
+  storage: Storage,
+  backup: Backup
+): Promise<RestorePreview> {
+  const { changes, settings } = await storage.read((db) =>
+    plan(db, backup, storage.newId)
+  );
+  const earlierVersions = changes.entries.filter(({ id }) =>
+    id.includes(EARLIER_VERSION)
+  ).length;
+  return {
+    changesSettings: Object.entries(settingsFrom(backup)).some(
+      ([name, value]) => settings[name as keyof Settings] !== value
+    ),
+    counts: {
+      entries: changes.entries.length - earlierVersions,
+      earlierVersions,
+      drafts: changes.drafts.length,
+      devotions: changes.devotions.length,
+      marks: changes.marks.length,
+      positions: changes.positions.length,
+      lessons: changes.lessons.length,
+    },
+  };
+}
+
+/** Merges a backup in one transaction, and gives the settings as they then stand. */
+export const restoreBackup = (
+  storage: Storage,
+  {
+    backup,
+    withSettings,
+    canLock,
+  }: {
+    backup: Backup;
+    withSettings: boolean;
+    /** Whether this device has a passcode, so that a locked journal can stay locked. */
+    canLock: boolean;
+  }
+): Promise<Settings> =>
+  storage.write(async (db) => {
+    const { merged, changes, settings } = await plan(db, backup, storage.newId);
+    await putRows(db, devotionLog, changes.devotions);
+    await putRows(db, annotation, changes.marks);
+    await putRows(db, readingPosition, changes.positions);
+    await putRows(db, courseProgress, changes.lessons);
+    await putEntries(db, changes.entries);
+    // A draft can change its id, so all of them are written afresh.
+    await db.delete(journalDraft);
+    await putRows(db, journalDraft, merged.drafts);
+    return updateSettings(db, {
+      ...(withSettings ? settingsFrom(backup) : {}),
+      journalLock:
+        settings.journalLock || (canLock && backup.settings.journalLock),
+      lastBackupAt: settings.lastBackupAt ?? backup.createdAt,
+    });
+  });

@@ -1,0 +1,15 @@
+export { MAX_ENTRY_LENGTH } from "../vocabulary";
+export { lengthOf, problemWith, type Writing } from "./entry";
+export { exportJournal } from "./export";
+export {
+  type EntrySummary,
+  excerptOf,
+  listEntries,
+  MAX_QUERY_LENGTH,
+} from "./list";
+export {
+  createJournalWriter,
+  isSameWriting,
+  type JournalWriter,
+  type OpenedEntry,
+} from "./writer";

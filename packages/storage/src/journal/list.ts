@@ -1,0 +1,73 @@
+import { and, desc, sql } from "drizzle-orm";
+import { journalEntry } from "../schema";
+import type { Storage } from "../storage";
+import { EARLIER_VERSION, storable } from "./entry";
+import { foldForSearch, wordsOf } from "./fold";
+
+const PAGE_SIZE = 20;
+const EXCERPT_LENGTH = 240;
+const WORDS_BEFORE_MATCH = 4;
+/** A hundred words at most, well inside SQLite's limit on nested conditions. */
+export const MAX_QUERY_LENGTH = 200;
+
+export interface EntrySummary {
+  excerpt: string;
+  id: string;
+  isEarlierVersion: boolean;
+  localDate: string;
+}
+
+export interface EntryPage {
+  entries: EntrySummary[];
+  nextOffset: number | null;
+}
+
+/** The start of a text on one line, or the part that holds `term`. */
+export function excerptOf(body: string, term = ""): string {
+  const words = wordsOf(body);
+  const match = words.findIndex((word) => foldForSearch(word).includes(term));
+  const start = Math.max(0, match - WORDS_BEFORE_MATCH);
+  const letters = [...words.slice(start, start + EXCERPT_LENGTH).join(" ")];
+  return [
+    start > 0 ? "… " : "",
+    ...letters.slice(0, EXCERPT_LENGTH),
+    letters.length > EXCERPT_LENGTH ? "…" : "",
+  ].join("");
+}
+
+// instr, unlike LIKE, gives % and _ no meaning. A word that folds to nothing,
+// such as an apostrophe, is sought as typed.
+function holds(word: string) {
+  const folded = foldForSearch(word);
+  return folded === ""
+    ? sql`instr(${journalEntry.body}, ${word})`
+    : sql`instr(${journalEntry.searchText}, ${folded})`;
+}
+
+/** A page of the entries that hold every word of `query`, latest first. */
+export async function listEntries(
+  storage: Storage,
+  { query = "", offset = 0 }: { query?: string; offset?: number } = {}
+): Promise<EntryPage> {
+  const words = wordsOf(storable(query.slice(0, MAX_QUERY_LENGTH)));
+  const { id, localDate, createdAt, body } = journalEntry;
+  const rows = await storage.read((db) =>
+    db
+      .select({ id, localDate, body })
+      .from(journalEntry)
+      .where(and(...words.map(holds)))
+      .orderBy(desc(localDate), desc(createdAt), desc(id))
+      .limit(PAGE_SIZE + 1)
+      .offset(offset)
+  );
+  const term = foldForSearch(words[0] ?? "");
+  return {
+    entries: rows.slice(0, PAGE_SIZE).map((row) => ({
+      id: row.id,
+      localDate: row.localDate,
+      excerpt: excerptOf(row.body, term),
+      isEarlierVersion: row.id.includes(EARLIER_VERSION),
+    })),
+    nextOffset: rows.length > PAGE_SIZE ? offset + PAGE_SIZE : null,
+  };
+}
