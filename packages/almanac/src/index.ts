@@ -31,4 +31,4 @@ export {
   sunTimes,
   TEHRAN,
 } from "./sun";
-export { type Clock, clockIn, instantAt, isKnownZone } from "./zone";
+export { type Clock, clockIn, fixedZone, instantAt, isKnownZone } from "./zone";

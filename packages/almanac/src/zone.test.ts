@@ -1,9 +1,14 @@
 import { assert, integer, property } from "fast-check";
 import { afterEach, describe, expect, it, vi } from "vitest";
 import { awkwardZone, SEEDED } from "./test/arbitraries";
-import { clockIn, instantAt, isKnownZone } from "./zone";
+import { clockIn, fixedZone, instantAt, isKnownZone } from "./zone";
 
 describe("reading a clock", () => {
+  it.each([-720, -210, 0, 345, 840])("keeps a fixed offset of %i", (offset) => {
+    const clock = clockIn({ instant: new Date(0), zone: fixedZone(offset) });
+    expect(clock.utcOffsetMinutes).toBe(offset);
+  });
+
   it.each([
     ["2027-11-07T05:30:59Z", "America/Chicago", "2027-11-07", "00:30", -300],
     ["2027-11-08T05:45:00Z", "America/Chicago", "2027-11-07", "23:45", -360],

@@ -54,6 +54,12 @@ function fixedRule(zone: string): OffsetRule | null {
   return () => (sign === "-" ? 0 - size : size);
 }
 
+/** The zone whose clocks never change from this offset, such as "+03:30". */
+export function fixedZone(utcOffsetMinutes: number): string {
+  const size = new Date(Math.abs(utcOffsetMinutes) * MS_PER_MINUTE);
+  return `${utcOffsetMinutes < 0 ? "-" : "+"}${size.toISOString().slice(11, 16)}`;
+}
+
 function offsetShownBy(format: Intl.DateTimeFormat, instant: number): number {
   const wholeMinute = Math.floor(instant / MS_PER_MINUTE) * MS_PER_MINUTE;
   const parts = format.formatToParts(new Date(wholeMinute));

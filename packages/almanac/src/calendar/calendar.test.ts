@@ -108,7 +108,7 @@ describe("the printed year", () => {
       { ...SEEDED, numRuns: 10 }
     );
     expect(sheetHtml(sheetFor({ placeName: "A & <B>" }))).toContain(
-      "Times for A &amp; &lt;B&gt;"
+      "times for A &amp; &lt;B&gt;"
     );
   });
 });

@@ -39,7 +39,6 @@ ${each("h2", [table.title])}
 <thead><tr>${each("th", table.columns)}</tr></thead>
 <tbody>${table.rows.map((row) => `<tr>${each("td", row)}</tr>`).join("\n")}</tbody>
 </table>
-${notes(table.notes)}
 </section>`;
 
 /** Two pages that need nothing from outside: the year at a glance, then its lists. */
@@ -67,9 +66,9 @@ ${notes(["Each Badí‘ day begins at sunset on the evening before the date show
 </div>
 <div class="page">
 ${header}
-${list(sheet.holyDays)}
+${list(sheet.holyDays)}${notes(sheet.holyDays.notes)}
 <div class="pair">${list(sheet.feasts)}${list(sheet.fast)}</div>
-<footer>${caution}${notes(["Printed from Devotional Journal, an independent app."])}</footer>
+<footer>${notes(sheet.fast.notes)}${caution}${notes(["Printed from Devotional Journal, an independent app."])}</footer>
 </div>
 </body>
 </html>`;

@@ -80,7 +80,7 @@ function fastTable(
     ...fastTimes({ date: day.date, place }),
   }));
   return {
-    title: "The Fast",
+    title: `The Fast: times for ${placeName}`,
     columns: ["Day", "Date", "Sunrise", "Sunset"],
     rows: days.map(({ badi, date, begins, ends, byClock }) => [
       formatBadiDay(badi),
@@ -88,7 +88,7 @@ function fastTable(
       ...[begins, ends].map((time) => (byClock ? `${time} †` : time)),
     ]),
     notes: [
-      `Times for ${placeName}, by its local clock. Sunrise is rounded down and sunset up.`,
+      "Fast times are by the local clock. Sunrise is rounded down and sunset up.",
       ...(days.some((day) => day.byClock)
         ? [`† ${NO_SUN}. ${CLOCK_RULE}`]
         : []),
