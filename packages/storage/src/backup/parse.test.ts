@@ -1,0 +1,89 @@
+import { describe, expect, it } from "vitest";
+import { exportJournal } from "../journal";
+import { backupOf, deviceWith, fileOf } from "../test/user-data";
+import { anEntry } from "../testing";
+import { createBackup, readBackup } from ".";
+
+const device = await deviceWith({
+  entries: [anEntry({ body: "سلام\r\nBahá\n🌹" })],
+});
+const original = await createBackup(device);
+const edited = (changes) =>
+  JSON.stringify({ ...JSON.parse(original), ...changes });
+
+describe("a backup that was mailed or saved again", () => {
+  it.each([
+    ["a byte-order mark", `\ufeff${original}`],
+    ["CRLF", original.replaceAll("\n", "\r\n")],
+    ["other indents", JSON.stringify(JSON.parse(original), null, "\t")],
+    ["one line", edited({})],
+    [
+      "its keys reordered",
+      JSON.stringify(
+        Object.fromEntries(Object.entries(JSON.parse(original)).reverse())
+      ),
+    ],
+    [
+      "an instant in another zone",
+      edited({ createdAt: "2027-01-06T15:30:00+03:30" }),
+    ],
+  ])("reads like the original with %s", async (_, text) => {
+    expect(await readBackup(fileOf(text))).toEqual(
+      await readBackup(fileOf(original))
+    );
+  });
+});
+
+describe("a file that cannot be restored", async () => {
+  it.each([
+    ["is empty", ""],
+    [
+      "is the journal’s text export",
+      await exportJournal(device, async () => ""),
+    ],
+    ["is not a backup from this app", "%PDF-1.7"],
+    ["is not a backup from this app", '{"version": 1}'],
+    ["is not a backup from this app", "null"],
+    [
+      "was made by a newer version of this app (backup version 2)",
+      edited({ version: 2, entries: "changed" }),
+    ],
+    [
+      "was saved again in an encoding other than UTF-8",
+      Buffer.from(original).toString("latin1"),
+    ],
+    [
+      "is damaged: a value is missing or wrong at marks",
+      edited({ marks: undefined }),
+    ],
+    [
+      "is damaged: a value is missing or wrong at entries, item 2, localDate",
+      backupOf({
+        entries: [anEntry(), { ...anEntry(), localDate: "2027-02-30" }],
+      }),
+    ],
+    [
+      "is damaged: a value is missing or wrong at entries, item 1, body",
+      backupOf({ entries: [anEntry({ body: "a".repeat(20_001) })] }),
+    ],
+  ])("is refused by name: %s", async (cause, text) => {
+    await expect(readBackup(fileOf(text, "mine.json"))).rejects.toThrow(
+      `“mine.json” ${cause}`
+    );
+  });
+
+  it("is refused wherever it was cut", async () => {
+    for (let length = 1; length < original.trim().length; length += 1) {
+      await expect(
+        readBackup(fileOf(original.slice(0, length)))
+      ).rejects.toThrow("cut short");
+    }
+  });
+
+  it("is refused unread when over 100 MB", async () => {
+    const text = () => Promise.reject(new Error("It was read"));
+    await expect(
+      readBackup({ name: "film.mp4", size: 100_000_001, text })
+    ).rejects.toThrow("“film.mp4” is larger than 100 MB");
+  });
+});

@@ -1,0 +1,67 @@
+import { readFileSync } from "node:fs";
+import { createRequire } from "node:module";
+import initSqlite from "@sqlite.org/sqlite-wasm";
+import { readMigrationFiles } from "drizzle-orm/migrator";
+import { describe, expect, it } from "vitest";
+import { migrate, NewerDatabaseError } from "./migrate";
+import migrations from "./migrations.json";
+import { createTestDriver, openTestStorage } from "./testing";
+
+const sqlite = await initSqlite();
+const tablesOf = async (driver) =>
+  (await driver.run("select name from sqlite_schema order by name", [])).flat();
+
+describe("opening", () => {
+  it("asks an up-to-date database one question", async () => {
+    const file = (await openTestStorage(sqlite)).driver.bytes();
+    const { driver } = await openTestStorage(sqlite, { file });
+    expect(driver.statements).toEqual(["PRAGMA user_version"]);
+  });
+
+  it("refuses a database from a newer version, untouched", async () => {
+    const driver = createTestDriver(sqlite);
+    await migrate(driver, ["create table a (x);", "create table b (x);"]);
+    const before = driver.bytes();
+    await expect(migrate(driver, ["create table a (x);"])).rejects.toThrow(
+      NewerDatabaseError
+    );
+    expect(driver.bytes()).toEqual(before);
+  });
+
+  it("undoes a migration that fails, and resumes from it", async () => {
+    const driver = createTestDriver(sqlite);
+    const first = "create table a (x);";
+    await expect(
+      migrate(driver, [first, "create table b (x); nonsense;"])
+    ).rejects.toThrow("syntax error");
+    expect(await tablesOf(driver)).toEqual(["a"]);
+    await migrate(driver, [first, "create table b (x);"]);
+    expect(await tablesOf(driver)).toEqual(["a", "b"]);
+  });
+
+  it("fails on a file that is no database", async () => {
+    const file = new Uint8Array(8192).fill(7);
+    await expect(openTestStorage(sqlite, { file })).rejects.toThrow(
+      "not a database"
+    );
+  });
+});
+
+describe("the bundled migrations", () => {
+  it("are those in the drizzle folder", () => {
+    const files = readMigrationFiles({ migrationsFolder: "drizzle" });
+    expect(migrations).toEqual(files.map(({ sql }) => sql.join("")));
+  });
+
+  it("leave nothing in the schema unmigrated", async () => {
+    const kit = createRequire(import.meta.url)("drizzle-kit/api");
+    const last = String(migrations.length - 1).padStart(4, "0");
+    const migrated = JSON.parse(
+      readFileSync(`drizzle/meta/${last}_snapshot.json`, "utf8")
+    );
+    const declared = await kit.generateSQLiteDrizzleJson(
+      await import("./schema")
+    );
+    expect(await kit.generateSQLiteMigration(migrated, declared)).toEqual([]);
+  }, 60_000);
+});
