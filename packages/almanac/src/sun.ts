@@ -79,6 +79,9 @@ export function sunClocks({ date, place }: DayAtPlace): {
   };
 }
 
+/** What stands for sunrise and sunset where there are none. */
+export const CLOCK_DAY = { begins: "06:00", ends: "18:00" };
+
 export interface FastTimes {
   begins: string;
   /** True where the Sun does not both rise and set, so the clock rules. */
@@ -90,5 +93,5 @@ export function fastTimes(day: DayAtPlace): FastTimes {
   const { sunrise, sunset } = sunClocks(day);
   return sunrise && sunset
     ? { begins: sunrise.time, ends: sunset.time, byClock: false }
-    : { begins: "06:00", ends: "18:00", byClock: true };
+    : { ...CLOCK_DAY, byClock: true };
 }

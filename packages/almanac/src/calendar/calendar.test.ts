@@ -2,6 +2,7 @@ import { assert, integer, property, string } from "fast-check";
 import { describe, expect, it } from "vitest";
 import { addDays } from "../civil-date";
 import { SEEDED } from "../test/arbitraries";
+import { eventsOf } from "./day-events";
 import { calendarDay, calendarMonth, calendarYear, shiftMonth } from "./months";
 import { sheetHtml } from "./sheet-html";
 import { cautionFor, formatSpan, observancesOf } from "./wording";
@@ -68,6 +69,42 @@ describe("wording", () => {
     expect(
       [171, 172, 221, 222].map((year) => cautionFor(year) !== null)
     ).toEqual([true, false, false, true]);
+  });
+});
+
+describe("the times of a day", () => {
+  const linesOf = (date, place) =>
+    eventsOf({ day: calendarDay(date), place }).map(
+      ({ title, time, caption }) => `${title} ${time} ${caption}`
+    );
+
+  it("date Reykjavík's midsummer sunset to the next morning", () => {
+    const place = { lat: 64.1355, lon: -21.8954, zone: "Atlantic/Reykjavik" };
+    expect(linesOf("2027-06-23", place)[1]).toBe(
+      "Day ends 00:04 Sunset, Thursday 24 June"
+    );
+  });
+
+  it("follow the clock under Tromsø's midnight sun", () => {
+    const place = { lat: 69.6489, lon: 18.9551, zone: "Europe/Oslo" };
+    expect(linesOf("2027-06-23", place)).toEqual([
+      "Day begins 18:00 No sunrise/sunset",
+      "Day ends 18:00 No sunrise/sunset",
+    ]);
+  });
+
+  it("add sunrise in the Fast, by the sun or by the clock", () => {
+    expect(linesOf("2027-03-14", CHICAGO)).toEqual([
+      "Day begins 17:55 Sunset, Saturday 13 March",
+      "Fast begins 07:04 Sunrise, Sunday 14 March",
+      "Fast ends 18:56 Sunset, Sunday 14 March",
+    ]);
+    expect(
+      linesOf("2027-03-02", { lat: 89.5, lon: 0, zone: "UTC" }).slice(1)
+    ).toEqual([
+      "Fast begins 06:00 No sunrise/sunset",
+      "Fast ends 18:00 No sunrise/sunset",
+    ]);
   });
 });
 

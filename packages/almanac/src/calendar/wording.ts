@@ -46,7 +46,7 @@ export function gregorianYearsOf(year: number): string {
   return `${first}–${first + 1}`;
 }
 
-export const feastName = (month: number) => `Feast of ${monthOf(month).name}`;
+const feastName = (month: number) => `Feast of ${monthOf(month).name}`;
 
 /** What a day is kept as, the weightiest first. */
 export const observancesOf = (day: CalendarDay): string[] =>
