@@ -5,6 +5,8 @@ export interface CorpusParagraph extends Paragraph {
   anchor: string | null;
   /** From 1, counting every kind; the last part of the id. */
   ordinal: number;
+  /** The number that the publisher prints beside it, such as "12" or "1.4". */
+  printedNumber: string | null;
   sectionId: string;
 }
 

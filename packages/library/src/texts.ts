@@ -48,6 +48,7 @@ create table paragraph (
   section_id text not null references section (id),
   ordinal integer not null,
   kind text not null,
+  printed_number text,
   text text not null
 );
 create index paragraph_by_section on paragraph (section_id, ordinal);

@@ -1,0 +1,24 @@
+import type { Edition } from "@devotional/library";
+import { fingerprintInputs, isUpToDate, writeLibrary } from "./library-file";
+
+/** Builds the library into `dir` if it is out of date, and says what happened. */
+export async function buildLibrary(dir: string, edition: Edition) {
+  const inputs = fingerprintInputs(edition);
+  if (isUpToDate(dir, edition, inputs)) {
+    return `The ${edition} library is up to date.`;
+  }
+  // Loaded late, so that the usual run, with nothing to do, is quick.
+  const [{ loadCorpus }, { buildDatabase }, { STEPS }] = await Promise.all([
+    import("../sources/load-corpus"),
+    import("./build-database"),
+    import("../steps"),
+  ]);
+  const corpus = loadCorpus(edition);
+  const { db, toBytes } = await buildDatabase(corpus, STEPS);
+  db.exec("vacuum");
+  const bytes = toBytes();
+  db.close();
+  writeLibrary(dir, { bytes, edition, inputs });
+  const megabytes = (bytes.length / 1e6).toFixed(1);
+  return `Built the ${edition} library: ${corpus.books.length} books, ${megabytes} MB.`;
+}

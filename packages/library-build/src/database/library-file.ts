@@ -1,0 +1,84 @@
+import {
+  existsSync,
+  mkdirSync,
+  readdirSync,
+  readFileSync,
+  renameSync,
+  writeFileSync,
+} from "node:fs";
+import { join } from "node:path";
+import type { Edition } from "@devotional/library";
+import { ROOT } from "../paths";
+import { sha256 } from "../sources/source-files";
+
+export interface Manifest {
+  bytes: number;
+  edition: Edition;
+  /** Of the file; a phone names its copy by it. */
+  hash: string;
+  /** Of everything that the file was built from. */
+  inputs: string;
+}
+
+const DATABASE = "library.db";
+const MANIFEST = "manifest.json";
+const HASH_LENGTH = 16;
+const INPUT_PACKAGES = ["almanac", "library", "library-build", "practice"];
+const NOT_INPUT = /\.test\.ts$|node_modules|\.turbo/;
+
+const hashOf = (bytes: Uint8Array) => sha256(bytes).slice(0, HASH_LENGTH);
+
+/** The sources need no reading: their checksums are among these files. */
+export function fingerprintInputs(edition: Edition) {
+  const files = INPUT_PACKAGES.flatMap((name) =>
+    readdirSync(join(ROOT, "packages", name), {
+      recursive: true,
+      withFileTypes: true,
+    })
+      .filter((entry) => entry.isFile())
+      .map((entry) => join(entry.parentPath, entry.name))
+  ).filter((path) => !NOT_INPUT.test(path.slice(ROOT.length)));
+  const digests = [...files.sort(), join(ROOT, "pnpm-lock.yaml")].map(
+    (path) => `${path.slice(ROOT.length)} ${sha256(readFileSync(path))}`
+  );
+  return sha256([edition, ...digests].join("\n"));
+}
+
+function manifestOf(bytes: Uint8Array, edition: Edition, inputs: string) {
+  const manifest: Manifest = {
+    edition,
+    hash: hashOf(bytes),
+    bytes: bytes.length,
+    inputs,
+  };
+  return `${JSON.stringify(manifest, null, 2)}\n`;
+}
+
+/** Whether `dir` holds an undamaged library built from these inputs. */
+export function isUpToDate(dir: string, edition: Edition, inputs: string) {
+  const [database, manifest] = [join(dir, DATABASE), join(dir, MANIFEST)];
+  return (
+    existsSync(database) &&
+    existsSync(manifest) &&
+    readFileSync(manifest, "utf8") ===
+      manifestOf(readFileSync(database), edition, inputs)
+  );
+}
+
+function replaceFile(path: string, content: Uint8Array | string) {
+  const temporary = `${path}.${process.pid}.tmp`;
+  writeFileSync(temporary, content);
+  renameSync(temporary, path);
+}
+
+export function writeLibrary(
+  dir: string,
+  built: { bytes: Uint8Array; edition: Edition; inputs: string }
+) {
+  mkdirSync(dir, { recursive: true });
+  replaceFile(join(dir, DATABASE), built.bytes);
+  replaceFile(
+    join(dir, MANIFEST),
+    manifestOf(built.bytes, built.edition, built.inputs)
+  );
+}

@@ -1,0 +1,35 @@
+import { createHash } from "node:crypto";
+import { existsSync, readFileSync } from "node:fs";
+import { join, resolve } from "node:path";
+import { FETCH_CACHE, ROOT } from "../paths";
+import checksums from "./checksums.json";
+
+/** The full edition's files, each with its SHA-256. */
+export const CHECKSUMS: Record<string, string> = checksums;
+
+export function sha256(content: Uint8Array | string) {
+  return createHash("sha256").update(content).digest("hex");
+}
+
+/** Where the full edition's sources lie, if anywhere. */
+export function findSourcesDir(env = process.env): string | null {
+  if (env.WRITINGS_DIR) {
+    // Each package manager in the chain resets INIT_CWD; npm alone sets this prefix.
+    return resolve(env.npm_config_local_prefix ?? ROOT, env.WRITINGS_DIR);
+  }
+  return existsSync(FETCH_CACHE) ? FETCH_CACHE : null;
+}
+
+export function readSourceFile(dir: string, file: string): string {
+  const path = join(dir, file);
+  const remedy =
+    "Point WRITINGS_DIR at the pinned sources, or unset it and run `npm run library:fetch`.";
+  if (!existsSync(path)) {
+    throw new Error(`${path} is missing. ${remedy}`);
+  }
+  const bytes = readFileSync(path);
+  if (sha256(bytes) !== CHECKSUMS[file]) {
+    throw new Error(`${path} fails its SHA-256 check. ${remedy}`);
+  }
+  return bytes.toString("utf8");
+}
