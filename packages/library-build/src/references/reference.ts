@@ -18,7 +18,6 @@ const SENTENCES = new RegExp(`^(${ID}):(${NUMBER})(?:-(${NUMBER}))?$`);
 export class BrokenReferenceError extends Error {
   constructor(reference: string, reason: string) {
     super(`Broken reference "${reference}": ${reason}.`);
-    this.name = "BrokenReferenceError";
   }
 }
 

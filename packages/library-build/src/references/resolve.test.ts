@@ -6,7 +6,7 @@ import { resolveReference, textOf } from "./resolve";
 
 const TEXTS = ["Dig. Sow. Water.", "Weed the bed.", "Reap in autumn."];
 
-function corpusOf(edition) {
+function corpusOf(edition, printedNumbers = []) {
   const section = {
     id: "gleanings.1",
     bookId: "gleanings",
@@ -21,6 +21,7 @@ function corpusOf(edition) {
       sectionId: "gleanings.1",
       ordinal: index + 1,
       anchor: null,
+      printedNumber: printedNumbers[index] ?? null,
       kind: "text",
       text,
     })),
@@ -49,6 +50,15 @@ describe("resolveReference", () => {
       citation: "Gardening, I",
       isExcerpt,
     });
+  });
+
+  it.each([
+    ["gleanings.1", "Gardening, I"],
+    ["gleanings.1.1:2", "Gardening, I, ¶7"],
+    ["gleanings.1.2-3", "Gardening, I, ¶8–9"],
+  ])("cites %s by the publisher's paragraph numbers", (reference, citation) => {
+    const numbered = corpusOf("full", ["7", "8", "9"]);
+    expect(resolveReference(numbered, reference).citation).toBe(citation);
   });
 
   it.each(["tablets.1.2", "gleanings.18", "gleanings.18.1:2"])(

@@ -1,5 +1,6 @@
-import type { Paragraph, Piece } from "@devotional/library";
-import type { Corpus, CorpusSection } from "../corpus";
+import type { Piece } from "@devotional/library";
+import type { Corpus, CorpusParagraph, CorpusSection } from "../corpus";
+import { LEFT_OUT_OF_STARTER } from "../sources/starter-repairs";
 import {
   BrokenReferenceError,
   parseReference,
@@ -7,15 +8,6 @@ import {
 } from "./reference";
 import { splitSentences } from "./sentences";
 import { STARTER_DRIFT } from "./starter-drift";
-
-const LEFT_OUT_OF_STARTER = [
-  "hidden-words.persian-64",
-  "hidden-words.persian-77",
-  "gleanings.18",
-  "gleanings.67",
-  "gleanings.97",
-  "gleanings.129",
-];
 
 function idOf(reference: Reference): string {
   if (reference.kind === "whole") {
@@ -37,14 +29,26 @@ function isBeyondStarter(corpus: Corpus, reference: Reference): boolean {
   );
 }
 
+/** Only the publisher's own paragraph numbers are cited: ours may differ from any printed book. */
+function cite(section: CorpusSection, paragraphs: CorpusParagraph[]): string {
+  const numbers = paragraphs.flatMap(
+    ({ printedNumber }) => printedNumber ?? []
+  );
+  if (numbers.length === 0 || paragraphs.length === section.paragraphs.length) {
+    return section.citation;
+  }
+  const ends = new Set([numbers[0], numbers.at(-1)]);
+  return `${section.citation}, ¶${[...ends].join("–")}`;
+}
+
 function toPiece(
   section: CorpusSection,
-  paragraphs: Paragraph[],
+  paragraphs: CorpusParagraph[],
   isExcerpt = false
 ): Piece {
   return {
     author: section.author,
-    citation: section.citation,
+    citation: cite(section, paragraphs),
     isExcerpt,
     paragraphs: paragraphs.map(({ id, kind, text }) => ({ id, kind, text })),
   };
