@@ -16,6 +16,7 @@ export {
   daysBetween,
   isCivilDate,
 } from "./civil-date";
+export { fixedZone } from "./fixed-zone";
 export {
   type HolyDay,
   type HolyDayId,

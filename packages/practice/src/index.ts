@@ -1,0 +1,5 @@
+export * from "./day-index";
+export * from "./month-of-practice";
+export * from "./nightfall";
+export * from "./occasion";
+export * from "./streak";
