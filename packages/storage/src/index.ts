@@ -6,6 +6,7 @@ export {
   readDevotionLogsOn,
 } from "./devotions";
 export type { SqlDriver, SqlParam } from "./driver";
+export * from "./marks";
 export { NewerDatabaseError } from "./migrate";
 export * from "./progress";
 export {

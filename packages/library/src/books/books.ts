@@ -10,3 +10,25 @@ export async function readEdition(db: ContentDatabase): Promise<Edition> {
   }
   return row.value;
 }
+
+export interface Book {
+  author: string;
+  id: string;
+  title: string;
+}
+
+export interface Shelf {
+  author: string;
+  books: Book[];
+}
+
+/** Every book under its author, in the library's order. */
+export async function listShelves(db: ContentDatabase): Promise<Shelf[]> {
+  const books = await db.all<Book>(
+    "select id, title, author from book order by sort_order"
+  );
+  return [...new Set(books.map(({ author }) => author))].map((author) => ({
+    author,
+    books: books.filter((book) => book.author === author),
+  }));
+}

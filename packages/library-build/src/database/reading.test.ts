@@ -1,0 +1,59 @@
+import {
+  keepPresentParagraphs,
+  listShelves,
+  readContents,
+  readEdition,
+  readSection,
+  sectionIdOf,
+} from "@devotional/library";
+import { describe, expect, it } from "vitest";
+import { loadCorpus } from "../sources/load-corpus";
+import { buildContent, hasFullSources } from "../test/build-content";
+
+const starter = await buildContent("starter", []);
+
+describe("reading the starter edition", () => {
+  it("names its edition and shelves its books by author", async () => {
+    expect(await readEdition(starter)).toBe("starter");
+    expect(await listShelves(starter)).toMatchObject([
+      { author: "Bahá’u’lláh", books: { length: 3 } },
+    ]);
+  });
+
+  it("turns past a section that it leaves out, and stops at a book's ends", async () => {
+    expect((await readSection(starter, "gleanings.17")).next).toEqual({
+      firstParagraphId: "gleanings.19.1",
+      title: "XIX",
+    });
+    expect((await readSection(starter, "gleanings.19")).previous.title).toBe(
+      "XVII"
+    );
+    expect((await readSection(starter, "gleanings.1")).previous).toBeNull();
+    expect((await readSection(starter, "gleanings.166")).next).toBeNull();
+  });
+
+  it("says what it lacks", async () => {
+    expect(await readSection(starter, "gleanings.18")).toBeNull();
+    expect(await readContents(starter, "iqan")).toBeNull();
+    expect(
+      await keepPresentParagraphs(starter, ["gleanings.5.2", "iqan.1.1"])
+    ).toEqual(new Set(["gleanings.5.2"]));
+  });
+});
+
+describe.skipIf(!hasFullSources)("reading the full edition", () => {
+  it("lists prayers by category and opening words, and messages by year", async () => {
+    const db = await buildContent("full", []);
+    const corpus = loadCorpus("full");
+    for (const prayer of (await readContents(db, "prayers")).sections) {
+      const own = corpus
+        .section(sectionIdOf(prayer.firstParagraphId))
+        .paragraphs.find(({ kind }) => kind === "text" || kind === "verse");
+      expect(prayer.part).toBeTruthy();
+      expect(prayer.openingWords.slice(0, 5)).toBe(own.text.slice(0, 5));
+    }
+    for (const message of (await readContents(db, "messages")).sections) {
+      expect(message.part).toBe(message.id.slice(9, 13));
+    }
+  }, 120_000);
+});

@@ -1,0 +1,154 @@
+import {
+  matchDepth,
+  parseQuery,
+  searchLibrary,
+  snippetOf,
+} from "@devotional/library/search";
+import fc from "fast-check";
+import { beforeAll, describe, expect, it } from "vitest";
+import { loadCorpus } from "../sources/load-corpus";
+import { buildContent, hasFullSources } from "../test/build-content";
+import { writeSearchIndex } from "./write-search-index";
+
+const COMMENTATORS = /Shoghi Effendi|House of Justice|editors/;
+
+describe.for(["starter", "full"])("searching the %s edition", (edition) => {
+  const isSkipped = edition === "full" && !hasFullSources;
+  const test = it.skipIf(isSkipped);
+  const inFull = it.skipIf(isSkipped || edition !== "full");
+  const library = {};
+  beforeAll(async () => {
+    if (!isSkipped) {
+      library.db = await buildContent(edition, [writeSearchIndex]);
+    }
+  }, 180_000);
+
+  const search = (typed) => searchLibrary(library.db, parseQuery(typed));
+  const ids = async (typed) =>
+    (await search(typed)).hits.map((hit) => hit.paragraphId);
+  const marked = (hit, typed) =>
+    snippetOf(hit.text, parseQuery(typed))
+      .filter((run) => run.isMatch)
+      .map((run) => run.text)
+      .join("|");
+
+  test.for([
+    ["Baha'u'llah", "Baha’u’llah", "bahaullah", "BAHÁ’U’LLÁH "],
+    ["naw-ruz", "nawruz", "Naw\u2011Rúz"],
+  ])("gives the same hits however %s is typed", async ([first, ...others]) => {
+    const hits = await ids(first);
+    expect(hits.length).toBeGreaterThan(0);
+    for (const other of others) {
+      expect(await ids(other)).toEqual(hits);
+    }
+  });
+
+  test.for([
+    ["naw-ruz", /Naw.Rúz/i],
+    ["nawruz", /Naw.Rúz/i],
+    ["abdul baha", /Abdu’l.Bahá/i],
+    ["ridvan", /Ri[ḍd]ván/i],
+  ])("marks the accented word for %s", async ([typed, word]) => {
+    const { hits } = await search(typed);
+    if (edition === "starter" && typed === "abdul baha") {
+      // The starter's three books never name Him.
+      expect(hits).toEqual([]);
+      return;
+    }
+    expect(marked(hits[0], typed)).toMatch(word);
+    expect(hits.filter((hit) => marked(hit, typed) === "")).toEqual([]);
+  });
+
+  test("puts a remembered line first, even unfinished or with one word wrong", async () => {
+    const line = "o son of spirit my first";
+    for (const last of ["counsel", "couns", "zzzz"]) {
+      const result = await search(`${line} ${last}`);
+      expect(result.hits[0].paragraphId).toBe("hidden-words.arabic-1.1");
+      expect(result.isApproximate).toBe(last === "zzzz");
+    }
+  });
+
+  test("puts the phrase before its scattered words, and a word before longer ones", async () => {
+    for (const [typed, exact] of [
+      ["pure heart", /\bpure\W+heart\b/i],
+      ["nightingale", /\bnightingale\b/i],
+    ]) {
+      const { hits } = await search(typed);
+      const kinds = hits.map((hit) => (exact.test(hit.text) ? "a" : "b"));
+      expect(kinds.join("")).toMatch(/^a+b+$/);
+    }
+  });
+
+  inFull(
+    "puts scripture before commentary, whatever the books' order",
+    async () => {
+      const { hits } = await search("most great peace");
+      const phrases = hits.filter((hit) => /most great peace/i.test(hit.text));
+      const corpus = loadCorpus(edition);
+      const kinds = phrases.map((hit) => {
+        const { kind, text } = corpus.paragraph(hit.paragraphId);
+        const isOwnWords = kind === "text" && text === hit.text;
+        return isOwnWords && !COMMENTATORS.test(hit.author) ? "s" : "c";
+      });
+      expect(kinds.join("")).toMatch(/^s+c+$/);
+    }
+  );
+
+  inFull("finds a Tablet or a book by its title", async () => {
+    expect(await ids("paris talks")).toContain("paris-talks.1.1");
+    expect((await ids("fire tablet"))[0]).toBe("prayers.special-tablets-2.1");
+  });
+
+  test("stops at 200 different paragraphs, and says so only then", async () => {
+    const common = await search("god");
+    expect(new Set(common.hits.map((hit) => hit.paragraphId)).size).toBe(200);
+    expect(common.isCapped).toBe(true);
+    expect((await search("qiblih")).isCapped).toBe(false);
+  });
+
+  test("finds any run of words where it stands, and marks every hit", async () => {
+    const paragraphs = loadCorpus(edition).books.flatMap((book) =>
+      book.sections.flatMap((section) => section.paragraphs)
+    );
+    await fc.assert(
+      fc.asyncProperty(fc.noBias(fc.nat()), fc.nat(), async (pick, offset) => {
+        const { id, text } = paragraphs[pick % paragraphs.length];
+        const words = text.split(/\s+/);
+        fc.pre(words.length > 12);
+        const start = offset % (words.length - 7);
+        const typed = words.slice(start, start + 7).join(" ");
+        const { hits, isCapped } = await search(typed);
+        fc.pre(!(isCapped && hits.every((hit) => hit.paragraphId !== id)));
+        expect(hits.map((hit) => hit.paragraphId)).toContain(id);
+        expect(hits.slice(0, 20).filter((hit) => !marked(hit, typed))).toEqual(
+          []
+        );
+        expect(matchDepth(text, parseQuery(typed))).toBeLessThan(1);
+      }),
+      { seed: 19, numRuns: 100 }
+    );
+  }, 60_000);
+
+  test("never fails, whatever is typed", async () => {
+    const piece = fc.oneof(
+      fc.constantFrom(
+        ...'NOT AND OR NEAR( love text: " * -- ^ ) + \0 ’s 🙏'.split(" ")
+      ),
+      fc.string({ unit: "binary", maxLength: 3 }),
+      fc.constant(" ")
+    );
+    await fc.assert(
+      fc.asyncProperty(fc.array(piece), async (pieces) => {
+        const query = parseQuery(pieces.join(""));
+        fc.pre(typeof query !== "string");
+        const { hits } = await searchLibrary(library.db, query);
+        expect(hits.length).toBeLessThanOrEqual(200);
+      }),
+      {
+        seed: 19,
+        numRuns: 200,
+        examples: [[["NOT"]], [['"love']], [["a ".repeat(150)]]],
+      }
+    );
+  }, 60_000);
+});

@@ -1,0 +1,42 @@
+import { fold } from "../fold";
+
+/** Holds folded words only; the verbatim text stays in `paragraph`. */
+export const SEARCH_SCHEMA = `
+create virtual table search using fts5(
+  text, joined, content='', tokenize='unicode61 remove_diacritics 2'
+);
+`;
+
+/** Among equal matches, results come in this order. */
+export const STANDING = {
+  scripture: 0,
+  bookTitle: 1,
+  sectionTitle: 2,
+  commentary: 3,
+} as const;
+
+/**
+ * An index row's id is its standing times this, plus its paragraph's rowid. The
+ * index is thus already in result order, and a common word stops at the cap
+ * instead of ranking the whole library.
+ */
+export const STANDING_STRIDE = 1_000_000;
+
+const COMPOUND = /[\p{L}\p{N}]+(?:-[\p{L}\p{N}]+)*( s(?![\p{L}\p{N}]))?/gu;
+const GAP = /[- ]/g;
+
+/** The two columns for a text. `joined` lets "nawruz" find "Naw-Rúz", and "gods" "God’s". */
+export function indexColumns(verbatim: string): [text: string, joined: string] {
+  const text = fold(verbatim);
+  const joined = new Set<string>();
+  for (const [compound, possessive] of text.matchAll(COMPOUND)) {
+    const stem = possessive ? compound.slice(0, -possessive.length) : compound;
+    if (stem.includes("-")) {
+      joined.add(stem.replace(GAP, ""));
+    }
+    if (possessive) {
+      joined.add(compound.replace(GAP, ""));
+    }
+  }
+  return [text, [...joined].join(" ")];
+}

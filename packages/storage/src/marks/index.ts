@@ -1,0 +1,3 @@
+export { MARK_COLOURS, MARK_KINDS } from "../vocabulary";
+export * from "./marks";
+export * from "./positions";
