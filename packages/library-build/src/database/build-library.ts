@@ -8,12 +8,15 @@ export async function buildLibrary(dir: string, edition: Edition) {
     return `The ${edition} library is up to date.`;
   }
   // Loaded late, so that the usual run, with nothing to do, is quick.
-  const [{ loadCorpus }, { buildDatabase }, { STEPS }] = await Promise.all([
-    import("../sources/load-corpus"),
-    import("./build-database"),
-    import("../steps"),
-  ]);
+  const [{ loadCorpus }, { checkIds }, { buildDatabase }, { STEPS }] =
+    await Promise.all([
+      import("../sources/load-corpus"),
+      import("../sources/id-digest"),
+      import("./build-database"),
+      import("../steps"),
+    ]);
   const corpus = loadCorpus(edition);
+  checkIds(corpus);
   const { db, toBytes } = await buildDatabase(corpus, STEPS);
   db.exec("vacuum");
   const bytes = toBytes();

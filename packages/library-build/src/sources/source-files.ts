@@ -14,8 +14,8 @@ export function sha256(content: Uint8Array | string) {
 /** Where the full edition's sources lie, if anywhere. */
 export function findSourcesDir(env = process.env): string | null {
   if (env.WRITINGS_DIR) {
-    // Each package manager in the chain resets INIT_CWD; npm alone sets this prefix.
-    return resolve(env.npm_config_local_prefix ?? ROOT, env.WRITINGS_DIR);
+    // npm scripts are run from the root, though this package's code is not.
+    return resolve(ROOT, env.WRITINGS_DIR);
   }
   return existsSync(FETCH_CACHE) ? FETCH_CACHE : null;
 }

@@ -4,6 +4,7 @@ import type { PrintedSection } from "../xhtml/facts";
 const DROPPED_IN_KEYS = /[\p{M}‘’]/gu;
 const KEY_GAPS = /[^a-z0-9]+/g;
 const OUTER_HYPHENS = /^-|-$/g;
+const LAST_COMMA = /,$/;
 const BRACKETS = /^[[(]|[\])]$/g;
 
 export function slug(text: string) {
@@ -25,7 +26,8 @@ export function printedHead({ parts, subtitles, titles }: PrintedSection) {
   const beneath = [...otherTitles, ...subtitles.map(unbracketed)];
   return {
     title,
-    subtitle: beneath.join(" ") || null,
+    subtitle:
+      beneath.map((line) => line.replace(LAST_COMMA, "")).join(", ") || null,
     part: parts.join(": ") || null,
   };
 }

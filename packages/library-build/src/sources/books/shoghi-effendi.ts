@@ -75,6 +75,7 @@ export const GOD_PASSES_BY: BookFacts = {
   roles: [
     [".ic:has(> .j) > *", "part"],
     ["p.c.p", "number"],
+    ["p:contains('[END]')", "note"],
   ],
   name: (section, { inBook }) =>
     section.number

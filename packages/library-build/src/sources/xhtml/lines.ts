@@ -42,10 +42,11 @@ function hasClass(node: Element, name: string) {
   return node.attribs.class?.split(" ").includes(name) ?? false;
 }
 
-function isVerseLine(node: Element) {
+function isSetOnItsOwnLine(node: Element) {
   const { parent } = node;
   return (
     hasClass(node, "ce") ||
+    (hasClass(node, "nb") && hasClass(node, "dd")) ||
     (parent !== null && "attribs" in parent && hasClass(parent, "rd"))
   );
 }
@@ -58,7 +59,7 @@ function flowText(node: Node, marks: Set<Node>): string {
     return "";
   }
   const inner = node.children.map((child) => flowText(child, marks)).join("");
-  if (node.name === "br" || (node.name === "span" && isVerseLine(node))) {
+  if (node.name === "br" || (node.name === "span" && isSetOnItsOwnLine(node))) {
     return `\n${inner}\n`;
   }
   return node.name === "td" ? ` ${inner} ` : inner;
