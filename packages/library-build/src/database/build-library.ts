@@ -1,8 +1,12 @@
 import type { Edition } from "@devotional/library";
+import { checkSources } from "../sources/source-files";
 import { fingerprintInputs, isUpToDate, writeLibrary } from "./library-file";
 
 /** Builds the library into `dir` if it is out of date, and says what happened. */
 export async function buildLibrary(dir: string, edition: Edition) {
+  if (edition === "full") {
+    checkSources();
+  }
   const inputs = fingerprintInputs(edition);
   if (isUpToDate(dir, edition, inputs)) {
     return `The ${edition} library is up to date.`;

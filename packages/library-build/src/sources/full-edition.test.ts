@@ -11,7 +11,7 @@ import {
 import { SHELF } from "./books/shelf";
 import { checkIds } from "./id-digest";
 import { loadCorpus } from "./load-corpus";
-import { findSourcesDir, readSourceFile } from "./source-files";
+import { readSourceFile } from "./source-files";
 
 const paragraphsOf = (books) =>
   books.flatMap((book) =>
@@ -51,7 +51,7 @@ describe.skipIf(!hasFullSources)(
     it("divides words where the source does, read with no XML parser", () => {
       for (const { file, id } of SHELF) {
         const source = wordsOf(
-          readSourceFile(findSourcesDir(), file)
+          readSourceFile(file)
             .replace(/<sup[\s\S]*?<\/sup>|<a class="td[^>]*>[^<]*<\/a>/g, "")
             .replace(/<br ?\/>|<\/(?:p|td|h\d)>/g, " ")
             .replace(/<[^>]*>/g, "")

@@ -4,7 +4,7 @@ import { join } from "node:path";
 import { describe, expect, it, onTestFinished } from "vitest";
 import { ROOT } from "../paths";
 import { availableEdition } from "./edition";
-import { findSourcesDir, readSourceFile } from "./source-files";
+import { checkSources, findSourcesDir } from "./source-files";
 
 describe("choosing an edition", () => {
   it("takes the full one when WRITINGS_DIR is set, unless told otherwise", () => {
@@ -30,9 +30,9 @@ describe("finding the sources", () => {
   it("names a file that is missing or altered", () => {
     const dir = mkdtempSync(join(tmpdir(), "writings-"));
     onTestFinished(() => rmSync(dir, { recursive: true }));
-    const read = () => readSourceFile(dir, "hidden-words.xhtml");
-    expect(read).toThrow(/hidden-words\.xhtml is missing/);
-    writeFileSync(join(dir, "hidden-words.xhtml"), "<html/>");
-    expect(read).toThrow(/hidden-words\.xhtml fails its SHA-256/);
+    const read = () => checkSources({ WRITINGS_DIR: dir });
+    expect(read).toThrow(/20220823_001\.xhtml is missing/);
+    writeFileSync(join(dir, "20220823_001.xhtml"), "<html/>");
+    expect(read).toThrow(/20220823_001\.xhtml fails its SHA-256/);
   });
 });

@@ -20,7 +20,13 @@ export function findSourcesDir(env = process.env): string | null {
   return existsSync(FETCH_CACHE) ? FETCH_CACHE : null;
 }
 
-export function readSourceFile(dir: string, file: string): string {
+function readChecked(file: string, env = process.env) {
+  const dir = findSourcesDir(env);
+  if (!dir) {
+    throw new Error(
+      "The full edition's sources are not here. Run `npm run library:fetch`."
+    );
+  }
   const path = join(dir, file);
   const remedy =
     "Point WRITINGS_DIR at the pinned sources, or unset it and run `npm run library:fetch`.";
@@ -31,5 +37,16 @@ export function readSourceFile(dir: string, file: string): string {
   if (sha256(bytes) !== CHECKSUMS[file]) {
     throw new Error(`${path} fails its SHA-256 check. ${remedy}`);
   }
-  return bytes.toString("utf8");
+  return bytes;
+}
+
+export function readSourceFile(file: string): string {
+  return readChecked(file).toString("utf8");
+}
+
+/** Throws if any source is missing or is not the pinned file. */
+export function checkSources(env = process.env) {
+  for (const file of Object.keys(CHECKSUMS)) {
+    readChecked(file, env);
+  }
 }
