@@ -1,6 +1,8 @@
 import type { Database } from "@sqlite.org/sqlite-wasm";
 import type { Corpus } from "./corpus";
+import { writeCourses } from "./courses/write-courses";
 import { writeCities } from "./places/write-cities";
+import { writeProgrammes } from "./programmes/write-programmes";
 import { writeQuestions } from "./questions/write-questions";
 import { writeSearchIndex } from "./search/write-search-index";
 
@@ -11,4 +13,6 @@ export const STEPS: BuildStep[] = [
   writeCities,
   writeSearchIndex,
   writeQuestions,
+  writeProgrammes,
+  writeCourses,
 ];

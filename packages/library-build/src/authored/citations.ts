@@ -1,37 +1,39 @@
+import { readFileSync } from "node:fs";
+import { join } from "node:path";
 import type { LessonPassage, Source } from "@devotional/library";
-import { z } from "zod";
 import type { Corpus } from "../corpus";
 import { resolveReference } from "../references";
-import { prose, readDataFile, type SourcedParagraph } from "./data-file";
+import { DATA_DIRECTORY, type SourcedParagraph } from "./data-file";
 
-/** Reference to [author, citation]. */
-const catalogueSchema = z.record(z.string(), z.tuple([prose, prose]));
+/**
+ * The starter must cite books that it lacks, so their citations are kept here,
+ * as lines of `reference | author | citation`. A test holds them to the texts.
+ */
+export const CATALOGUE_FILE = join(DATA_DIRECTORY, "citations.txt");
+export const CATALOGUE_SEPARATOR = " | ";
 
 export interface Citer {
   cite: (reference: string) => LessonPassage;
-  /** One source for each work cited, opening at the first place cited. */
+  /** One source for each citation, opening at the first place cited. */
   sourcesOf: (paragraphs: SourcedParagraph[]) => Source[];
 }
 
-/**
- * The starter must cite books that it lacks, so citations are kept in a
- * catalogue, and every full build checks that against the texts.
- */
-export function createCiter(
-  corpus: Corpus,
-  catalogue = readDataFile("citations.json", catalogueSchema)
-): Citer {
+export function createCiter(corpus: Corpus): Citer {
+  const catalogue = readFileSync(CATALOGUE_FILE, "utf8")
+    .split("\n")
+    .map((line) => line.trim().split(CATALOGUE_SEPARATOR));
+
   function cite(reference: string): LessonPassage {
     const piece = resolveReference(corpus, reference);
-    const [author, citation] = catalogue[reference] ?? [];
-    const isStale =
-      corpus.edition === "full" &&
-      (piece?.author !== author || piece?.citation !== citation);
-    if (author === undefined || citation === undefined || isStale) {
-      const entry = piece
-        ? JSON.stringify([piece.author, piece.citation])
-        : "(build the full edition to see it)";
-      throw new Error(`data/citations.json needs "${reference}": ${entry}`);
+    if (piece) {
+      return { author: piece.author, citation: piece.citation, piece };
+    }
+    const [, author, citation] =
+      catalogue.find(([listed]) => listed === reference) ?? [];
+    if (!(author && citation)) {
+      throw new Error(
+        `data/citations.txt lacks "${reference}"; docs/study.md says how to refresh it.`
+      );
     }
     return { author, citation, piece };
   }
@@ -39,16 +41,19 @@ export function createCiter(
   function sourcesOf(paragraphs: SourcedParagraph[]): Source[] {
     return paragraphs
       .flatMap(({ sources }) => sources.map(cite))
+      .filter(isFirstOfItsCitation)
       .map(({ citation, piece }) => ({
         citation,
         paragraphId: piece?.paragraphs[0]?.id ?? null,
-      }))
-      .filter(
-        (source, index, all) =>
-          all.findIndex(({ citation }) => citation === source.citation) ===
-          index
-      );
+      }));
   }
 
   return { cite, sourcesOf };
 }
+
+export const isFirstOfItsCitation = (
+  passage: LessonPassage,
+  index: number,
+  all: LessonPassage[]
+): boolean =>
+  all.findIndex(({ citation }) => citation === passage.citation) === index;

@@ -2,7 +2,7 @@ import { readFileSync } from "node:fs";
 import { join } from "node:path";
 import { z } from "zod";
 
-const DATA_DIRECTORY = join(import.meta.dirname, "../../data");
+export const DATA_DIRECTORY = join(import.meta.dirname, "../../data");
 
 export const prose = z.string().trim().min(1);
 

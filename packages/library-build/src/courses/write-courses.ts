@@ -1,6 +1,10 @@
 import { COURSES_SCHEMA, type Lesson } from "@devotional/library";
 import { z } from "zod";
-import { type Citer, createCiter } from "../authored/citations";
+import {
+  type Citer,
+  createCiter,
+  isFirstOfItsCitation,
+} from "../authored/citations";
 import {
   areDistinct,
   prose,
@@ -48,7 +52,13 @@ function lessonOf(
   return {
     introduction: introduction.map(({ text }) => text),
     sources: citer.sourcesOf(introduction),
-    passages: passages.map(citer.cite),
+    // A text that is absent need only be cited once.
+    passages: passages
+      .map(citer.cite)
+      .filter(
+        (passage, index, all) =>
+          passage.piece || isFirstOfItsCitation(passage, index, all)
+      ),
     prompt,
   };
 }
