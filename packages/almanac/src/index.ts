@@ -16,7 +16,6 @@ export {
   daysBetween,
   isCivilDate,
 } from "./civil-date";
-export { fixedZone } from "./fixed-zone";
 export {
   type HolyDay,
   type HolyDayId,
