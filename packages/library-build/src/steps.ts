@@ -2,6 +2,7 @@ import type { Database } from "@sqlite.org/sqlite-wasm";
 import type { Corpus } from "./corpus";
 import { writeCourses } from "./courses/write-courses";
 import { writeCities } from "./places/write-cities";
+import { writePlan } from "./plan/write-plan";
 import { writeProgrammes } from "./programmes/write-programmes";
 import { writeQuestions } from "./questions/write-questions";
 import { writeSearchIndex } from "./search/write-search-index";
@@ -12,6 +13,7 @@ export type BuildStep = (db: Database, corpus: Corpus) => void;
 export const STEPS: BuildStep[] = [
   writeCities,
   writeSearchIndex,
+  writePlan,
   writeQuestions,
   writeProgrammes,
   writeCourses,

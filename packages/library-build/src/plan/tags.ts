@@ -1,3 +1,5 @@
+import type { HolyDayId } from "@devotional/almanac";
+
 export const ROLES = ["passage", "quote", "reading", "prayer"] as const;
 export type Role = (typeof ROLES)[number];
 
@@ -33,7 +35,7 @@ export const THEMES = [
 ] as const;
 export type Theme = (typeof THEMES)[number];
 
-export const HOLY_DAYS = [
+const HOLY_DAYS: HolyDayId[] = [
   "naw-ruz",
   "ridvan-first",
   "ridvan-ninth",
@@ -45,7 +47,14 @@ export const HOLY_DAYS = [
   "birth-of-bahaullah",
   "day-of-the-covenant",
   "ascension-of-abdul-baha",
-] as const;
+];
 
-export const SEASONS = ["ayyam-i-ha", "fast", "ridvan", ...HOLY_DAYS] as const;
+export const SEASONS = [
+  "ayyam-i-ha",
+  "ayyam-i-ha-first-day",
+  "fast",
+  "fast-first-day",
+  "ridvan",
+  ...HOLY_DAYS,
+] as const;
 export type Season = (typeof SEASONS)[number];

@@ -1,0 +1,11 @@
+import { parseYear, printYear } from "../plan/print-year";
+import { writePlan } from "../plan/write-plan";
+import { availableEdition } from "../sources/edition";
+import { buildContent } from "../test/build-content";
+import { runCommand } from "./run-command";
+
+await runCommand(async () => {
+  const year = parseYear(process.argv.slice(2).filter((word) => word !== "--"));
+  const db = await buildContent(availableEdition(), [writePlan]);
+  console.log((await printYear(db, year)).join("\n"));
+});

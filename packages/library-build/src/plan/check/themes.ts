@@ -1,0 +1,30 @@
+import { belongTogether, MONTH_LEAN, MONTH_THEMES } from "../rules";
+import { devotionsOf } from "./day-rules";
+import type { ShownDay } from "./shown-days";
+
+/** A season's texts are bound by the season, so only ordinary days are judged. */
+export function faultsOfTheme(days: ShownDay[]): string[] {
+  const ordinary = days.filter(({ seasons }) => seasons.length === 0);
+  const strangers = ordinary.flatMap((day) =>
+    devotionsOf(day)
+      .filter(
+        ({ quote, reading, prayer }) =>
+          !belongTogether([quote, reading, prayer])
+      )
+      .map(({ occasion }) => `${day.date}: the ${occasion} lacks a theme`)
+  );
+  const strayMonths = MONTH_THEMES.flatMap((leaning, month) => {
+    const texts = ordinary
+      .filter((day) => day.month === month)
+      .flatMap(({ pieces }) => [...pieces.values()]);
+    const leaningTexts = texts.filter(({ themes }) =>
+      themes.some((theme) => leaning.includes(theme))
+    );
+    return leaningTexts.length < texts.length * MONTH_LEAN
+      ? [
+          `month ${month}: only ${leaningTexts.length} of ${texts.length} texts are on ${leaning.join(" or ")}`,
+        ]
+      : [];
+  });
+  return [...strangers, ...strayMonths];
+}

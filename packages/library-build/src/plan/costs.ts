@@ -1,0 +1,133 @@
+import { gapBetween } from "./days";
+import {
+  belongTogether,
+  DEVOTION_WORDS,
+  type Gaps,
+  MANIFESTATIONS,
+  requiredGap,
+  SEASONAL_PRAYER_GAP,
+} from "./rules";
+import type { Selection } from "./selections";
+import type { Slot } from "./slots";
+import type { Theme } from "./tags";
+
+/** Outweighs every preference together, so a rule gives way only to a rule. */
+export const BROKEN_RULE = 10_000;
+
+const COST = {
+  borrowedInSeason: 400,
+  unrelatedPair: 20,
+  noCommonTheme: 10,
+  mainThemeNotShared: 4,
+  offMonthTheme: 14,
+  offMonthName: 6,
+  eachAppearance: 9,
+  closeReturn: 40,
+  notOfTheHour: 12,
+  eachHundredWordsOverLong: 4,
+};
+const COMFORTABLE_WORDS = 600;
+const COMFORTABLE_GAP = 75;
+
+/** What it costs to put `selection` in `slot` when `rival` shows the same text. */
+export function repeatCost(
+  selection: Selection,
+  slot: Slot,
+  rival: Slot,
+  gaps: Gaps
+): number {
+  const gap = gapBetween(slot.day, rival.day);
+  const areSeasonalPrayers =
+    slot.role === "prayer" &&
+    rival.role === "prayer" &&
+    selection.isSeasonOnly &&
+    rival.chosen === selection;
+  const required = areSeasonalPrayers
+    ? SEASONAL_PRAYER_GAP
+    : requiredGap(gaps, slot.role, rival.role);
+  if (gap < required) {
+    return BROKEN_RULE * (2 - gap / required);
+  }
+  const closeness = Math.max(0, 1 - gap / COMFORTABLE_GAP);
+  return (
+    (slot.role === rival.role ? COST.eachAppearance : 0) +
+    COST.closeReturn * closeness ** 2
+  );
+}
+
+function leaningCost(themes: Theme[], leaning: Theme[]): number {
+  const [name] = leaning;
+  if (!name || themes[0] === name) {
+    return 0;
+  }
+  return leaning.some((theme) => themes.includes(theme))
+    ? COST.offMonthName
+    : COST.offMonthName + COST.offMonthTheme;
+}
+
+/** How ill a text suits the day and hour, whatever else is chosen. */
+export function dayCost(selection: Selection, { day, role }: Slot): number {
+  const seasonRank = day.seasons.findIndex((season) =>
+    selection.seasons.includes(season)
+  );
+  const isForAnyHour = role === "prayer" && selection.occasions.length > 1;
+  return (
+    COST.borrowedInSeason *
+      (seasonRank === -1 ? day.seasons.length : seasonRank) +
+    leaningCost(selection.themes, day.leaning) +
+    (isForAnyHour ? COST.notOfTheHour : 0)
+  );
+}
+
+const lacksMain = (text: Theme[], other: Theme[]) =>
+  text[0] && other.includes(text[0]) ? 0 : COST.mainThemeNotShared;
+
+function pairCost(one: Theme[], other: Theme[]): number {
+  if (!one.some((theme) => other.includes(theme))) {
+    return COST.unrelatedPair + 2 * COST.mainThemeNotShared;
+  }
+  return lacksMain(one, other) + lacksMain(other, one);
+}
+
+function wholeCost(devotion: Selection[], { day }: Slot): number {
+  const words = devotion.reduce((sum, piece) => sum + piece.words, 0);
+  const wordsAstray = Math.max(
+    DEVOTION_WORDS.min - words,
+    words - DEVOTION_WORDS.max
+  );
+  const hasManifestation = devotion.some(({ piece }) =>
+    MANIFESTATIONS.has(piece.author)
+  );
+  const hasCommonTheme = devotion[0]?.themes.some((theme) =>
+    devotion.every(({ themes }) => themes.includes(theme))
+  );
+  return (
+    (wordsAstray > 0 ? BROKEN_RULE + wordsAstray : 0) +
+    (hasManifestation ? 0 : BROKEN_RULE) +
+    (day.seasons.length > 0 || belongTogether(devotion) ? 0 : BROKEN_RULE) +
+    (hasCommonTheme ? 0 : COST.noCommonTheme) +
+    (Math.max(0, words - COMFORTABLE_WORDS) / 100) *
+      COST.eachHundredWordsOverLong
+  );
+}
+
+/** How ill a text suits the other pieces of its devotion. */
+export function devotionCost(selection: Selection, slot: Slot): number {
+  const devotion = [selection];
+  let cost = 0;
+  for (const { chosen, role } of slot.companions) {
+    if (!chosen) {
+      continue;
+    }
+    devotion.push(chosen);
+    cost += pairCost(selection.themes, chosen.themes);
+    const longerBy = selection.words - chosen.words;
+    if (
+      (slot.role === "quote" && role === "reading" && longerBy >= 0) ||
+      (slot.role === "reading" && role === "quote" && longerBy <= 0)
+    ) {
+      cost += BROKEN_RULE;
+    }
+  }
+  return devotion.length > 2 ? cost + wholeCost(devotion, slot) : cost;
+}

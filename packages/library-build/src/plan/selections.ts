@@ -1,0 +1,81 @@
+import type { Paragraph, Piece } from "@devotional/library";
+import type { Corpus } from "../corpus";
+import { countWords, resolveReference, textOf } from "../references";
+import type { PoolEntry } from "./pools";
+import { MAX_WORDS } from "./rules";
+
+export interface Selection extends PoolEntry {
+  /** No ordinary day's pool has it too. */
+  isSeasonOnly: boolean;
+  piece: Piece;
+  words: number;
+}
+
+export const isScripture = ({ kind }: Paragraph) =>
+  kind === "text" || kind === "verse";
+
+/** Drops the rubrics and attribution around a text; one inside it cannot go unseen. */
+function scriptureOf(piece: Piece): Piece {
+  const { paragraphs } = piece;
+  const first = paragraphs.findIndex(isScripture);
+  if (first === -1) {
+    throw new Error("it holds none of its author's words");
+  }
+  const kept = paragraphs.slice(
+    first,
+    paragraphs.findLastIndex(isScripture) + 1
+  );
+  const intruder = kept.find((paragraph) => !isScripture(paragraph));
+  if (intruder) {
+    throw new Error(`it runs across the ${intruder.kind} ${intruder.id}`);
+  }
+  return { ...piece, paragraphs: kept };
+}
+
+function select(corpus: Corpus, entry: PoolEntry) {
+  const resolved = resolveReference(corpus, entry.reference);
+  if (!resolved) {
+    return null;
+  }
+  const piece = scriptureOf(resolved);
+  const words = countWords(textOf(piece));
+  const tooLongFor = (["passage", "quote"] as const).filter(
+    (role) => entry.roles.includes(role) && words > MAX_WORDS[role]
+  );
+  if (corpus.edition === "full" && tooLongFor.length > 0) {
+    throw new Error(`${words} words are too many for a ${tooLongFor[0]}`);
+  }
+  // The starter's older printings can run a word or two over.
+  const roles = entry.roles.filter(
+    (role) => !tooLongFor.some((barred) => barred === role)
+  );
+  return { ...entry, roles, piece, words };
+}
+
+/** The pools' texts in one edition, passing over what it lacks. */
+export function resolvePools(corpus: Corpus, pools: PoolEntry[]): Selection[] {
+  const faults: string[] = [];
+  const selections = pools
+    .filter(({ editions }) => editions.includes(corpus.edition))
+    .flatMap((entry) => {
+      try {
+        return select(corpus, entry) ?? [];
+      } catch (error) {
+        const cause = error instanceof Error ? error.message : String(error);
+        faults.push(`${entry.origin}: ${entry.reference}: ${cause}`);
+        return [];
+      }
+    });
+  if (faults.length > 0) {
+    throw new Error(`The pools have faults:\n${faults.join("\n")}`);
+  }
+  const ordinary = new Set(
+    selections
+      .filter(({ seasons }) => seasons.length === 0)
+      .map(({ reference }) => reference)
+  );
+  return selections.map((selection) => ({
+    ...selection,
+    isSeasonOnly: !ordinary.has(selection.reference),
+  }));
+}
