@@ -1,4 +1,5 @@
 import { gapBetween } from "./days";
+import type { Echoes } from "./echoes";
 import {
   belongTogether,
   DEVOTION_WORDS,
@@ -17,10 +18,13 @@ export const BROKEN_RULE = 10_000;
 const COST = {
   borrowedInSeason: 400,
   unrelatedPair: 20,
+  noEcho: 14,
   noCommonTheme: 10,
-  mainThemeNotShared: 4,
+  mainThemeNotShared: 6,
   offMonthTheme: 14,
-  offMonthName: 6,
+  offMonthName: 8,
+  /** The passage is what Today shows, so it leans hardest. */
+  passageLeaning: 3,
   eachAppearance: 9,
   closeReturn: 40,
   notOfTheHour: 12,
@@ -74,7 +78,8 @@ export function dayCost(selection: Selection, { day, role }: Slot): number {
   return (
     COST.borrowedInSeason *
       (seasonRank === -1 ? day.seasons.length : seasonRank) +
-    leaningCost(selection.themes, day.leaning) +
+    leaningCost(selection.themes, day.leaning) *
+      (role === "passage" ? COST.passageLeaning : 1) +
     (isForAnyHour ? COST.notOfTheHour : 0)
   );
 }
@@ -112,7 +117,11 @@ function wholeCost(devotion: Selection[], { day }: Slot): number {
 }
 
 /** How ill a text suits the other pieces of its devotion. */
-export function devotionCost(selection: Selection, slot: Slot): number {
+export function devotionCost(
+  selection: Selection,
+  slot: Slot,
+  echoes: Echoes
+): number {
   const devotion = [selection];
   let cost = 0;
   for (const { chosen, role } of slot.companions) {
@@ -121,6 +130,7 @@ export function devotionCost(selection: Selection, slot: Slot): number {
     }
     devotion.push(chosen);
     cost += pairCost(selection.themes, chosen.themes);
+    cost += COST.noEcho * (1 - (echoes.get(chosen)?.get(selection) ?? 0));
     const longerBy = selection.words - chosen.words;
     if (
       (slot.role === "quote" && role === "reading" && longerBy >= 0) ||

@@ -43,14 +43,14 @@ export const MONTH_THEMES: Theme[][] = [
   ["light"], // Light
   ["mercy", "forgiveness"], // Mercy
   ["word", "remembrance"], // Words
-  ["virtue"], // Perfection
+  ["virtue", "nobility"], // Perfection
   ["names", "praise"], // Names
   ["power", "steadfastness"], // Might
   ["trust", "tests"], // Will
   ["knowledge"], // Knowledge
   ["power", "protection"], // Power
-  ["speech"], // Speech
-  ["search"], // Questions
+  ["speech", "word"], // Speech
+  ["search", "knowledge"], // Questions
   ["nobility", "service"], // Honour
   ["power", "justice"], // Sovereignty
   ["eternity", "unity"], // Dominion

@@ -8,7 +8,7 @@ const SHARE_OF_SHORTER = 1 / 3;
 const MARKS = /[\p{M}’‘'\-‑]/gu;
 const WORD = /\p{L}+/gu;
 
-function wordsOf(piece: Piece): string[] {
+export function wordsOf(piece: Piece): string[] {
   const folded = textOf(piece).normalize("NFD").replace(MARKS, "");
   return folded.toLowerCase().match(WORD) ?? [];
 }

@@ -1,6 +1,7 @@
 import type { PlanSlot } from "@devotional/library";
 import { BROKEN_RULE, dayCost, devotionCost, repeatCost } from "./costs";
 import { DAY_COUNT, DAYS, type Day } from "./days";
+import { findEchoes } from "./echoes";
 import { GAPS } from "./rules";
 import { findSameTexts } from "./same-text";
 import type { Selection } from "./selections";
@@ -33,6 +34,7 @@ function inFillingOrder(slots: Slot[]): Slot[] {
 function createChooser({ edition, selections }: Stock) {
   const gaps = GAPS[edition];
   const sameTexts = findSameTexts(selections);
+  const echoes = findEchoes(selections);
   /** For each text, the slots that now show it or any of its words. */
   const rivals = new Map(selections.map((text) => [text, new Set<Slot>()]));
   /** Grows each time a choice breaks a rule, so that repairs cannot circle. */
@@ -49,7 +51,7 @@ function createChooser({ edition, selections }: Stock) {
       }
     }
     if (cost < limit) {
-      cost += devotionCost(selection, slot);
+      cost += devotionCost(selection, slot, echoes);
     }
     const struck = cost < BROKEN_RULE ? 0 : strikes.get(slot)?.get(selection);
     return cost + (struck ?? 0) * BROKEN_RULE;
