@@ -4,6 +4,13 @@ import { availableEdition } from "../sources/edition";
 import { buildContent } from "../test/build-content";
 import { runCommand } from "./run-command";
 
+// A reader such as `head` may stop before the year does.
+process.stdout.on("error", (error: NodeJS.ErrnoException) => {
+  if (error.code !== "EPIPE") {
+    throw error;
+  }
+});
+
 await runCommand(async () => {
   const year = parseYear(process.argv.slice(2).filter((word) => word !== "--"));
   const db = await buildContent(availableEdition(), [writePlan]);

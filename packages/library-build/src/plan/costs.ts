@@ -21,7 +21,7 @@ const COST = {
   noEcho: 14,
   noCommonTheme: 10,
   mainThemeNotShared: 6,
-  offMonthTheme: 14,
+  offMonthTheme: 20,
   offMonthName: 8,
   /** The passage is what Today shows, so it leans hardest. */
   passageLeaning: 3,

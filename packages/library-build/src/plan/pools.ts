@@ -96,12 +96,15 @@ export function parsePool(file: { name: string; text: string }): PoolEntry[] {
   return entries;
 }
 
-export function readPools(directory = POOLS_DIRECTORY): PoolEntry[] {
-  return readdirSync(directory, { recursive: true, encoding: "utf8" })
+export function readPools(): PoolEntry[] {
+  return readdirSync(POOLS_DIRECTORY, { recursive: true, encoding: "utf8" })
     .filter((name) => name.endsWith(".txt"))
     .map((name) => name.replaceAll("\\", "/"))
     .sort()
     .flatMap((name) =>
-      parsePool({ name, text: readFileSync(join(directory, name), "utf8") })
+      parsePool({
+        name,
+        text: readFileSync(join(POOLS_DIRECTORY, name), "utf8"),
+      })
     );
 }

@@ -58,7 +58,7 @@ export const MONTH_THEMES: Theme[][] = [
 ];
 
 /** The least share of a month's ordinary texts that touch its themes. */
-export const MONTH_LEAN = 0.4;
+export const MONTH_LEAN: Record<Edition, number> = { full: 0.5, starter: 0.25 };
 
 /** One of a devotion's pieces must share a theme with each of the others. */
 export const belongTogether = (pieces: { themes: Theme[] }[]): boolean =>

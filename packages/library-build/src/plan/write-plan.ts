@@ -2,14 +2,14 @@ import { PLAN_SCHEMA } from "@devotional/library";
 import type { Corpus } from "../corpus";
 import type { BuildStep } from "../steps";
 import { checkPlan } from "./check/check-plan";
-import { readPools } from "./pools";
+import { type PoolEntry, readPools } from "./pools";
 import { type Plan, schedule } from "./schedule";
 import { resolvePools } from "./selections";
 
 const FAULTS_SHOWN = 25;
 
 /** The year's plan for an edition. Throws if it breaks any rule. */
-export function makePlan(corpus: Corpus, pools = readPools()): Plan {
+export function makePlan(corpus: Corpus, pools: PoolEntry[]): Plan {
   const plan = schedule({
     edition: corpus.edition,
     selections: resolvePools(corpus, pools),
@@ -29,7 +29,7 @@ export function makePlan(corpus: Corpus, pools = readPools()): Plan {
 export const writePlan: BuildStep = (db, corpus) => {
   db.exec(PLAN_SCHEMA);
   const pieceIds = new Map<string, number>();
-  for (const [day, pieces] of makePlan(corpus)) {
+  for (const [day, pieces] of makePlan(corpus, readPools())) {
     for (const [slot, { piece }] of pieces) {
       const json = JSON.stringify(piece);
       const id = pieceIds.get(json) ?? pieceIds.size;

@@ -30,12 +30,14 @@ export function checkPlan(
 ): string[] {
   const days = showYears(plan, years);
   const distinctDays = [
-    ...new Map(days.map((day) => [`${day.key} ${day.seasons}`, day])).values(),
-  ];
+    ...new Map(
+      days.toReversed().map((day) => [`${day.key} ${day.seasons}`, day])
+    ).values(),
+  ].reverse();
   const context = { corpus, restrictionsOn: restrictionsIn(corpus, plan) };
   return [
     ...distinctDays.flatMap((day) => faultsOfDay(day, context)),
     ...findRepeats(days, GAPS[corpus.edition]),
-    ...(corpus.edition === "full" ? faultsOfTheme(distinctDays) : []),
+    ...faultsOfTheme(distinctDays, corpus.edition),
   ];
 }

@@ -1,9 +1,10 @@
+import type { Edition } from "@devotional/library";
 import { belongTogether, MONTH_LEAN, MONTH_THEMES } from "../rules";
 import { devotionsOf } from "./day-rules";
 import type { ShownDay } from "./shown-days";
 
 /** A season's texts are bound by the season, so only ordinary days are judged. */
-export function faultsOfTheme(days: ShownDay[]): string[] {
+export function faultsOfTheme(days: ShownDay[], edition: Edition): string[] {
   const ordinary = days.filter(({ seasons }) => seasons.length === 0);
   const strangers = ordinary.flatMap((day) =>
     devotionsOf(day)
@@ -20,7 +21,7 @@ export function faultsOfTheme(days: ShownDay[]): string[] {
     const leaningTexts = texts.filter(({ themes }) =>
       themes.some((theme) => leaning.includes(theme))
     );
-    return leaningTexts.length < texts.length * MONTH_LEAN
+    return leaningTexts.length < texts.length * MONTH_LEAN[edition]
       ? [
           `month ${month}: only ${leaningTexts.length} of ${texts.length} texts are on ${leaning.join(" or ")}`,
         ]

@@ -1,0 +1,79 @@
+import { describe, expect, it } from "vitest";
+import { loadCorpus } from "../sources/load-corpus";
+import { parsePool } from "./pools";
+import { resolvePools } from "./selections";
+
+const parse = (text: string) => parsePool({ name: "pool.txt", text });
+const resolve = (text: string) =>
+  resolvePools(loadCorpus("starter"), parse(text));
+
+describe("a pool file", () => {
+  it("gives each line its heading's tags, with the line's own theme first", () => {
+    const text =
+      "# A comment\r\n[quote love]\r\n  gleanings.5.2:1  mercy evening fast # why\r\n\r\n[reading]\r\ngleanings.6 light full";
+
+    expect(parse(text)).toEqual([
+      {
+        origin: "pool.txt:3",
+        reference: "gleanings.5.2:1",
+        roles: ["quote"],
+        themes: ["mercy", "love"],
+        seasons: ["fast"],
+        occasions: ["evening"],
+        editions: ["starter", "full"],
+      },
+      {
+        origin: "pool.txt:6",
+        reference: "gleanings.6",
+        roles: ["reading"],
+        themes: ["light"],
+        seasons: [],
+        occasions: ["morning", "evening"],
+        editions: ["full"],
+      },
+    ]);
+  });
+
+  it.each([
+    ["[quote]\ngleanings.5 mercey", 'pool.txt:2: unknown tag "mercey"'],
+    ["gleanings.5 mercy", "pool.txt:1: needs a role"],
+    ["gleanings.5 quote", "pool.txt:1: needs at least one theme"],
+  ])("names the line at fault in %j", (text, message) => {
+    expect(() => parse(text)).toThrow(message);
+  });
+});
+
+describe("resolving the pools", () => {
+  it("passes over absent books and the other edition's lines", () => {
+    const selections = resolve(
+      "[reading love]\nparis-talks.1\ngleanings.4 full\ngleanings.5.2"
+    );
+
+    expect(selections.map(({ reference }) => reference)).toEqual([
+      "gleanings.5.2",
+    ]);
+  });
+
+  it("reports every broken reference with its line", () => {
+    expect(() =>
+      resolve("[reading love]\ngleanings.999\ngleanings.5.2:99")
+    ).toThrow(/pool.txt:2: gleanings.999.*\n.*pool.txt:3: gleanings.5.2:99/);
+  });
+
+  it("leaves out the note printed with a prayer", () => {
+    const [prayer] = resolve("prayers-meditations.181 prayer praise");
+    const printed = loadCorpus("starter").section("prayers-meditations.181");
+
+    expect(printed?.paragraphs.map(({ kind }) => kind)).toContain("note");
+    expect(prayer?.piece.paragraphs.map(({ kind }) => kind)).toEqual([
+      "text",
+      "text",
+    ]);
+  });
+
+  it("refuses a text with a rubric inside it", () => {
+    expect(() => resolve("prayers-meditations.182 prayer praise")).toThrow(
+      "runs across the rubric"
+    );
+  });
+});
