@@ -26,7 +26,7 @@ const COST = {
   /** The passage is what Today shows, so it leans hardest. */
   passageLeaning: 3,
   eachAppearance: 9,
-  closeReturn: 40,
+  closeReturn: 80,
   notOfTheHour: 12,
   eachHundredWordsOverLong: 4,
 };
