@@ -1,0 +1,69 @@
+import { toBearing, toDegrees, toRadians } from "../angles";
+import {
+  across,
+  cross,
+  direction,
+  dot,
+  rotate,
+  scale,
+  type Vector3,
+} from "./vector";
+
+/** Which way is up and which is magnetic north, as unit vectors in the phone's axes. */
+export interface Attitude {
+  north: Vector3;
+  up: Vector3;
+}
+
+/** The heading passes from the top edge to the back between these elevations. */
+const TOP_EDGE_UNTIL = Math.sin(toRadians(60));
+const BACK_FROM = Math.sin(toRadians(75));
+/** A pointer within about 15° of the vertical swings wildly at the least wobble. */
+const LEAST_REACH = 0.25;
+
+/** Null when the field is missing or vertical, and so shows no north. */
+export function attitudeFrom({
+  up,
+  field,
+}: {
+  up: Vector3;
+  field: Vector3;
+}): Attitude | null {
+  const north = direction(across(field, up));
+  return north && { up, north };
+}
+
+export const rotateAttitude = (
+  { up, north }: Attitude,
+  turn: Vector3
+): Attitude => ({
+  up: rotate(up, turn),
+  north: rotate(north, turn),
+});
+
+export const swingNorth = (
+  { up, north }: Attitude,
+  radians: number
+): Attitude => ({
+  up,
+  north: rotate(north, scale(up, radians)),
+});
+
+/** How far north must swing, in radians, to lie along the field. */
+export const swingTowards = ({ up, north }: Attitude, field: Vector3) =>
+  Math.atan2(dot(cross(up, north), field), dot(north, field));
+
+/** The magnetic heading of the top edge or, as that is raised to the sky, of the back. */
+export function pointing({ up, north }: Attitude) {
+  // Tipping on past the vertical counts as raised, or the heading would flip there.
+  const raised = up[1] + Math.max(0, -up[2]) / 2;
+  const progress = (raised - TOP_EDGE_UNTIL) / (BACK_FROM - TOP_EDGE_UNTIL);
+  const back = Math.min(1, Math.max(0, progress));
+  const pointer: Vector3 = [0, 1 - back, -back];
+  const eastward = dot(pointer, cross(north, up));
+  const northward = dot(pointer, north);
+  return {
+    heading: toBearing(toDegrees(Math.atan2(eastward, northward))),
+    definite: Math.hypot(eastward, northward) >= LEAST_REACH,
+  };
+}
