@@ -3,7 +3,14 @@ import { describe, expect, it } from "vitest";
 import { addDays } from "../civil-date";
 import { SEEDED } from "../test/arbitraries";
 import { eventsOf } from "./day-events";
-import { calendarDay, calendarMonth, calendarYear, shiftMonth } from "./months";
+import {
+  calendarDay,
+  calendarMonth,
+  calendarYear,
+  isCalendarDate,
+  isCalendarYear,
+  shiftMonth,
+} from "./months";
 import { sheetHtml } from "./sheet-html";
 import { cautionFor, formatSpan, observancesOf } from "./wording";
 import { yearSheet } from "./year-sheet";
@@ -49,6 +56,22 @@ describe("moving by month", () => {
       }),
       SEEDED
     );
+  });
+});
+
+describe("what a link may ask for", () => {
+  it.each(["tomorrow", "2027-02-30", "1843-06-01", "1000-01-01", "9999-12-31"])(
+    "is not the day %s",
+    (text) => {
+      expect(isCalendarDate(text)).toBe(false);
+    }
+  );
+
+  it("is any day or year from 1 B.E. to 1000", () => {
+    expect(["1844-03-21", "2843-12-31"].every(isCalendarDate)).toBe(true);
+    expect(
+      [Number.NaN, 0, 1, 183.5, 1000, 1001].filter(isCalendarYear)
+    ).toEqual([1, 1000]);
   });
 });
 

@@ -5,6 +5,8 @@ export {
   type CalendarMonth,
   calendarDay,
   calendarMonth,
+  isCalendarDate,
+  isCalendarYear,
   shiftMonth,
 } from "./months";
 export { sheetHtml } from "./sheet-html";

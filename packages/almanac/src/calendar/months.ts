@@ -9,7 +9,7 @@ import {
   MONTH_OF_FASTING,
   toBadi,
 } from "../badi";
-import type { CivilDate } from "../civil-date";
+import { type CivilDate, civilYear, isCivilDate } from "../civil-date";
 import { type HolyDay, holyDayOn } from "../holy-days";
 import { monthOf } from "../names";
 
@@ -19,6 +19,18 @@ const MONTH_ORDER = [
   AYYAM_I_HA,
   MONTH_OF_FASTING,
 ];
+
+const LAST_YEAR = 1000;
+
+/** For what a link asks to see: the calendar shows the years 1 to 1000. */
+export const isCalendarYear = (year: number) =>
+  Number.isInteger(year) && year >= 1 && year <= LAST_YEAR;
+
+export const isCalendarDate = (text: string) =>
+  isCivilDate(text) &&
+  // A rough test first, since the astronomy is not meant for far centuries.
+  Math.abs(civilYear(text) - 2000) < LAST_YEAR &&
+  isCalendarYear(toBadi(text).year);
 
 export interface CalendarDay {
   badi: BadiDate;
