@@ -7,12 +7,12 @@ export const DEVOTION_WORDS = { min: 250, max: 900 };
 /** Every devotion holds words of one of Them. */
 export const MANIFESTATIONS = new Set(["Bahá’u’lláh", "The Báb"]);
 
-/** The fewest days from one appearance of a text to its next. */
+/** The fewest days from one appearance of a text to its next; 365 means once a year. */
 export type Gaps = Record<Role, number>;
 
 export const GAPS: Record<Edition, Gaps> = {
   full: { passage: 365, quote: 91, reading: 91, prayer: 46 },
-  starter: { passage: 91, quote: 46, reading: 46, prayer: 29 },
+  starter: { passage: 150, quote: 76, reading: 46, prayer: 27 },
 };
 
 const isQuoteOrReading = (role: Role) => role === "quote" || role === "reading";
@@ -58,7 +58,7 @@ export const MONTH_THEMES: Theme[][] = [
 ];
 
 /** The least share of a month's ordinary texts that touch its themes. */
-export const MONTH_LEAN: Record<Edition, number> = { full: 0.5, starter: 0.25 };
+export const MONTH_LEAN: Record<Edition, number> = { full: 0.4, starter: 0.2 };
 
 /** One of a devotion's pieces must share a theme with each of the others. */
 export const belongTogether = (pieces: { themes: Theme[] }[]): boolean =>
