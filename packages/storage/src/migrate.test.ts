@@ -25,7 +25,7 @@ describe("opening", () => {
     await expect(migrate(driver, ["create table a (x);"])).rejects.toThrow(
       NewerDatabaseError
     );
-    expect(driver.bytes()).toEqual(before);
+    expect(Buffer.compare(driver.bytes(), before)).toBe(0);
   });
 
   it("undoes a migration that fails, and resumes from it", async () => {

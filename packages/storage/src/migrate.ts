@@ -19,6 +19,10 @@ export async function migrate(
   if (applied > scripts.length) {
     throw new NewerDatabaseError();
   }
+  if (applied === 0) {
+    // A browser pays for each page that it reads, whatever the page's size.
+    await driver.exec("PRAGMA page_size = 32768");
+  }
   for (const [position, script] of scripts.entries()) {
     if (position >= applied) {
       // biome-ignore lint/performance/noAwaitInLoops: each migration builds on the last

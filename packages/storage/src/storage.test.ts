@@ -21,7 +21,7 @@ describe("settings", () => {
     const storage = await openTestStorage(sqlite);
     const before = storage.driver.bytes();
     expect(await readSettings(storage)).toEqual(DEFAULT_SETTINGS);
-    expect(storage.driver.bytes()).toEqual(before);
+    expect(Buffer.compare(storage.driver.bytes(), before)).toBe(0);
   });
 
   it("keeps both of two overlapping changes", async () => {

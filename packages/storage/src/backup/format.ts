@@ -79,17 +79,21 @@ export const backupSchema = z.object({
     })
   ),
   marks: z.array(
-    z.object({
-      id: key,
-      paragraphId: key,
-      kind: z.enum(MARK_KINDS),
-      colour: z.enum(MARK_COLOURS).nullable(),
-      noteText: text.nullable(),
-      citation: text,
-      openingWords: text,
-      createdAt: instant,
-      updatedAt: instant,
-    })
+    z
+      .object({
+        id: key,
+        paragraphId: key,
+        kind: z.enum(MARK_KINDS),
+        colour: z.enum(MARK_COLOURS).nullable(),
+        noteText: text.nullable(),
+        citation: text,
+        openingWords: text,
+        createdAt: instant,
+        updatedAt: instant,
+      })
+      .refine(({ kind, noteText }) => kind !== "note" || noteText, {
+        path: ["noteText"],
+      })
   ),
   positions: z.array(
     z.object({ bookId: key, paragraphId: key, updatedAt: instant })

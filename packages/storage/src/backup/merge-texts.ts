@@ -3,7 +3,7 @@ import { type Draft, EARLIER_VERSION, type Entry } from "../journal/entry";
 /** The same text always gets the same id, so restoring twice sets it aside once. */
 const setAside = <Text extends Draft>(text: Text, kind = ""): Text => ({
   ...text,
-  id: `${text.id}${EARLIER_VERSION}${kind}${text.updatedAt}`,
+  id: `${text.id}${EARLIER_VERSION}${kind}${Date.parse(text.updatedAt)}`,
 });
 
 /** Ours first when both are of one age. */

@@ -1,7 +1,7 @@
 import { describe, expect, it } from "vitest";
 import { exportJournal } from "../journal";
 import { backupOf, deviceWith, fileOf } from "../test/user-data";
-import { anEntry } from "../testing";
+import { aMark, anEntry } from "../testing";
 import { createBackup, readBackup } from ".";
 
 const device = await deviceWith({
@@ -61,6 +61,10 @@ describe("a file that cannot be restored", async () => {
       backupOf({
         entries: [anEntry(), { ...anEntry(), localDate: "2027-02-30" }],
       }),
+    ],
+    [
+      "is damaged: a value is missing or wrong at marks, item 1, noteText",
+      backupOf({ marks: [aMark({ kind: "note", noteText: null })] }),
     ],
     [
       "is damaged: a value is missing or wrong at entries, item 1, body",

@@ -40,7 +40,7 @@ describe("two texts of one entry", () => {
   ])("are both kept when the newer is %s", async (_, ours, theirs) => {
     expect(bodiesById((await merged(ours, theirs)).entries)).toEqual({
       one: "By the sea.",
-      [`one~${EARLIER}`]: "By the river.",
+      [`one~${Date.parse(EARLIER)}`]: "By the river.",
     });
   });
 
@@ -53,7 +53,7 @@ describe("two texts of one entry", () => {
     const drafts = [entry("By the lake.", "2027-02-01T00:00:00.000Z")];
     const result = await merged({ ...older, drafts }, newer);
     expect(bodiesById(result.drafts)).toEqual({
-      "one~draft-2027-02-01T00:00:00.000Z": "By the lake.",
+      "one~draft-1801440000000": "By the lake.",
     });
   });
 });
@@ -178,6 +178,6 @@ describe("the preview", () => {
         lessons: 0,
       },
     });
-    expect(device.driver.bytes()).toEqual(before);
+    expect(Buffer.compare(device.driver.bytes(), before)).toBe(0);
   });
 });

@@ -5,7 +5,7 @@ export {
   type EntrySummary,
   excerptOf,
   listEntries,
-  MAX_QUERY_LENGTH,
+  prepareSearch,
 } from "./list";
 export {
   createJournalWriter,

@@ -8,7 +8,7 @@ const PAGE_SIZE = 20;
 const EXCERPT_LENGTH = 240;
 const WORDS_BEFORE_MATCH = 4;
 /** A hundred words at most, well inside SQLite's limit on nested conditions. */
-export const MAX_QUERY_LENGTH = 200;
+const MAX_QUERY_LENGTH = 200;
 
 export interface EntrySummary {
   excerpt: string;
@@ -71,3 +71,12 @@ export async function listEntries(
     nextOffset: rows.length > PAGE_SIZE ? offset + PAGE_SIZE : null,
   };
 }
+
+/** Brings the entries into SQLite's cache, so that the first search is as quick as the rest. */
+export const prepareSearch = (storage: Storage): Promise<void> =>
+  storage.read(async (db) => {
+    await db.run(sql`PRAGMA cache_size = -32000`);
+    await db.run(
+      sql`select sum(length(${journalEntry.searchText})) from ${journalEntry}`
+    );
+  });
