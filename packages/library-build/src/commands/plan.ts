@@ -1,7 +1,7 @@
+import { buildContent } from "../database/build-content";
 import { parseYear, printYear } from "../plan/print-year";
 import { writePlan } from "../plan/write-plan";
 import { availableEdition } from "../sources/edition";
-import { buildContent } from "../test/build-content";
 import { runCommand } from "./run-command";
 
 // A reader such as `head` may stop before the year does.
