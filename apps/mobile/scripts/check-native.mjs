@@ -1,0 +1,206 @@
+// Generates both native projects, with no phone SDK, and checks what they declare.
+import assert from "node:assert/strict";
+import { execFileSync } from "node:child_process";
+import { cpSync, existsSync, readFileSync, rmSync } from "node:fs";
+import { createRequire } from "node:module";
+import { dirname, join } from "node:path";
+import { after, describe, it } from "node:test";
+import { fileURLToPath } from "node:url";
+
+const require = createRequire(import.meta.url);
+const { AndroidConfig } = require("expo/config-plugins");
+const plist = require("@expo/plist").default;
+
+const APP = fileURLToPath(new URL("..", import.meta.url));
+const EXPO = dirname(require.resolve("expo/package.json"));
+const SCRATCH = join(APP, ".expo/native-check");
+const INPUTS = [
+  "app.config.ts",
+  "package.json",
+  "plugins",
+  "modules",
+  "assets/images",
+  "src/widgets/identity.json",
+];
+const ANDROID = "android/app/src/main";
+const IOS = "ios/DevotionalJournal";
+
+const run = (cwd, args, env = {}) =>
+  execFileSync(process.execPath, args, {
+    cwd,
+    encoding: "utf8",
+    env: {
+      ...process.env,
+      CI: "1",
+      EXPO_NO_GIT_STATUS: "1",
+      EXPO_NO_TELEMETRY: "1",
+      EXPO_OFFLINE: "1",
+      ...env,
+    },
+  });
+
+/** In a copy, so that a developer's own native projects are left alone. */
+async function prebuild(variant) {
+  const root = join(SCRATCH, variant);
+  rmSync(root, { recursive: true, force: true });
+  for (const input of INPUTS) {
+    cpSync(join(APP, input), join(root, input), { recursive: true });
+  }
+  run(
+    root,
+    [
+      join(EXPO, "bin/cli"),
+      "prebuild",
+      "--no-install",
+      "--template",
+      join(EXPO, "template.tgz"),
+    ],
+    { APP_VARIANT: variant }
+  );
+  const { manifest } = await AndroidConfig.Manifest.readAndroidManifestAsync(
+    join(root, ANDROID, "AndroidManifest.xml")
+  );
+  const permissions = (isRemoved) =>
+    manifest["uses-permission"]
+      .filter(({ $ }) => ($["tools:node"] === "remove") === isRemoved)
+      .map(({ $ }) => $["android:name"].replace("android.permission.", ""))
+      .sort();
+  return {
+    root,
+    application: manifest.application[0],
+    asked: permissions(false),
+    removed: permissions(true),
+    read: (path) => readFileSync(join(root, path), "utf8"),
+  };
+}
+
+const release = await prebuild("release");
+const development = await prebuild("development");
+after(() => rmSync(SCRATCH, { recursive: true }));
+
+describe("the Android release", () => {
+  it("asks only for what the app uses", () => {
+    assert.deepEqual(release.asked, [
+      "ACCESS_COARSE_LOCATION",
+      "HIGH_SAMPLING_RATE_SENSORS",
+      "USE_BIOMETRIC",
+      "USE_FINGERPRINT",
+      "VIBRATE",
+    ]);
+  });
+
+  it("strips the network, push and precise or background location from every library", () => {
+    for (const name of [
+      "INTERNET",
+      "ACCESS_FINE_LOCATION",
+      "ACCESS_BACKGROUND_LOCATION",
+      "com.google.android.c2dm.permission.RECEIVE",
+    ]) {
+      assert.ok(release.removed.includes(name), name);
+    }
+  });
+
+  it("keeps its files out of cloud backups", () => {
+    const { $ } = release.application;
+    assert.equal($["android:allowBackup"], "false");
+    assert.equal(
+      $["android:dataExtractionRules"],
+      "@xml/data_extraction_rules"
+    );
+    const [cloud] = release
+      .read(`${ANDROID}/res/xml/data_extraction_rules.xml`)
+      .split("</cloud-backup>");
+    assert.ok(cloud.includes('<exclude domain="file" path="." />'));
+    assert.ok(!cloud.includes("<include"));
+  });
+
+  it("has a widget that updates by itself, and its typeface", () => {
+    assert.ok(
+      release.application.receiver.some(({ $ }) =>
+        $["android:name"].endsWith(".TodayWidget")
+      )
+    );
+    assert.ok(
+      release
+        .read(`${ANDROID}/res/xml/widgetprovider_todaywidget.xml`)
+        .includes('updatePeriodMillis="1800000"')
+    );
+    assert.ok(
+      existsSync(
+        join(
+          release.root,
+          ANDROID,
+          "assets/fonts/GentiumBookPlus_400Regular.ttf"
+        )
+      )
+    );
+  });
+});
+
+describe("the Android development build", () => {
+  it("differs only in reaching the network", () => {
+    assert.deepEqual(development.asked, [...release.asked, "INTERNET"].sort());
+  });
+});
+
+describe("the iOS release", () => {
+  const info = plist.parse(release.read(`${IOS}/Info.plist`));
+
+  it("is entitled to the widgets' app group, and not to push", () => {
+    for (const file of [
+      `${IOS}/DevotionalJournal.entitlements`,
+      "ios/ExpoWidgetsTarget/ExpoWidgetsTarget.entitlements",
+    ]) {
+      assert.deepEqual(Object.keys(plist.parse(release.read(file))), [
+        "com.apple.security.application-groups",
+      ]);
+    }
+  });
+
+  it("does nothing in the background", () => {
+    assert.equal(info.UIBackgroundModes, undefined);
+    assert.equal(info.NSSupportsLiveActivities, undefined);
+  });
+
+  it("explains three permissions, each in its own words", () => {
+    const keys = Object.keys(info).filter((key) =>
+      key.endsWith("UsageDescription")
+    );
+    assert.deepEqual(keys.sort(), [
+      "NSFaceIDUsageDescription",
+      "NSLocationWhenInUseUsageDescription",
+      "NSMotionUsageDescription",
+    ]);
+    for (const key of keys) {
+      assert.ok(!info[key].includes("$(PRODUCT_NAME)"), key);
+    }
+  });
+
+  it("has a widget for the Home Screen and the Lock Screen", () => {
+    const widget = release.read("ios/ExpoWidgetsTarget/TodayWidget.swift");
+    assert.ok(widget.includes(".systemMedium"));
+    assert.ok(widget.includes(".accessoryRectangular"));
+    assert.ok(
+      release
+        .read(`${IOS}.xcodeproj/project.pbxproj`)
+        .includes("ExpoWidgetsTarget.appex")
+    );
+  });
+
+  it("links the module that keeps user data out of iCloud", () => {
+    const { modules } = JSON.parse(
+      run(APP, [
+        join(EXPO, "bin/autolinking"),
+        "resolve",
+        "--platform",
+        "apple",
+        "--json",
+      ])
+    );
+    assert.ok(
+      modules.some(({ appDelegateSubscribers }) =>
+        appDelegateSubscribers?.includes("BackupExclusionSubscriber")
+      )
+    );
+  });
+});

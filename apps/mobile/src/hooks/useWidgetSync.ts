@@ -1,0 +1,53 @@
+import type { CivilDate } from "@devotional/almanac";
+import {
+  type WidgetQuote,
+  widgetDates,
+  widgetEntries,
+} from "@devotional/practice/widget";
+import { type QueryClient, useQueryClient } from "@tanstack/react-query";
+import { useAtomValue } from "jotai";
+import { useCallback, useEffect, useRef } from "react";
+import { dayPlanQuery } from "@/lib/db/day-plan";
+import { writeWidgets } from "@/lib/device/widget-store/write-widgets";
+import { todayAtom, zoneAtom } from "@/lib/store/moment";
+import { logsAtom } from "@/lib/store/user-data";
+import { useForeground } from "./useForeground";
+
+async function readQuote(
+  client: QueryClient,
+  date: CivilDate
+): Promise<WidgetQuote> {
+  const { passage } = await client.fetchQuery(dayPlanQuery(date));
+  const { author, citation, isExcerpt, paragraphs } = passage;
+  return {
+    date,
+    quote: paragraphs.map(({ text }) => text).join("\n"),
+    source: `${author}, ${citation}${isExcerpt ? " (excerpt)" : ""}`,
+  };
+}
+
+/** Rewrites the widgets at launch, on each return, and whenever the date or the logs change. */
+export function useWidgetSync(): void {
+  const client = useQueryClient();
+  const logs = useAtomValue(logsAtom);
+  const today = useAtomValue(todayAtom);
+  const zone = useAtomValue(zoneAtom);
+  const queue = useRef(Promise.resolve());
+
+  const sync = useCallback(() => {
+    // In turn, so that an earlier streak never overwrites a later one.
+    queue.current = queue.current
+      .then(async () => {
+        const quotes = await Promise.all(
+          widgetDates(today).map((date) => readQuote(client, date))
+        );
+        await writeWidgets(widgetEntries({ logs, quotes, zone }));
+      })
+      .catch((error: unknown) =>
+        console.warn("The widgets were not updated", error)
+      );
+  }, [client, logs, today, zone]);
+
+  useEffect(sync, [sync]);
+  useForeground(sync);
+}

@@ -1,0 +1,121 @@
+import { execFileSync } from "node:child_process";
+import { readFileSync } from "node:fs";
+import { dirname, join } from "node:path";
+import { createContext, runInContext } from "node:vm";
+import { buildWidgetTree } from "react-native-android-widget/src/api/build-widget-tree";
+import { androidWidget } from "./android-widget";
+import { IosWidget } from "./IosWidget";
+import { palette } from "./identity.json";
+import { iosTimeline } from "./ios-timeline";
+
+const ENTRY = {
+  date: "2027-02-10",
+  startsAt: Date.parse("2027-02-10T00:00Z"),
+  badiDate: "5 Mulk",
+  streak: 5,
+  quote:
+    "A garden is watered a little each morning, and again in the cool of the evening, until it flowers.",
+  source: "A Gardener, The Garden, IV",
+};
+const DATE_AND_STREAK = ["5 Mulk", "Streak: 5 days"];
+const EVERYTHING = [...DATE_AND_STREAK, ENTRY.quote, ENTRY.source];
+
+const textsOf = (tree) =>
+  [...JSON.stringify(tree).matchAll(/"text":("[^"]*")/g)].map(([, text]) =>
+    JSON.parse(text)
+  );
+
+describe("the iOS widget, in expo-widgets' own runtime", () => {
+  const runtime = createContext({});
+
+  beforeAll(() => {
+    const root = dirname(require.resolve("expo-widgets/package.json"));
+    execFileSync(process.execPath, [join(root, "scripts/build-bundle.mjs")], {
+      env: {
+        ...process.env,
+        EXPO_NO_TELEMETRY: "1",
+        EXPO_OFFLINE: "1",
+        NODE_ENV: "production",
+      },
+    });
+    runInContext(
+      readFileSync(join(root, "bundle/build/ExpoWidgets.bundle"), "utf8"),
+      runtime
+    );
+    runInContext(`__expoWidgetLayout = (${IosWidget})`, runtime);
+  });
+
+  const [{ props: full }] = iosTimeline([ENTRY], 390);
+  const render = (props, widgetFamily, colorScheme = "light") =>
+    runtime.__expoWidgetRender(props, { widgetFamily, colorScheme });
+
+  it.each([
+    ["systemLarge", EVERYTHING],
+    ["systemMedium", EVERYTHING],
+    ["systemSmall", DATE_AND_STREAK],
+    ["accessoryRectangular", DATE_AND_STREAK],
+    ["accessoryInline", [DATE_AND_STREAK.join(" · ")]],
+  ])(
+    "shows at %s the whole quote with its source, or neither",
+    (family, texts) => {
+      const tree = render(full, family);
+      expect(textsOf(tree)).toEqual(texts);
+      expect(tree.props.modifiers.map(({ $type }) => $type)).toEqual(
+        expect.arrayContaining(["containerBackground", "widgetURL"])
+      );
+    }
+  );
+
+  it("follows the dark scheme", () => {
+    const tree = JSON.stringify(render(full, "systemMedium", "dark"));
+    expect(tree).toContain(palette.dark.page);
+    expect(tree).not.toContain(palette.light.page);
+  });
+
+  it("asks for the app to be opened before anything is written", () => {
+    expect(textsOf(render({}, "systemMedium"))).toEqual([
+      "Open the app to begin",
+    ]);
+  });
+
+  it("is given no null, which the app group's store cannot hold", () => {
+    expect(JSON.stringify(full)).not.toContain("null");
+    expect(JSON.parse(JSON.stringify(full))).toStrictEqual(full);
+  });
+});
+
+describe("the Android widget", () => {
+  const WIDE = { width: 320, height: 160 };
+
+  it.each([
+    [ENTRY, WIDE, EVERYTHING],
+    [ENTRY, { width: 110, height: 110 }, DATE_AND_STREAK],
+    [undefined, WIDE, ["Devotional Journal", "Open the app to begin"]],
+  ])(
+    "shows the whole quote with its source, or neither (%#)",
+    (entry, size, texts) => {
+      for (const [scheme, element] of Object.entries(
+        androidWidget(entry, size)
+      )) {
+        const tree = buildWidgetTree(element);
+        expect(textsOf(tree)).toEqual(texts);
+        expect(tree.props).toMatchObject({
+          backgroundColor: palette[scheme].page,
+          clickActionData: { uri: "devotional:///" },
+        });
+      }
+    }
+  );
+});
+
+it("gives widgets the theme's own colours", () => {
+  const [, light, dark] = readFileSync(
+    join(process.cwd(), "src/global.css"),
+    "utf8"
+  ).split("@variant");
+  for (const [scheme, css] of Object.entries({ light, dark })) {
+    for (const [token, colour] of Object.entries(palette[scheme])) {
+      expect(css).toContain(`--color-${token}: ${colour};`);
+    }
+  }
+});
