@@ -1,7 +1,7 @@
 const { existsSync, readFileSync } = require("node:fs");
 const { join } = require("node:path");
 
-const MANIFEST = join(import.meta.dirname, "../assets/library/manifest.json");
+const MANIFEST = join(module.path, "../assets/library/manifest.json");
 
 /** Throws unless the built library is the full edition. */
 function refuseStarter(manifest = MANIFEST) {

@@ -37,6 +37,8 @@ async function open() {
       capi.SQLITE_DESERIALIZE_READONLY
     )
   );
+  // The file is in memory already, so a large page cache would only copy it.
+  db.exec("pragma cache_size = -2000");
   return db;
 }
 

@@ -14,7 +14,7 @@ const ENTRY = {
   badiDate: "5 Mulk",
   streak: 5,
   quote:
-    "A garden is watered a little each morning, and again in the cool of the evening, until it flowers.",
+    "A garden is watered a little each morning, and again in the cool of the evening, through the dry weeks and the mild, until it flowers.",
   source: "A Gardener, The Garden, IV",
 };
 const DATE_AND_STREAK = ["5 Mulk", "Streak: 5 days"];

@@ -1,0 +1,6 @@
+import { useWidgetSync } from "@/hooks/useWidgetSync";
+
+export function WidgetSync() {
+  useWidgetSync();
+  return null;
+}
