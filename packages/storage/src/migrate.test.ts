@@ -63,5 +63,5 @@ describe("the bundled migrations", () => {
       await import("./schema")
     );
     expect(await kit.generateSQLiteMigration(migrated, declared)).toEqual([]);
-  }, 60_000);
+  });
 });

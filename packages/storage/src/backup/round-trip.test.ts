@@ -91,50 +91,42 @@ const textsOf = ({ entries, drafts, marks }) => [
 ];
 
 describe("any user data", () => {
-  it(
-    "arrives whole on a fresh install",
-    () =>
-      fc.assert(
-        fc.asyncProperty(userData, async (data) => {
-          const fresh = await openTestStorage(sqlite);
-          await restore(fresh, await createBackup(await deviceWith(data)));
-          const arrived = await contentsOf(fresh);
-          const { settings, ...records } = data;
-          expect(arrived.settings).toMatchObject(settings);
-          for (const [kind, given] of Object.entries(records)) {
-            expect(new Set(arrived[kind])).toEqual(new Set(given));
-          }
-        }),
-        RUNS
-      ),
-    60_000
-  );
+  it("arrives whole on a fresh install", () =>
+    fc.assert(
+      fc.asyncProperty(userData, async (data) => {
+        const fresh = await openTestStorage(sqlite);
+        await restore(fresh, await createBackup(await deviceWith(data)));
+        const arrived = await contentsOf(fresh);
+        const { settings, ...records } = data;
+        expect(arrived.settings).toMatchObject(settings);
+        for (const [kind, given] of Object.entries(records)) {
+          expect(new Set(arrived[kind])).toEqual(new Set(given));
+        }
+      }),
+      RUNS
+    ));
 
-  it(
-    "merges with any other, losing no text, and only once",
-    () =>
-      fc.assert(
-        fc.asyncProperty(userData, userData, async (ours, theirs) => {
-          const device = await deviceWith(ours);
-          const text = await createBackup(await deviceWith(theirs));
-          await restore(device, text);
-          const merged = await recordsOf(device);
-          for (const written of [...textsOf(ours), ...textsOf(theirs)]) {
-            expect(textsOf(merged)).toContainEqual(
-              expect.stringContaining(written)
-            );
-          }
-
-          const { counts } = await previewRestore(
-            device,
-            await readBackup(fileOf(text))
+  it("merges with any other, losing no text, and only once", () =>
+    fc.assert(
+      fc.asyncProperty(userData, userData, async (ours, theirs) => {
+        const device = await deviceWith(ours);
+        const text = await createBackup(await deviceWith(theirs));
+        await restore(device, text);
+        const merged = await recordsOf(device);
+        for (const written of [...textsOf(ours), ...textsOf(theirs)]) {
+          expect(textsOf(merged)).toContainEqual(
+            expect.stringContaining(written)
           );
-          expect(Object.values(counts).filter(Boolean)).toEqual([]);
-          await restore(device, text);
-          expect(await recordsOf(device)).toEqual(merged);
-        }),
-        RUNS
-      ),
-    60_000
-  );
+        }
+
+        const { counts } = await previewRestore(
+          device,
+          await readBackup(fileOf(text))
+        );
+        expect(Object.values(counts).filter(Boolean)).toEqual([]);
+        await restore(device, text);
+        expect(await recordsOf(device)).toEqual(merged);
+      }),
+      RUNS
+    ));
 });
