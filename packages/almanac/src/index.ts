@@ -31,4 +31,5 @@ export {
   sunTimes,
   TEHRAN,
 } from "./sun";
+export { sunPosition } from "./sun-position";
 export { type Clock, clockIn, fixedZone, instantAt, isKnownZone } from "./zone";

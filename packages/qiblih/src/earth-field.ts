@@ -1,6 +1,6 @@
 /// <reference path="./magvar.d.ts" />
 import { MODEL_EPOCH, MODEL_VALID_UNTIL, magneticField } from "magvar";
-import { toRadians } from "./angles";
+import { toRadians, wholeBearing } from "./angles";
 import { assertOnEarth, type Coordinates } from "./coordinates";
 
 export interface EarthField {
@@ -43,3 +43,12 @@ export function earthField({
 /** Near the magnetic poles too little of the field is horizontal to steer by. */
 export const isTooWeak = ({ inclination, intensity }: EarthField) =>
   intensity * Math.cos(toRadians(inclination)) < WEAKEST_HORIZONTAL;
+
+/** The whole degrees to set on a compass that knows nothing of declination. */
+export const magneticBearing = ({
+  bearing,
+  field,
+}: {
+  bearing: number;
+  field: EarthField;
+}) => wholeBearing(bearing - field.declination);

@@ -1,7 +1,12 @@
 export { toRadians, turnBetween, wholeBearing } from "./angles";
 export { compassPointOf } from "./compass-points";
 export type { Coordinates } from "./coordinates";
-export { type EarthField, earthField, isTooWeak } from "./earth-field";
+export {
+  type EarthField,
+  earthField,
+  isTooWeak,
+  magneticBearing,
+} from "./earth-field";
 export { QIBLIH, qiblihFrom, type Way, wayFrom } from "./geometry";
 export { createGuide, type Guidance, isSameAdvice } from "./guidance";
 export {
