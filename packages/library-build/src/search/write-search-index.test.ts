@@ -1,3 +1,4 @@
+import { citationOf } from "@devotional/library";
 import {
   matchDepth,
   parseQuery,
@@ -93,6 +94,17 @@ describe.for(["starter", "full"])("searching the %s edition", (edition) => {
       expect(kinds.join("")).toMatch(/^s+c+$/);
     }
   );
+
+  inFull("never credits an editor's note to the section's author", async () => {
+    const corpus = loadCorpus(edition);
+    const notes = (await search("obligatory prayers")).hits.filter(
+      (hit) => corpus.paragraph(hit.paragraphId).kind === "note"
+    );
+    expect(notes.length).toBeGreaterThan(0);
+    expect(notes.filter((hit) => hit.author !== null)).toEqual([]);
+    const prayer = corpus.section("prayers.obligatory-1");
+    expect(citationOf(prayer, prayer.paragraphs[0])).toBe(prayer.citation);
+  });
 
   inFull("finds a Tablet or a book by its title", async () => {
     expect(await ids("paris talks")).toContain("paris-talks.1.1");

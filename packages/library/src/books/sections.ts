@@ -80,3 +80,10 @@ export async function keepPresentParagraphs(
   );
   return new Set(rows.map(({ id }) => id));
 }
+
+/** Names the author only beside the author's own words, never an editor's note or a heading. */
+export const citationOf = (
+  { author, citation }: Pick<Section, "author" | "citation">,
+  { kind }: Paragraph
+): string =>
+  kind === "text" || kind === "verse" ? `${author}, ${citation}` : citation;

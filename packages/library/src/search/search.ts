@@ -8,7 +8,8 @@ import {
 } from "./query";
 
 export interface Hit {
-  author: string;
+  /** Null for titles and editors' notes, which are not the author's words. */
+  author: string | null;
   bookTitle: string;
   paragraphId: string;
   sectionTitle: string;
@@ -73,7 +74,9 @@ async function findRows(
 
 const readHits = (db: ContentDatabase, rows: number[]) =>
   db.all<Hit>(
-    `select p.id as paragraphId, s.author, b.title as bookTitle, s.title as sectionTitle,
+    `select p.id as paragraphId, b.title as bookTitle, s.title as sectionTitle,
+       iif(p.kind in ('text', 'verse') and hit.value / ${STANDING_STRIDE}
+         not in (${STANDING.bookTitle}, ${STANDING.sectionTitle}), s.author, null) as author,
        case hit.value / ${STANDING_STRIDE}
          when ${STANDING.bookTitle} then b.title || ' · ' || b.author
          when ${STANDING.sectionTitle} then concat_ws(' · ', s.title, s.subtitle)
