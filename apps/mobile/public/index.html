@@ -1,0 +1,40 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8">
+    <meta content="width=device-width, initial-scale=1" name="viewport">
+    <link href="data:," rel="icon">
+    <title>%WEB_TITLE%</title>
+    <script>
+    "use strict";
+    // The theme is applied before the first paint, so a dark room sees no flash.
+    const theme =
+      localStorage.getItem("theme") ??
+      (matchMedia("(prefers-color-scheme: dark)").matches ? "dark" : "light");
+    document.documentElement.classList.add(theme);
+    </script>
+    <style>
+    html,
+    body,
+    #root {
+      height: 100%;
+    }
+    html {
+      background: var(--color-page);
+    }
+    html.dark {
+      color-scheme: dark;
+    }
+    body {
+      overflow: hidden;
+    }
+    #root {
+      display: flex;
+    }
+    </style>
+  </head>
+  <body>
+    <noscript>Devotional Journal needs JavaScript.</noscript>
+    <div id="root"></div>
+  </body>
+</html>

@@ -1,0 +1,52 @@
+import { searchCities } from "@devotional/library";
+import { keepPreviousData, useQuery } from "@tanstack/react-query";
+import MapPinOff from "lucide-react-native/icons/map-pin-off";
+import { useState } from "react";
+import { Group } from "@/components/ui/card";
+import { EmptyState } from "@/components/ui/empty-state";
+import { QueryState } from "@/components/ui/query-state";
+import { Row } from "@/components/ui/row";
+import { SearchField } from "@/components/ui/search-field";
+import { content } from "@/lib/db/content";
+import { type PlaceSettings, settingsFor } from "@/lib/place";
+
+export function CitySearch({
+  onChoose,
+}: {
+  onChoose: (place: PlaceSettings) => void;
+}) {
+  const [text, setText] = useState("");
+  const query = useQuery({
+    queryKey: ["cities", text],
+    queryFn: () => searchCities(content, text),
+    placeholderData: keepPreviousData,
+  });
+  return (
+    <>
+      <SearchField label="Search cities" onChangeText={setText} value={text} />
+      <QueryState query={query} what="the city list">
+        {(cities) =>
+          cities.length === 0 ? (
+            <EmptyState
+              icon={MapPinOff}
+              message="The list holds places of 15,000 people or more. Try a larger town nearby, or enter coordinates."
+              title="No such city"
+            />
+          ) : (
+            <Group>
+              {cities.map((city) => (
+                <Row
+                  caption={city.detail}
+                  key={city.id}
+                  onPress={() => onChoose(settingsFor("manual", city))}
+                  title={city.name}
+                  trailing={null}
+                />
+              ))}
+            </Group>
+          )
+        }
+      </QueryState>
+    </>
+  );
+}

@@ -1,0 +1,67 @@
+import AppWindow from "lucide-react-native/icons/app-window";
+import CircleAlert from "lucide-react-native/icons/circle-alert";
+import { Button } from "@/components/ui/button";
+import { confirm } from "@/components/ui/confirm";
+import { EmptyState } from "@/components/ui/empty-state";
+import { Page, PageScroll } from "@/components/ui/page";
+import type { StartUpProblem } from "@/hooks/useStartUp";
+
+const NOTICES = {
+  "open-elsewhere": {
+    icon: AppWindow,
+    title: "The app is open in another tab",
+    message: "Close that tab, and this one will open by itself.",
+  },
+  "newer-data": {
+    icon: CircleAlert,
+    title: "This app needs updating",
+    message:
+      "Your journal and devotions were saved by a newer version. They are untouched, and will open once you update.",
+  },
+  unreadable: {
+    icon: CircleAlert,
+    title: "Your saved data would not open",
+    message:
+      "Nothing has been deleted. Check that this device has free space and try again. If the file is damaged, you can set it aside and restore a backup.",
+  },
+};
+
+interface Props {
+  onStart: (options: { afresh: boolean }) => void;
+  problem: StartUpProblem;
+}
+
+export function StartUpNotice({ problem, onStart }: Props) {
+  const startAfresh = async () => {
+    const isSure = await confirm({
+      title: "Set the old data aside?",
+      message:
+        "The file is kept on this device, and the app starts empty. You can then restore a backup from Settings.",
+      action: "Set aside",
+    });
+    if (isSure) {
+      onStart({ afresh: true });
+    }
+  };
+  return (
+    <Page>
+      <PageScroll>
+        <EmptyState {...NOTICES[problem]} level={1}>
+          {problem === "unreadable" && (
+            <>
+              <Button
+                label="Try again"
+                onPress={() => onStart({ afresh: false })}
+              />
+              <Button
+                label="Set it aside and restore"
+                onPress={startAfresh}
+                variant="plain"
+              />
+            </>
+          )}
+        </EmptyState>
+      </PageScroll>
+    </Page>
+  );
+}

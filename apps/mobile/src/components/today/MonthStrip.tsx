@@ -1,0 +1,62 @@
+import { type CivilDate, monthOf, toBadi } from "@devotional/almanac";
+import { monthOfPractice, type PracticeDay } from "@devotional/practice";
+import { useAtomValue } from "jotai";
+import { useMemo } from "react";
+import { View } from "react-native";
+import { Card } from "@/components/ui/card";
+import { Text } from "@/components/ui/text";
+import { countDays } from "@/lib/count-days";
+import { logsAtom } from "@/lib/store/user-data";
+import { cn } from "@/lib/theme/cn";
+
+/** A kept day fills half of its bead and a full day all of it, dusk over dawn. */
+function Bead({ state }: Pick<PracticeDay, "state">) {
+  return (
+    <View
+      className={cn(
+        "h-6 w-2.5 overflow-hidden rounded-full",
+        state === "open" ? "bg-hairline" : "border border-dawn",
+        state === "full" && "border-0"
+      )}
+    >
+      <View className={cn("flex-1", state === "full" && "bg-dusk")} />
+      <View className={cn("flex-1", state !== "open" && "bg-dawn")} />
+    </View>
+  );
+}
+
+export function MonthStrip({ today }: { today: CivilDate }) {
+  const logs = useAtomValue(logsAtom);
+  const { days, totalKept } = useMemo(
+    () => monthOfPractice({ logs, today }),
+    [logs, today]
+  );
+  const { name, meaning } = monthOf(toBadi(today).month);
+  const kept = days.filter(({ state }) => state !== "open");
+  const full = kept.filter(({ state }) => state === "full");
+  return (
+    <Card className="gap-3">
+      <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
+        <Text className="font-medium" tone="ink" variant="caption">
+          {name} · {meaning}
+        </Text>
+        <Text variant="caption">{countDays(totalKept)} kept in all</Text>
+      </View>
+      <View
+        accessible
+        aria-label={`${name}: ${countDays(kept.length)} kept, ${full.length} full`}
+        className="flex-row"
+        role="img"
+      >
+        {days.map(({ date, state }) => (
+          <View className="w-1/19 items-center gap-1" key={date}>
+            <Bead state={state} />
+            <View
+              className={cn("size-1 rounded-full", date === today && "bg-ink")}
+            />
+          </View>
+        ))}
+      </View>
+    </Card>
+  );
+}

@@ -1,0 +1,5 @@
+import type { ReactNode } from "react";
+
+/** A browser makes room for its keyboard by itself. */
+export const AboveKeyboard = ({ children }: { children: ReactNode }) =>
+  children;

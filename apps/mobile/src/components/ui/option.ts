@@ -1,0 +1,4 @@
+export interface Option<Value> {
+  label: string;
+  value: Value;
+}

@@ -1,0 +1,51 @@
+import type { LucideIcon } from "lucide-react-native";
+import type { Ref } from "react";
+import { TextInput, type TextInputProps, View } from "react-native";
+import { cn } from "@/lib/theme/cn";
+import { useColor } from "@/lib/theme/colors";
+import { Icon } from "./icon";
+import { Text } from "./text";
+
+interface Props extends TextInputProps {
+  error?: string;
+  /** With an icon, as in a search field, the label is spoken but not shown. */
+  icon?: LucideIcon;
+  label: string;
+  ref?: Ref<TextInput>;
+}
+
+export function TextField({ label, icon, error, className, ...rest }: Props) {
+  return (
+    <View className="gap-1.5">
+      {icon ? null : (
+        <Text className="font-medium" tone="ink" variant="caption">
+          {label}
+        </Text>
+      )}
+      <View className="justify-center">
+        <TextInput
+          aria-label={label}
+          className={cn(
+            // A line height would push iOS's single-line text off centre.
+            "min-h-12 rounded-control border bg-surface px-3 py-2.5 font-regular text-[1rem] text-ink",
+            error ? "border-danger" : "border-edge",
+            icon && "pl-11",
+            className
+          )}
+          placeholderTextColor={useColor("ink-soft")}
+          {...rest}
+        />
+        {icon ? (
+          <View className="pointer-events-none absolute left-3.5">
+            <Icon icon={icon} />
+          </View>
+        ) : null}
+      </View>
+      {error ? (
+        <Text aria-live="polite" role="alert" tone="danger" variant="caption">
+          {error}
+        </Text>
+      ) : null}
+    </View>
+  );
+}

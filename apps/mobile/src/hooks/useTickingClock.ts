@@ -1,0 +1,20 @@
+import { useAtom } from "jotai";
+import { useEffect } from "react";
+import { readMoment } from "@/lib/device/clock";
+import { momentAtom } from "@/lib/store/moment";
+import { useForeground } from "./useForeground";
+
+const MINUTE_MS = 60_000;
+
+/** Ticks on the minute, which is where midnight and every shown time fall. */
+export function useTickingClock(): void {
+  const [moment, setMoment] = useAtom(momentAtom);
+  useForeground(() => setMoment(readMoment()));
+  useEffect(() => {
+    const timer = setTimeout(
+      () => setMoment(readMoment()),
+      MINUTE_MS - (moment.instant.getTime() % MINUTE_MS)
+    );
+    return () => clearTimeout(timer);
+  }, [moment, setMoment]);
+}

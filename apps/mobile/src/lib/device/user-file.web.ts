@@ -1,0 +1,30 @@
+import { now } from "./clock";
+
+const LOCK = "user-database";
+const NAME_KEY = "user-database-name";
+/** A reload holds the lock for a moment, and is not another tab. */
+const BUSY_AFTER_MS = 500;
+
+let claim: Promise<void> | undefined;
+
+/** Only one tab can have the file open; the next waits until that one closes. */
+export async function claimUserFile(onBusy: () => void): Promise<string> {
+  claim ??= new Promise((granted, failed) => {
+    const timer = setTimeout(onBusy, BUSY_AFTER_MS);
+    navigator.locks
+      .request(LOCK, () => {
+        clearTimeout(timer);
+        granted();
+        return new Promise<never>(() => undefined);
+      })
+      .catch(failed);
+  });
+  await claim;
+  return localStorage.getItem(NAME_KEY) ?? "user.db";
+}
+
+/** The browser's store cannot rename, so the old file keeps its name instead. */
+export function setUserFileAside(): Promise<void> {
+  localStorage.setItem(NAME_KEY, `user-${now().getTime()}.db`);
+  return Promise.resolve();
+}

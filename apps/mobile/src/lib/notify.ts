@@ -1,0 +1,29 @@
+import { AccessibilityInfo } from "react-native";
+import { toast } from "sonner-native";
+
+export function notify(message: string): void {
+  toast.success(message);
+  AccessibilityInfo.announceForAccessibility(message);
+}
+
+export function notifyFailure(message: string): void {
+  toast.error(message, { duration: 6000 });
+  AccessibilityInfo.announceForAccessibility(message);
+}
+
+/** The one way to write: a failure becomes a toast, and the screen keeps its state. */
+export async function tryWrite(
+  what: string,
+  write: () => Promise<unknown>
+): Promise<boolean> {
+  try {
+    await write();
+    return true;
+  } catch (error) {
+    console.warn(`Could not save ${what}`, error);
+    notifyFailure(
+      `Could not save ${what}. Check that this device has free space, then try again.`
+    );
+    return false;
+  }
+}

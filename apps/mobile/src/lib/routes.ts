@@ -1,0 +1,44 @@
+import type { CivilDate } from "@devotional/almanac";
+import type { Occasion } from "@devotional/practice";
+import type { NavigatorScreenParams } from "@react-navigation/native";
+import type { NativeStackScreenProps } from "@react-navigation/native-stack";
+
+export type TabParams = Record<
+  "Today" | "Library" | "Calendar" | "Study" | "Journal",
+  undefined
+>;
+
+/** A link can carry anything, so a screen checks its parameters before use. */
+// biome-ignore lint/style/useConsistentTypeDefinitions: the navigators need a type's implicit index signature
+export type StackParams = {
+  Welcome: undefined;
+  WelcomePlace: undefined;
+  WelcomeTimes: undefined;
+  Tabs: NavigatorScreenParams<TabParams> | undefined;
+  /** Without a date, today's. */
+  Devotion: { occasion: Occasion; date?: CivilDate };
+  Qiblih: undefined;
+  ObligatoryPrayers: undefined;
+  Book: { bookId: string };
+  /** `isReading` is unset on a visit to a cited place or a search result. */
+  Reader: { paragraphId: string; search?: string; isReading?: boolean };
+  Day: { date: CivilDate };
+  Print: { year: number };
+  Course: { courseId: string };
+  Lesson: { courseId: string; lessonId: string };
+  /** Without an id, a new entry; `answer` links it to today's question. */
+  Entry: { id?: string; answer?: boolean } | undefined;
+  Settings: undefined;
+  Place: { locate?: boolean } | undefined;
+  About: undefined;
+};
+
+export type ScreenProps<Name extends keyof StackParams> =
+  NativeStackScreenProps<StackParams, Name>;
+
+declare global {
+  // biome-ignore lint/style/noNamespace: React Navigation reads its route types from here
+  namespace ReactNavigation {
+    interface RootParamList extends StackParams {}
+  }
+}

@@ -1,0 +1,37 @@
+import { type Completion, streakOn } from "@devotional/practice";
+import {
+  DEFAULT_SETTINGS,
+  listDevotionDays,
+  readSettings,
+  type Settings,
+  type Storage,
+} from "@devotional/storage";
+import { atom } from "jotai";
+import { todayAtom, utcOffsetAtom } from "./moment";
+
+export const storageAtom = atom<Storage | null>(null);
+export const settingsAtom = atom<Settings>(DEFAULT_SETTINGS);
+export const logsAtom = atom<Completion[]>([]);
+
+export const streakAtom = atom(
+  (get) =>
+    streakOn({
+      logs: get(logsAtom),
+      today: get(todayAtom),
+      utcOffsetMinutes: get(utcOffsetAtom),
+    }).count
+);
+
+/** Reads what every screen shares: at launch, and again after a restore. */
+export const loadUserDataAtom = atom(
+  null,
+  async (_get, set, storage: Storage) => {
+    const [settings, logs] = await Promise.all([
+      readSettings(storage),
+      listDevotionDays(storage),
+    ]);
+    set(settingsAtom, settings);
+    set(logsAtom, logs);
+    set(storageAtom, storage);
+  }
+);

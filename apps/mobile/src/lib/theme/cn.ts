@@ -1,0 +1,14 @@
+import { type ClassValue, clsx } from "clsx";
+import { extendTailwindMerge } from "tailwind-merge";
+
+// Unless it is told, tailwind-merge takes our text sizes for colours.
+const merge = extendTailwindMerge({
+  extend: {
+    theme: {
+      text: ["label", "caption", "body", "heading", "title", "figure"],
+      radius: ["control", "card", "hero"],
+    },
+  },
+});
+
+export const cn = (...names: ClassValue[]): string => merge(clsx(names));

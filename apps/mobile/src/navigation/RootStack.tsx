@@ -1,0 +1,74 @@
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { useReducedMotion } from "@/hooks/useReducedMotion";
+import { useSettings } from "@/hooks/useSettings";
+import type { StackParams } from "@/lib/routes";
+import { AboutScreen } from "@/screens/AboutScreen";
+import { BookScreen } from "@/screens/BookScreen";
+import { CourseScreen } from "@/screens/CourseScreen";
+import { DayScreen } from "@/screens/DayScreen";
+import { DevotionScreen } from "@/screens/DevotionScreen";
+import { EntryScreen } from "@/screens/EntryScreen";
+import { LessonScreen } from "@/screens/LessonScreen";
+import { ObligatoryPrayersScreen } from "@/screens/ObligatoryPrayersScreen";
+import { PlaceScreen } from "@/screens/PlaceScreen";
+import { PrintScreen } from "@/screens/PrintScreen";
+import { QiblihScreen } from "@/screens/QiblihScreen";
+import { ReaderScreen } from "@/screens/ReaderScreen";
+import { SettingsScreen } from "@/screens/SettingsScreen";
+import { WelcomePlaceScreen } from "@/screens/WelcomePlaceScreen";
+import { WelcomeScreen } from "@/screens/WelcomeScreen";
+import { WelcomeTimesScreen } from "@/screens/WelcomeTimesScreen";
+import { ScreenBoundary } from "./ScreenBoundary";
+import { Tabs } from "./Tabs";
+
+const { Navigator, Screen } = createNativeStackNavigator<StackParams>();
+
+// `getComponent` leaves a screen's modules unloaded until it is first opened.
+export function RootStack() {
+  const { onboarded } = useSettings();
+  const isStill = useReducedMotion();
+  return (
+    <Navigator
+      screenLayout={({ children }) => (
+        <ScreenBoundary>{children}</ScreenBoundary>
+      )}
+      screenOptions={{
+        headerShown: false,
+        animation: isStill ? "none" : "default",
+      }}
+    >
+      {onboarded ? (
+        <>
+          <Screen component={Tabs} name="Tabs" />
+          <Screen
+            getComponent={() => DevotionScreen}
+            getId={({ params }) => `${params.occasion} ${params.date}`}
+            name="Devotion"
+            options={{ animation: isStill ? "none" : "slide_from_bottom" }}
+          />
+          <Screen getComponent={() => QiblihScreen} name="Qiblih" />
+          <Screen
+            getComponent={() => ObligatoryPrayersScreen}
+            name="ObligatoryPrayers"
+          />
+          <Screen getComponent={() => BookScreen} name="Book" />
+          <Screen getComponent={() => ReaderScreen} name="Reader" />
+          <Screen getComponent={() => DayScreen} name="Day" />
+          <Screen getComponent={() => PrintScreen} name="Print" />
+          <Screen getComponent={() => CourseScreen} name="Course" />
+          <Screen getComponent={() => LessonScreen} name="Lesson" />
+          <Screen getComponent={() => EntryScreen} name="Entry" />
+          <Screen getComponent={() => SettingsScreen} name="Settings" />
+          <Screen getComponent={() => PlaceScreen} name="Place" />
+          <Screen getComponent={() => AboutScreen} name="About" />
+        </>
+      ) : (
+        <>
+          <Screen getComponent={() => WelcomeScreen} name="Welcome" />
+          <Screen getComponent={() => WelcomePlaceScreen} name="WelcomePlace" />
+          <Screen getComponent={() => WelcomeTimesScreen} name="WelcomeTimes" />
+        </>
+      )}
+    </Navigator>
+  );
+}

@@ -1,0 +1,40 @@
+import type { LinkingOptions } from "@react-navigation/native";
+import type { StackParams } from "@/lib/routes";
+
+const isTrue = (text: string) => text === "true";
+
+export const linking: LinkingOptions<StackParams> = {
+  prefixes: ["devotional://"],
+  config: {
+    // The tabs lie under every linked screen, so "Back" always leads somewhere.
+    initialRouteName: "Tabs",
+    screens: {
+      Tabs: {
+        screens: {
+          Today: "",
+          Library: "library",
+          Calendar: "calendar",
+          Study: "study",
+          Journal: "journal",
+        },
+      },
+      Devotion: "devotion/:occasion",
+      Qiblih: "qiblih",
+      ObligatoryPrayers: "qiblih/prayers",
+      Book: "library/:bookId",
+      // In the query, because a static server takes a dotted path for a file.
+      Reader: { path: "read", parse: { isReading: isTrue } },
+      Day: "calendar/:date",
+      Print: { path: "print/:year", parse: { year: Number } },
+      Course: "study/:courseId",
+      Lesson: "study/:courseId/:lessonId",
+      Entry: { path: "entry/:id?", parse: { answer: isTrue } },
+      Settings: "settings",
+      Place: { path: "settings/place", parse: { locate: isTrue } },
+      About: "settings/about",
+      Welcome: "welcome",
+      WelcomePlace: "welcome/place",
+      WelcomeTimes: "welcome/times",
+    },
+  },
+};

@@ -1,0 +1,55 @@
+import { formatBadi, isCivilDate, toBadi } from "@devotional/almanac";
+import { useQuery } from "@tanstack/react-query";
+import { useState } from "react";
+import { Closing } from "@/components/devotion/Closing";
+import { DevotionText } from "@/components/devotion/DevotionText";
+import { FullDay } from "@/components/devotion/FullDay";
+import { OCCASIONS } from "@/components/devotion/occasions";
+import { TextSizeControl } from "@/components/scripture/TextSizeControl";
+import { QueryState } from "@/components/ui/query-state";
+import { Screen } from "@/components/ui/screen";
+import { useToday } from "@/hooks/useMoment";
+import { useScreenAwake } from "@/hooks/useScreenAwake";
+import { dayPlanQuery } from "@/lib/db/day-plan";
+import type { ScreenProps } from "@/lib/routes";
+
+export function DevotionScreen({ route: { params } }: ScreenProps<"Devotion">) {
+  const today = useToday();
+  const occasion = params.occasion === "evening" ? "evening" : "morning";
+  // Fixed on opening, so that the text never changes mid-reading.
+  const [date] = useState(
+    params.date && isCivilDate(params.date) && params.date <= today
+      ? params.date
+      : today
+  );
+  const [isCelebrating, setIsCelebrating] = useState(false);
+  const plan = useQuery(dayPlanQuery(date));
+  const { name, accent } = OCCASIONS[occasion];
+  useScreenAwake();
+
+  return (
+    <>
+      <Screen
+        actions={<TextSizeControl />}
+        className="gap-6 px-6 pt-4 pb-10"
+        leading="close"
+        subtitle={formatBadi(toBadi(date))}
+        title={name}
+      >
+        <QueryState query={plan} what="this devotion">
+          {(dayPlan) => (
+            <>
+              <DevotionText accent={accent} devotion={dayPlan[occasion]} />
+              <Closing
+                date={date}
+                occasion={occasion}
+                onCelebrate={() => setIsCelebrating(true)}
+              />
+            </>
+          )}
+        </QueryState>
+      </Screen>
+      {isCelebrating ? <FullDay onEnd={() => setIsCelebrating(false)} /> : null}
+    </>
+  );
+}

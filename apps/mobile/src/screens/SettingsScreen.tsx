@@ -1,0 +1,30 @@
+import { BackupSection } from "@/components/backup/BackupSection";
+import { JournalLockSection } from "@/components/journal/JournalLockSection";
+import { ReminderSettings } from "@/components/reminders/ReminderSettings";
+import { AppearanceSettings } from "@/components/settings/AppearanceSettings";
+import { DevotionTimes } from "@/components/settings/DevotionTimes";
+import { PlaceSettings } from "@/components/settings/PlaceSettings";
+import { Group } from "@/components/ui/card";
+import { Row } from "@/components/ui/row";
+import { Screen } from "@/components/ui/screen";
+import type { ScreenProps } from "@/lib/routes";
+
+export function SettingsScreen({ navigation }: ScreenProps<"Settings">) {
+  return (
+    <Screen title="Settings">
+      <PlaceSettings />
+      <DevotionTimes title="Devotions" />
+      <ReminderSettings />
+      <AppearanceSettings />
+      <JournalLockSection />
+      <BackupSection />
+      <Group title="This app">
+        <Row
+          caption="Texts, privacy and credits"
+          onPress={() => navigation.navigate("About")}
+          title="About"
+        />
+      </Group>
+    </Screen>
+  );
+}

@@ -1,0 +1,53 @@
+import { formatBadi, formatCivil, toBadi } from "@devotional/almanac";
+import { nightfallAt } from "@devotional/practice";
+import { useNavigation } from "@react-navigation/native";
+import Compass from "lucide-react-native/icons/compass";
+import Settings from "lucide-react-native/icons/settings";
+import { DayBanners } from "@/components/today/DayBanners";
+import { MonthStrip } from "@/components/today/MonthStrip";
+import { NightfallLine } from "@/components/today/NightfallLine";
+import { OccasionCards } from "@/components/today/OccasionCards";
+import { PassageCard } from "@/components/today/PassageCard";
+import { PlaceBanner } from "@/components/today/PlaceBanner";
+import { StreakChip } from "@/components/today/StreakChip";
+import { IconButton } from "@/components/ui/icon-button";
+import { TabScreen } from "@/components/ui/screen";
+import { useMoment } from "@/hooks/useMoment";
+import { usePlace } from "@/hooks/usePlace";
+
+export function TodayScreen() {
+  const navigation = useNavigation();
+  const moment = useMoment();
+  const place = usePlace();
+  const { date } = moment;
+  const day = { date, place, nightfall: nightfallAt({ moment, place }) };
+  return (
+    <TabScreen
+      actions={
+        <>
+          <StreakChip />
+          <IconButton
+            icon={Compass}
+            label="Qiblih compass"
+            onPress={() => navigation.navigate("Qiblih")}
+          />
+          <IconButton
+            icon={Settings}
+            label="Settings"
+            onPress={() => navigation.navigate("Settings")}
+          />
+        </>
+      }
+      barTitle="Today"
+      subtitle={formatCivil(date)}
+      title={`${formatBadi(toBadi(date))} B.E.`}
+    >
+      <NightfallLine {...day} />
+      <DayBanners {...day} />
+      <PassageCard date={date} />
+      <OccasionCards moment={moment} />
+      <PlaceBanner place={place} />
+      <MonthStrip today={date} />
+    </TabScreen>
+  );
+}

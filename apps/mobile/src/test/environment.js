@@ -1,0 +1,17 @@
+const ReactNativeEnvironment = require("@react-native/jest-preset/jest/react-native-env");
+
+let loading;
+
+/** Adds real SQLite, which is an ES module that jest's sandbox cannot load. */
+module.exports = class extends ReactNativeEnvironment {
+  async setup() {
+    await super.setup();
+    loading ??= import("@sqlite.org/sqlite-wasm").then((module) =>
+      module.default()
+    );
+    const sqlite = await loading;
+    this.global.sqlite = sqlite;
+    // SQLite recognises only the typed arrays of its own realm.
+    this.global.Uint8Array = Uint8Array;
+  }
+};

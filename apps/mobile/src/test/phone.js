@@ -1,0 +1,13 @@
+import { createTestDriver } from "@devotional/storage/testing";
+
+/** What the stand-in phone holds. It outlives a relaunch, and is reset for each test. */
+export const phone = {
+  zone: "Europe/London",
+  /** The user database's driver, with `failNextWrite` and `statements`. */
+  userFile: null,
+};
+
+export function resetPhone() {
+  phone.zone = "Europe/London";
+  phone.userFile = createTestDriver(globalThis.sqlite);
+}

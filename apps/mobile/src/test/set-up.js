@@ -1,0 +1,76 @@
+import "react-native-gesture-handler/jestSetup";
+import { setUpTests } from "react-native-reanimated";
+import { resetPhone } from "./phone";
+
+jest.mock("react-native-worklets", () =>
+  require("react-native-worklets/src/mock")
+);
+jest.mock("react-native-keyboard-controller", () =>
+  require("react-native-keyboard-controller/jest")
+);
+jest.mock(
+  "react-native-safe-area-context",
+  () => require("react-native-safe-area-context/jest/mock").default
+);
+jest.mock("@gorhom/bottom-sheet", () => ({
+  __esModule: true,
+  ...require("@gorhom/bottom-sheet/mock"),
+}));
+jest.mock("@react-native-community/datetimepicker", () => ({
+  __esModule: true,
+  default: "DateTimePicker",
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
+
+// Class names and theme variables are Metro's work, and are checked in the browser.
+jest.mock("uniwind", () => ({
+  Uniwind: { setTheme: jest.fn() },
+  useUniwind: () => ({ theme: "light" }),
+  useCSSVariable: () => "black",
+}));
+
+jest.mock("expo-sensors", () => require("./sensors"));
+jest.mock("@/components/qiblih/drawings", () => ({
+  Drawings: { Dial: () => null, Globe: () => null },
+}));
+jest.mock("expo-widgets", () => ({
+  createWidget: () => ({ updateTimeline: jest.fn() }),
+}));
+jest.mock("expo-crypto", () => ({
+  randomUUID: require("node:crypto").randomUUID,
+}));
+jest.mock("expo-haptics", () => ({
+  ImpactFeedbackStyle: { Light: "light" },
+  impactAsync: jest.fn(() => Promise.resolve()),
+  selectionAsync: jest.fn(() => Promise.resolve()),
+}));
+jest.mock("expo-localization", () => ({
+  getCalendars: () => [{ timeZone: require("./phone").phone.zone }],
+  getLocales: () => [{ languageTag: "en-GB", measurementSystem: "metric" }],
+}));
+
+// The part of expo-sqlite that the app calls, over real SQLite.
+jest.mock("expo-sqlite", () => ({
+  openDatabaseAsync: async () => {
+    const driver = await require("./phone").phone.userFile;
+    return {
+      execAsync: driver.exec,
+      closeAsync: () => Promise.resolve(),
+      prepareAsync: async (sql) => ({
+        executeForRawResultAsync: async (params) => {
+          const rows = await driver.run(sql, params);
+          return { getAllAsync: async () => rows };
+        },
+        finalizeAsync: () => Promise.resolve(),
+      }),
+    };
+  },
+}));
+jest.mock("@/lib/device/content/open-content", () => require("./library"));
+
+setUpTests();
+
+beforeEach(() => {
+  jest.clearAllMocks();
+  resetPhone();
+});
