@@ -1,1 +1,49 @@
-export const EntryScreen = () => null;
+import { dayIndexOf } from "@devotional/practice";
+import { type ReactNode, useEffect, useState } from "react";
+import { EntryEditor } from "@/components/journal/EntryEditor";
+import { JournalGate } from "@/components/journal/JournalGate";
+import { ErrorState, Loading } from "@/components/ui/query-state";
+import { Screen } from "@/components/ui/screen";
+import { useOpenedEntry } from "@/hooks/journal-queries";
+import { useToday } from "@/hooks/useMoment";
+import { useStorage } from "@/hooks/useStorage";
+import type { ScreenProps } from "@/lib/routes";
+
+const frame = (content: ReactNode) => (
+  <Screen title="Journal">{content}</Screen>
+);
+
+/** There is no editor until the text has been read, so nothing can overwrite it. */
+function OpenedEntry({ id, isAnswer }: { id: string; isAnswer: boolean }) {
+  const opened = useOpenedEntry(id);
+  const today = useToday();
+  if (!opened.data) {
+    return frame(
+      opened.isError ? (
+        <ErrorState onRetry={() => opened.refetch()} what="this entry" />
+      ) : (
+        <Loading />
+      )
+    );
+  }
+  const { entry, draft } = opened.data;
+  const blank = {
+    id,
+    localDate: today,
+    questionDayIndex: isAnswer ? dayIndexOf(today) : null,
+    body: "",
+  };
+  return <EntryEditor initial={draft ?? entry ?? blank} saved={entry} />;
+}
+
+export function EntryScreen({ navigation, route }: ScreenProps<"Entry">) {
+  const [newId] = useState(useStorage().newId);
+  const id = route.params?.id || newId;
+  // With the id in the address, reloading the page comes back to the draft.
+  useEffect(() => navigation.setParams({ id }), [navigation, id]);
+  return (
+    <JournalGate frame={frame}>
+      <OpenedEntry id={id} isAnswer={route.params?.answer === true} key={id} />
+    </JournalGate>
+  );
+}

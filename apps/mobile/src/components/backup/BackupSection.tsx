@@ -1,1 +1,65 @@
-export const BackupSection = () => null;
+import { clockIn, formatCivil } from "@devotional/almanac";
+import { useAtomValue } from "jotai";
+import { Group } from "@/components/ui/card";
+import { Row } from "@/components/ui/row";
+import { Text } from "@/components/ui/text";
+import { useMakeBackup } from "@/hooks/useMakeBackup";
+import { useRestore } from "@/hooks/useRestore";
+import { useSettings } from "@/hooks/useSettings";
+import { zoneAtom } from "@/lib/store/moment";
+import { RestoreReview } from "./RestoreReview";
+
+export function BackupSection() {
+  const { lastBackupAt } = useSettings();
+  const zone = useAtomValue(zoneAtom);
+  const making = useMakeBackup();
+  const restore = useRestore();
+  const isBusy = making.isPending || restore.isBusy;
+  const dateOf = (instant: string) =>
+    formatCivil(clockIn({ instant: new Date(instant), zone }).date);
+
+  return (
+    <Group
+      note="Your data is kept out of cloud backups, so this file is the way to a new phone. Anyone who holds it can read it, journal included."
+      title="Backup"
+    >
+      <Row
+        caption={
+          lastBackupAt
+            ? `Last made on ${dateOf(lastBackupAt)}`
+            : "None made yet"
+        }
+        disabled={isBusy}
+        onPress={() => making.mutate()}
+        title="Make a backup"
+      />
+      {restore.problem ? (
+        <Text
+          className="px-4 py-3"
+          role="alert"
+          tone="danger"
+          variant="caption"
+        >
+          {restore.problem} Nothing has been changed.
+        </Text>
+      ) : null}
+      {/* In the row's place, so that it appears where the user is looking. */}
+      {restore.pending ? (
+        <RestoreReview
+          isBusy={isBusy}
+          madeOn={dateOf(restore.pending.backup.createdAt)}
+          onCancel={restore.cancel}
+          onRestore={restore.apply}
+          preview={restore.pending.preview}
+        />
+      ) : (
+        <Row
+          caption="Shows what it will add first"
+          disabled={isBusy}
+          onPress={restore.choose}
+          title="Restore from a backup"
+        />
+      )}
+    </Group>
+  );
+}

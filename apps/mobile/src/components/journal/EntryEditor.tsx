@@ -1,0 +1,133 @@
+import { dayIndexOf } from "@devotional/practice";
+import {
+  isSameWriting,
+  problemWith,
+  type Writing,
+} from "@devotional/storage/journal";
+import Trash from "lucide-react-native/icons/trash";
+import Undo from "lucide-react-native/icons/undo-2";
+import { useController, useForm } from "react-hook-form";
+import { TextInput, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { Button } from "@/components/ui/button";
+import { confirm } from "@/components/ui/confirm";
+import { IconButton } from "@/components/ui/icon-button";
+import { AboveKeyboard } from "@/components/ui/keyboard";
+import { Page } from "@/components/ui/page";
+import { TopBar } from "@/components/ui/top-bar";
+import { useEntryWrites } from "@/hooks/useEntryWrites";
+import { useColor } from "@/lib/theme/colors";
+import { EntryHeading } from "./EntryHeading";
+import { EntryStatus } from "./EntryStatus";
+
+const DELETE = {
+  title: "Delete this entry?",
+  message: "It cannot be brought back, except from a backup.",
+  action: "Delete",
+};
+const DISCARD = {
+  title: "Discard this draft?",
+  message: "What you have not saved will be lost.",
+  action: "Discard",
+};
+
+const canBeSaved = (body: string) =>
+  problemWith(body) === null || "Write something first.";
+
+interface Props {
+  /** The text to begin with: the draft, the saved entry, or a blank page. */
+  initial: Writing;
+  saved: Writing | null;
+}
+
+export function EntryEditor({ initial, saved }: Props) {
+  const { control, getValues, handleSubmit } = useForm({
+    defaultValues: initial,
+  });
+  const body = useController({
+    control,
+    name: "body",
+    rules: { validate: canBeSaved },
+  });
+  const link = useController({ control, name: "questionDayIndex" });
+  const writes = useEntryWrites(initial.id);
+  const { bottom } = useSafeAreaInsets();
+  // From the form, since a blank page's `initial` moves on at midnight.
+  const localDate = getValues("localDate");
+  const dayIndex = link.field.value ?? dayIndexOf(localDate);
+  const isChanged =
+    problemWith(body.field.value) !== "blank" &&
+    !isSameWriting(getValues(), saved);
+
+  function change(setField: (value: unknown) => void, value: unknown) {
+    setField(value);
+    writes.keepDraft({ ...getValues() });
+  }
+
+  return (
+    <AboveKeyboard>
+      <Page>
+        <TopBar
+          actions={
+            <Button
+              label="Save"
+              onPress={handleSubmit(writes.save)}
+              variant="plain"
+            />
+          }
+          title="Entry"
+        />
+        <View
+          className="w-full max-w-page flex-1 gap-2 self-center px-4 pt-1"
+          style={{ paddingBottom: bottom }}
+        >
+          <EntryHeading
+            dayIndex={dayIndex}
+            isLinked={link.field.value !== null}
+            localDate={localDate}
+            onChange={(isLinked) =>
+              change(link.field.onChange, isLinked ? dayIndex : null)
+            }
+          />
+          <TextInput
+            aria-label="Your reflection"
+            autoFocus={!saved}
+            className="flex-1 web:resize-none rounded-card border border-edge bg-surface p-4 font-regular text-body text-ink web:outline-none focus:border-action"
+            multiline
+            onChangeText={(text) => change(body.field.onChange, text)}
+            placeholder="Write your reflection"
+            placeholderTextColor={useColor("ink-soft")}
+            textAlignVertical="top"
+            value={body.field.value}
+          />
+          <View className="max-h-[30%] min-h-12 flex-row items-center pb-1 pl-1">
+            <EntryStatus
+              body={body.field.value}
+              error={body.fieldState.error?.message}
+              isChanged={isChanged}
+              isDraftStored={writes.isDraftStored}
+            />
+            {isChanged ? (
+              <IconButton
+                icon={saved ? Undo : Trash}
+                label="Discard draft"
+                onPress={async () =>
+                  (await confirm(DISCARD)) && writes.discard()
+                }
+                tone="ink-soft"
+              />
+            ) : null}
+            {saved ? (
+              <IconButton
+                icon={Trash}
+                label="Delete entry"
+                onPress={async () => (await confirm(DELETE)) && writes.remove()}
+                tone="danger"
+              />
+            ) : null}
+          </View>
+        </View>
+      </Page>
+    </AboveKeyboard>
+  );
+}

@@ -1,0 +1,106 @@
+import type { EntrySummary } from "@devotional/storage/journal";
+import { FlashList } from "@shopify/flash-list";
+import NotebookPen from "lucide-react-native/icons/notebook-pen";
+import SearchX from "lucide-react-native/icons/search-x";
+import Share from "lucide-react-native/icons/share";
+import { useMemo, useState } from "react";
+import { View } from "react-native";
+import { EmptyState } from "@/components/ui/empty-state";
+import { IconButton } from "@/components/ui/icon-button";
+import { Page } from "@/components/ui/page";
+import { ErrorState, Loading } from "@/components/ui/query-state";
+import { TabTopBar } from "@/components/ui/top-bar";
+import { useDrafts, useEntries } from "@/hooks/journal-queries";
+import { useExportJournal } from "@/hooks/useExportJournal";
+import { useTitleOnScroll } from "@/hooks/useTitleOnScroll";
+import { EntryCard } from "./EntryCard";
+import { JournalHeader } from "./JournalHeader";
+
+const PADDING = { paddingHorizontal: 16, paddingTop: 4, paddingBottom: 12 };
+// New entries and new results arrive at the top, and should be seen there.
+const UNANCHORED = { disabled: true };
+
+const renderEntry = ({ item }: { item: EntrySummary }) => (
+  <View className="pb-3">
+    <EntryCard
+      excerpt={item.excerpt}
+      id={item.id}
+      localDate={item.localDate}
+      tag={item.isEarlierVersion ? "Earlier version" : undefined}
+    />
+  </View>
+);
+
+export function EntryList() {
+  const [query, setQuery] = useState("");
+  const sought = query.trim();
+  const entries = useEntries(sought);
+  const drafts = useDrafts().data ?? [];
+  const exporting = useExportJournal();
+  const { onScroll, titleOpacity } = useTitleOnScroll();
+  const rows = useMemo(
+    () => entries.data?.pages.flatMap((page) => page.entries) ?? [],
+    [entries.data]
+  );
+
+  function whenEmpty() {
+    if (entries.isError) {
+      return (
+        <ErrorState onRetry={() => entries.refetch()} what="your entries" />
+      );
+    }
+    if (entries.isPending) {
+      return <Loading />;
+    }
+    if (sought) {
+      return (
+        <EmptyState
+          icon={SearchX}
+          message="Try fewer words, or another spelling."
+          title="No entries found"
+        />
+      );
+    }
+    return drafts.length > 0 ? null : (
+      <EmptyState
+        icon={NotebookPen}
+        message="Answer today’s question, or write freely. Your words stay on this device."
+        title="Write your first reflection"
+      />
+    );
+  }
+
+  return (
+    <Page>
+      <TabTopBar
+        actions={
+          <IconButton
+            disabled={exporting.isPending || (rows.length === 0 && !sought)}
+            icon={Share}
+            label="Export"
+            onPress={() => exporting.mutate()}
+          />
+        }
+        title="Journal"
+        titleOpacity={titleOpacity}
+      />
+      <View className="w-full max-w-page flex-1 self-center">
+        <FlashList
+          contentContainerStyle={PADDING}
+          data={rows}
+          keyboardDismissMode="on-drag"
+          keyboardShouldPersistTaps="handled"
+          keyExtractor={({ id }) => id}
+          ListEmptyComponent={whenEmpty()}
+          ListHeaderComponent={
+            <JournalHeader drafts={drafts} onSearch={setQuery} query={query} />
+          }
+          maintainVisibleContentPosition={UNANCHORED}
+          onEndReached={() => entries.fetchNextPage({ cancelRefetch: false })}
+          onScroll={onScroll}
+          renderItem={renderEntry}
+        />
+      </View>
+    </Page>
+  );
+}

@@ -1,0 +1,57 @@
+import {
+  excerptOf,
+  prepareSearch,
+  type Writing,
+} from "@devotional/storage/journal";
+import { useAtomValue } from "jotai";
+import LockOpen from "lucide-react-native/icons/lock-open";
+import { View } from "react-native";
+import { Banner } from "@/components/ui/banner";
+import { LargeTitle } from "@/components/ui/screen";
+import { SearchField } from "@/components/ui/search-field";
+import { useStorage } from "@/hooks/useStorage";
+import { lockAtom } from "@/lib/store/journal-lock";
+import { EntryCard } from "./EntryCard";
+import { QuestionCard } from "./QuestionCard";
+
+interface Props {
+  drafts: Writing[];
+  onSearch: (query: string) => void;
+  query: string;
+}
+
+/** All that stands above the entries. A search clears the way for its results. */
+export function JournalHeader({ drafts, query, onSearch }: Props) {
+  const storage = useStorage();
+  const { lacksPasscode } = useAtomValue(lockAtom);
+  return (
+    <View className="gap-3 pb-3">
+      <LargeTitle title="Journal" />
+      {lacksPasscode ? (
+        <Banner
+          accent="dawn"
+          icon={LockOpen}
+          message="This phone no longer has a passcode. Set one, and the lock will work again."
+          title="Your journal is not locked"
+        />
+      ) : null}
+      <View onFocus={() => prepareSearch(storage).catch(() => undefined)}>
+        <SearchField label="Search" onChangeText={onSearch} value={query} />
+      </View>
+      {query.trim() === "" ? (
+        <>
+          <QuestionCard />
+          {drafts.map(({ id, localDate, body }) => (
+            <EntryCard
+              excerpt={excerptOf(body)}
+              id={id}
+              key={id}
+              localDate={localDate}
+              tag="Draft"
+            />
+          ))}
+        </>
+      ) : null}
+    </View>
+  );
+}

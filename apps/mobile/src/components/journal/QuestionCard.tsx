@@ -1,0 +1,45 @@
+import { dayIndexOf } from "@devotional/practice";
+import { useNavigation } from "@react-navigation/native";
+import PenLine from "lucide-react-native/icons/pen-line";
+import Plus from "lucide-react-native/icons/plus";
+import { View } from "react-native";
+import { Button } from "@/components/ui/button";
+import { Card } from "@/components/ui/card";
+import { QueryState } from "@/components/ui/query-state";
+import { Text } from "@/components/ui/text";
+import { useDailyQuestion } from "@/hooks/journal-queries";
+import { useToday } from "@/hooks/useMoment";
+
+export function QuestionCard() {
+  const navigation = useNavigation();
+  const question = useDailyQuestion(dayIndexOf(useToday()));
+  return (
+    <Card>
+      <Text level={2} variant="label">
+        Today’s question
+      </Text>
+      <QueryState query={question} what="today’s question">
+        {(text) => (
+          <Text className="font-medium leading-snug" variant="heading">
+            {text}
+          </Text>
+        )}
+      </QueryState>
+      <View className="mt-2 flex-row flex-wrap gap-2">
+        <Button
+          className="grow"
+          icon={PenLine}
+          label="Answer"
+          onPress={() => navigation.navigate("Entry", { answer: true })}
+        />
+        <Button
+          className="grow"
+          icon={Plus}
+          label="New entry"
+          onPress={() => navigation.navigate("Entry")}
+          variant="outline"
+        />
+      </View>
+    </Card>
+  );
+}

@@ -1,0 +1,33 @@
+import { readDailyQuestion } from "@devotional/library";
+import { exportJournal } from "@devotional/storage/journal";
+import { useMutation } from "@tanstack/react-query";
+import { useSetAtom } from "jotai";
+import { content } from "@/lib/db/content";
+import { shareTextFile } from "@/lib/device/files";
+import { notifyFailure } from "@/lib/notify";
+import { unlockAtom } from "@/lib/store/journal-lock";
+import { useToday } from "./useMoment";
+import { useStorage } from "./useStorage";
+
+export function useExportJournal() {
+  const storage = useStorage();
+  const today = useToday();
+  const unlock = useSetAtom(unlockAtom);
+  return useMutation({
+    async mutationFn() {
+      if (await unlock()) {
+        await shareTextFile({
+          name: `journal-${today}.txt`,
+          mimeType: "text/plain",
+          text: await exportJournal(storage, (day) =>
+            readDailyQuestion(content, day)
+          ),
+        });
+      }
+    },
+    onError: () =>
+      notifyFailure(
+        "Could not export your journal. Check that this device has free space, then try again."
+      ),
+  });
+}

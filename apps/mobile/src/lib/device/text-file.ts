@@ -1,0 +1,5 @@
+export interface TextFile {
+  mimeType: "text/plain" | "application/json";
+  name: string;
+  text: string;
+}

@@ -1,0 +1,154 @@
+import { readSettings, saveSettings } from "@devotional/storage";
+import { createBackup } from "@devotional/storage/backup";
+import { createJournalWriter } from "@devotional/storage/journal";
+import { anEntry, openTestStorage, seed } from "@devotional/storage/testing";
+import { fireEvent, screen } from "@testing-library/react-native";
+import { Alert } from "react-native";
+import { choosesFile, mockCalls, mockPhone } from "@/test/journal-phone";
+import { launch, press, setAppState, wait } from "@/test/launch";
+
+const { shareAsync } = mockCalls;
+
+const ENTRY = anEntry({ id: "one", body: "By the river" });
+const prepare = (storage) => seed(storage, { entries: [ENTRY] });
+const stored = (storage) => createJournalWriter(storage).open("one");
+
+async function type(text) {
+  fireEvent.changeText(await screen.findByLabelText("Your reflection"), text);
+  await wait(50);
+}
+
+beforeEach(() =>
+  jest.spyOn(console, "warn").mockImplementation(() => undefined)
+);
+
+describe("the editor", () => {
+  it("changes nothing when left before the entry has been read", async () => {
+    const { storage, driver } = await launch({ link: "journal", prepare });
+    const { run } = driver;
+    driver.run = async (...query) => {
+      await new Promise((resolve) => setTimeout(resolve, 2000));
+      return run(...query);
+    };
+    await press(/By the river/);
+    expect(screen.queryByLabelText("Your reflection")).toBeNull();
+    await press("Back");
+    driver.run = run;
+    await wait(5000);
+    expect(await stored(storage)).toEqual({ entry: ENTRY, draft: null });
+  });
+
+  it("keeps the text and says so when the disk is full on save", async () => {
+    const { storage, driver } = await launch({ link: "entry/one", prepare });
+    await type("By the sea");
+    driver.failNextWrite();
+    await press("Save");
+    expect(
+      await screen.findByText(/Could not save your entry/)
+    ).toBeOnTheScreen();
+    expect(screen.getByDisplayValue("By the sea")).toBeOnTheScreen();
+    await press("Save");
+    expect(await stored(storage)).toMatchObject({
+      entry: { body: "By the sea" },
+      draft: null,
+    });
+  });
+
+  it("holds text that could not be stored while the lock closes over it", async () => {
+    mockPhone.passesPrompt = true;
+    const { driver } = await launch({
+      link: "entry",
+      settings: { journalLock: true },
+    });
+    driver.failNextWrite();
+    await type("Not on the disk");
+    expect(screen.getByText(/latest words are not stored/)).toBeOnTheScreen();
+    await setAppState("background");
+    await setAppState("active");
+    await press("Unlock");
+    expect(
+      await screen.findByDisplayValue("Not on the disk")
+    ).toBeOnTheScreen();
+  });
+
+  it("does not delete by a confirmation that outlasted the unlock", async () => {
+    const alert = jest.spyOn(Alert, "alert");
+    mockPhone.passesPrompt = true;
+    const { storage } = await launch({
+      link: "entry/one",
+      settings: { journalLock: true },
+      prepare,
+    });
+    await press("Delete entry");
+    mockPhone.passesPrompt = false;
+    await setAppState("background");
+    await setAppState("active");
+    alert.mock.lastCall[2].find(({ text }) => text === "Delete").onPress();
+    await wait();
+    expect((await stored(storage)).entry).toEqual(ENTRY);
+  });
+
+  it("keeps the date and question that it opened with past midnight", async () => {
+    const { storage } = await launch({
+      at: "2027-01-06T23:59:00Z",
+      link: "entry/one?answer=true",
+    });
+    await wait(120_000);
+    await type("Late");
+    await press("Save");
+    expect((await stored(storage)).entry).toMatchObject({
+      localDate: "2027-01-06",
+      questionDayIndex: 291,
+    });
+  });
+});
+
+describe("files on a phone", () => {
+  it("shares the export, and clears it with other temporary files at the next launch", async () => {
+    await launch({ link: "journal", prepare });
+    await press("Export");
+    const uri = "file:///cache/Shared/journal-2027-01-06.txt";
+    expect(shareAsync).toHaveBeenCalledWith(uri, { mimeType: "text/plain" });
+    expect(mockPhone.files.get(uri)).toContain("By the river");
+
+    choosesFile("backup.json", "{}");
+    mockPhone.files.set("file:///cache/library.db", "");
+    await launch();
+    expect([...mockPhone.files.keys()]).toEqual(["file:///cache/library.db"]);
+  });
+
+  it("records a backup only once its file has been offered", async () => {
+    await launch({ link: "settings", prepare });
+    shareAsync.mockRejectedValueOnce(new Error("No share sheet"));
+    await press(/Make a backup/);
+    expect(
+      await screen.findByText(/Could not make a backup/)
+    ).toBeOnTheScreen();
+    expect(screen.getByText("None made yet")).toBeOnTheScreen();
+    await press(/Make a backup/);
+    expect(
+      screen.getByText("Last made on Wednesday 6 January 2027")
+    ).toBeOnTheScreen();
+  });
+
+  it("restores a locked journal as locked, at a second try if the first fails", async () => {
+    const old = await openTestStorage(globalThis.sqlite);
+    await prepare(old);
+    await saveSettings(old, { journalLock: true, theme: "dark" });
+    const { storage, driver } = await launch({ link: "settings" });
+    choosesFile("backup.json", await createBackup(old));
+    await press(/Restore from a backup/);
+    expect(screen.getByText("1 journal entry")).toBeOnTheScreen();
+
+    driver.failNextWrite({ after: 1 });
+    await press("Restore");
+    expect((await stored(storage)).entry).toBeNull();
+    await press("Restore");
+    expect((await stored(storage)).entry).toEqual(ENTRY);
+    expect(await readSettings(storage)).toMatchObject({
+      journalLock: true,
+      theme: "dark",
+    });
+    expect(mockPhone.keychain.get("journal-lock")).toBe("on");
+  });
+});
