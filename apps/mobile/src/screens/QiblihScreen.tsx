@@ -1,1 +1,38 @@
-export const QiblihScreen = () => null;
+import MapPin from "lucide-react-native/icons/map-pin";
+import { Keyboard } from "react-native";
+import { PlaceChooser } from "@/components/place/PlaceChooser";
+import { Directions, PrayersRow } from "@/components/qiblih/Directions";
+import { TravelQuestion } from "@/components/qiblih/TravelQuestion";
+import { Banner } from "@/components/ui/banner";
+import { AboveKeyboard } from "@/components/ui/keyboard";
+import { Screen } from "@/components/ui/screen";
+import { usePlace } from "@/hooks/usePlace";
+import { useScreenAwake } from "@/hooks/useScreenAwake";
+
+export function QiblihScreen() {
+  const place = usePlace();
+  useScreenAwake();
+
+  if (place) {
+    return (
+      <Screen title="Qiblih">
+        <TravelQuestion place={place} />
+        <Directions place={place} />
+      </Screen>
+    );
+  }
+  return (
+    <AboveKeyboard>
+      <Screen title="Qiblih">
+        <Banner
+          accent="action"
+          icon={MapPin}
+          message="The way to Bahjí depends on where you are. A city is enough, and this app never sends it anywhere."
+          title="The compass needs your place"
+        />
+        <PlaceChooser onChosen={Keyboard.dismiss} />
+        <PrayersRow />
+      </Screen>
+    </AboveKeyboard>
+  );
+}

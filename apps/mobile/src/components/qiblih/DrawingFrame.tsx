@@ -1,0 +1,37 @@
+import { type ReactNode, Suspense } from "react";
+import { ErrorBoundary } from "react-error-boundary";
+import { View } from "react-native";
+import { Text } from "@/components/ui/text";
+
+interface Props {
+  children: ReactNode;
+  label: string;
+  size: number;
+}
+
+/** Holds a round drawing's place while it loads. If it fails, the words around it still serve. */
+export function DrawingFrame({ label, size, children }: Props) {
+  return (
+    <ErrorBoundary
+      fallback={
+        <Text className="text-center" variant="caption">
+          The drawing could not be loaded.
+        </Text>
+      }
+    >
+      <View
+        accessible
+        aria-label={label}
+        className="self-center"
+        role="img"
+        style={{ width: size, height: size }}
+      >
+        <Suspense
+          fallback={<View className="m-[12%] flex-1 rounded-full bg-well" />}
+        >
+          {children}
+        </Suspense>
+      </View>
+    </ErrorBoundary>
+  );
+}
