@@ -1,1 +1,72 @@
-export const ReaderScreen = () => null;
+import { sectionIdOf } from "@devotional/library";
+import { View } from "react-native";
+import { NotInEdition } from "@/components/library/NotInEdition";
+import { SectionView } from "@/components/reader/SectionView";
+import { TextSizeControl } from "@/components/scripture/TextSizeControl";
+import { Page } from "@/components/ui/page";
+import { ErrorState, Loading } from "@/components/ui/query-state";
+import { TopBar } from "@/components/ui/top-bar";
+import { useSection } from "@/hooks/library-queries";
+import { useSectionMarks } from "@/hooks/mark-queries";
+import { useScreenAwake } from "@/hooks/useScreenAwake";
+import type { ScreenProps } from "@/lib/routes";
+
+export function ReaderScreen({ route, navigation }: ScreenProps<"Reader">) {
+  // A link may carry no parameters at all.
+  const {
+    paragraphId = "",
+    search = "",
+    isReading = false,
+  } = route.params ?? {};
+  const section = useSection(sectionIdOf(paragraphId));
+  const marks = useSectionMarks(sectionIdOf(paragraphId));
+  useScreenAwake();
+
+  const body = () => {
+    if (section.isError || marks.isError) {
+      return (
+        <ErrorState
+          onRetry={() => Promise.all([section.refetch(), marks.refetch()])}
+          what="this passage"
+        />
+      );
+    }
+    // Notes change the rows' heights, so the list opens only once it has both.
+    if (section.isPending || marks.isPending) {
+      return (
+        <View className="px-6">
+          <Loading />
+        </View>
+      );
+    }
+    return section.data ? (
+      <SectionView
+        isReading={isReading}
+        key={paragraphId}
+        marks={marks.data}
+        onTurn={(id) =>
+          navigation.setParams({
+            paragraphId: id,
+            search: undefined,
+            isReading: true,
+          })
+        }
+        paragraphId={paragraphId}
+        search={search}
+        section={section.data}
+      />
+    ) : (
+      <NotInEdition what="passage" />
+    );
+  };
+
+  return (
+    <Page>
+      <TopBar
+        actions={<TextSizeControl />}
+        title={section.data?.bookTitle ?? "Reader"}
+      />
+      <View className="w-full max-w-page flex-1 self-center">{body()}</View>
+    </Page>
+  );
+}

@@ -1,0 +1,267 @@
+import { expect, type Page } from "@playwright/test";
+import { button, onboard, openTab, todaysPassage } from "./support/steps";
+import { test } from "./support/test";
+
+const NOTE = `<b>Bold</b> "double" 'single' 100% _ \\`;
+/** Longer than the Reader waits for scrolling to rest. */
+const REST_MS = 700;
+
+const field = (page: Page) =>
+  page.getByRole("searchbox", { name: "Search the library" });
+const hits = (page: Page) => page.getByTestId("hit").filter({ visible: true });
+const pointedOut = (page: Page) => page.locator("[aria-current=location]");
+const paragraph = (page: Page, id: string) =>
+  page.getByTestId(`paragraph-${id}`);
+const filter = (page: Page, name: string) =>
+  page.getByRole("radio", { name }).click();
+const sheet = (page: Page) => page.getByRole("dialog");
+
+async function search(page: Page, typed: string) {
+  await field(page).fill("");
+  await expect(hits(page)).toHaveCount(0);
+  await field(page).fill(typed);
+}
+
+/** The list recycles its rows, so their order on screen is not the document's. */
+async function topHits(page: Page) {
+  await hits(page).first().waitFor();
+  return await hits(page).evaluateAll((rows) =>
+    rows
+      .sort((a, b) => a.getBoundingClientRect().y - b.getBoundingClientRect().y)
+      .slice(0, 3)
+      .map((row) => row.textContent)
+  );
+}
+
+async function scrollOn(page: Page, distance: number) {
+  await page.mouse.move(200, 400);
+  await page.mouse.wheel(0, distance);
+  await page.waitForTimeout(REST_MS);
+}
+
+test.beforeEach(async ({ page }) => {
+  await onboard(page, { at: "2027-01-06T07:00:00Z" });
+  await openTab(page, "Library");
+  await button(page, "The Hidden Words").waitFor();
+});
+
+test("offline, a search for naw-ruz opens the Reader at the match", async ({
+  page,
+  context,
+}) => {
+  // A browser fetches each face on first use; a phone has them bundled.
+  await page.evaluate(() =>
+    Promise.all([...document.fonts].map((font) => font.load()))
+  );
+  await context.setOffline(true);
+  await search(page, "naw-ruz");
+  await hits(page).first().click();
+  const match = pointedOut(page).getByTestId("match").first();
+  await expect(match).toHaveText(/Naw.Rúz/);
+  await expect(match).toBeInViewport();
+});
+
+test("a long-press highlight shows in the Reader and the filter after a reload", async ({
+  page,
+}) => {
+  await filter(page, "Highlights");
+  await expect(page.getByText(/Long-press a paragraph/)).toBeVisible();
+  await filter(page, "Books");
+  await button(page, "The Hidden Words").click();
+  await button(page, /^Arabic 1\D/).click();
+  await paragraph(page, "hidden-words.arabic-1.1").click({ delay: 800 });
+  await button(page, "Highlight yellow").click();
+  await expect(page.getByTestId("highlight-yellow")).toBeVisible();
+
+  await page.reload();
+  await expect(page.getByTestId("highlight-yellow")).toBeVisible();
+  await page.goto("/library");
+  await filter(page, "Highlights");
+  await expect(page.getByText(/Arabic 1 · Yellow/)).toBeVisible();
+
+  await button(page, /^Change highlight/).click();
+  await button(page, "Highlight rose").click();
+  await expect(page.getByText(/Arabic 1 · Rose/)).toBeVisible();
+  await button(page, /^Change highlight/).click();
+  await button(page, "Remove highlight").click();
+  await expect(page.getByText("No highlights yet")).toBeVisible();
+});
+
+test("a name gives the same hits however it is typed", async ({ page }) => {
+  await search(page, "Baha'u'llah");
+  const first = await topHits(page);
+  for (const typed of ["Baha’u’llah", "bahaullah"]) {
+    await search(page, typed);
+    await expect.poll(() => topHits(page)).toEqual(first);
+  }
+});
+
+test("plain spellings find and mark the accented word", async ({ page }) => {
+  const isStarter = await page
+    .getByText("Starter edition", { exact: true })
+    .isVisible();
+  for (const [typed, word] of [
+    ["naw-ruz", /Naw.Rúz/],
+    ["nawruz", /Naw.Rúz/],
+    ["ridvan", /Ri[ḍd]ván/],
+  ] as const) {
+    await search(page, typed);
+    await expect(hits(page).getByTestId("match").first()).toHaveText(word);
+  }
+  // The starter's three books never name ‘Abdu’l-Bahá.
+  await search(page, "abdul baha");
+  await expect(
+    isStarter
+      ? page.getByText("Nothing found")
+      : hits(page)
+          .getByTestId("match")
+          .getByText(/Abdu’l.Bahá/)
+          .first()
+  ).toBeVisible();
+});
+
+test("a remembered line, typed key by key, finds Arabic Hidden Word 1 first", async ({
+  page,
+}) => {
+  await field(page).pressSequentially("o son of spirit my first counsel");
+  await expect(
+    hits(page)
+      .getByTestId("match")
+      .getByText(/first counsel$/i)
+      .first()
+  ).toBeVisible();
+  expect((await topHits(page))[0]).toMatch(/^The Hidden Words · Arabic 1\D/);
+  await expect(field(page)).toBeFocused();
+});
+
+test("odd input gives hits or a calm message", async ({ page }) => {
+  for (const [typed, message] of [
+    ["NOT", /first 200.*refine your search/],
+    ['"love', /first 200.*refine your search/],
+    ["--", /at least two/],
+    ["*", /at least two/],
+    ["🙏", /at least two/],
+    ["love ".repeat(1000), /A few words are enough/],
+  ] as const) {
+    await search(page, typed);
+    await expect(page.getByRole("status").getByText(message)).toBeVisible();
+  }
+});
+
+test("a note survives closing the sheet, is shown as typed, and asks before it goes", async ({
+  page,
+}) => {
+  await page.goto("/read?paragraphId=gleanings.5.1");
+  await button(page, "Mark paragraph 1").click();
+  await button(page, "Add note").click();
+  await page.getByRole("textbox", { name: "Your note" }).fill(NOTE);
+  await sheet(page).waitFor();
+  await page.keyboard.press("Escape");
+  await expect(sheet(page)).toHaveCount(0);
+
+  await page.reload();
+  await button(page, /not yet saved/).click();
+  await expect(page.getByRole("textbox", { name: "Your note" })).toHaveValue(
+    NOTE
+  );
+  await button(page, "Save note").click();
+  await expect(button(page, /not yet saved/)).toHaveCount(0);
+
+  await page.goto("/library");
+  await filter(page, "Notes");
+  await expect(page.getByText(NOTE, { exact: true })).toBeVisible();
+  await button(page, /^Change note/).click();
+  await button(page, "Delete note").click();
+  await button(page, "Cancel").click();
+  await button(page, "Delete note").click();
+  await button(page, "Delete").click();
+  await expect(page.getByText("No notes yet")).toBeVisible();
+});
+
+test("the backdrop closes the sheet, and a bookmark leads back to its paragraph", async ({
+  page,
+}) => {
+  await page.goto("/read?paragraphId=gleanings.5.2");
+  await button(page, "Mark paragraph 2").click();
+  await sheet(page).waitFor();
+  await page.mouse.click(200, 100);
+  await expect(button(page, "Bookmark")).toHaveCount(0);
+  await button(page, "Mark paragraph 2").click();
+  await button(page, "Bookmark").click();
+  await button(page, "Mark paragraph 2, bookmarked").waitFor();
+  await page.goto("/library");
+  await filter(page, "Bookmarks");
+  await page.getByText("Bahá’u’lláh, Gleanings, V").click();
+  await expect(pointedOut(page)).toHaveAttribute(
+    "data-testid",
+    "paragraph-gleanings.5.2"
+  );
+});
+
+test("a visit keeps the saved place until the user reads on", async ({
+  page,
+}) => {
+  const resume = async () => {
+    await page.goto("/library/gleanings");
+    return button(page, /^Continue reading/);
+  };
+  await button(page, /^Gleanings/).click();
+  await page.getByText("II", { exact: true }).click();
+  await button(page, "Next section: III").click();
+  await button(page, "Previous section: II").waitFor();
+  await button(page, "Back").click();
+  await expect(button(page, /^Continue reading/)).toHaveText(
+    "Continue readingIII"
+  );
+  await expect(await resume()).toHaveText("Continue readingIII");
+
+  await page.goto("/read?paragraphId=gleanings.14.8");
+  await expect(pointedOut(page)).toBeInViewport();
+  await scrollOn(page, -900);
+  await expect(await resume()).toHaveText("Continue readingIII");
+
+  await page.goto("/read?paragraphId=gleanings.14.8");
+  await expect(pointedOut(page)).toBeInViewport();
+  await page.waitForTimeout(REST_MS);
+  await scrollOn(page, 900);
+  const reached = await page.evaluate(() =>
+    document
+      .elementFromPoint(100, 110)
+      ?.closest("[data-testid^=paragraph-]")
+      ?.getAttribute("data-testid")
+  );
+  await (await resume()).getByText("XIV").click();
+  await expect(page.getByTestId(String(reached))).toBeInViewport();
+  await expect(paragraph(page, "gleanings.14.8")).not.toBeInViewport();
+});
+
+test("the day's citation opens the Reader at its paragraph", async ({
+  page,
+}) => {
+  await openTab(page, "Today");
+  const passage = await todaysPassage(page).innerText();
+  await todaysPassage(page).getByRole("button").click();
+  const longest = passage
+    .split("\n")
+    .reduce((a, b) => (b.length > a.length ? b : a));
+  await expect(pointedOut(page)).toContainText(longest);
+  await expect(pointedOut(page)).toBeInViewport();
+});
+
+test("a match far down a long paragraph is brought into view", async ({
+  page,
+}) => {
+  await page.setViewportSize({ width: 320, height: 480 });
+  await page.goto("/read?paragraphId=gleanings.14.8");
+  const text = await pointedOut(page).innerText();
+  const lastWords = encodeURIComponent(text.split(" ").slice(-4).join(" "));
+  await page.goto(`/read?paragraphId=gleanings.14.8&search=${lastWords}`);
+  await expect(pointedOut(page).getByTestId("match")).toBeInViewport();
+});
+
+test("a link to an absent passage says so", async ({ page }) => {
+  for (const link of ["/read?paragraphId=gone.1.1", "/read", "/library/gone"]) {
+    await page.goto(link);
+    await expect(page.getByText("Not in this edition")).toBeVisible();
+  }
+});

@@ -1,0 +1,61 @@
+import { type Contents, sectionIdOf } from "@devotional/library";
+import { useNavigation } from "@react-navigation/native";
+import { FlashList } from "@shopify/flash-list";
+import BookOpen from "lucide-react-native/icons/book-open";
+import { View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { Banner } from "@/components/ui/banner";
+import { Text } from "@/components/ui/text";
+import { useReadingPosition } from "@/hooks/useReadingPosition";
+import { ContentsRow } from "./ContentsRow";
+
+export function ContentsList({ book }: { book: Contents }) {
+  const { sections } = book;
+  const navigation = useNavigation();
+  const { bottom } = useSafeAreaInsets();
+  const position = useReadingPosition(book.id).data;
+  const current =
+    position && sections.find(({ id }) => id === sectionIdOf(position));
+  const read = (paragraphId: string) =>
+    navigation.navigate("Reader", { paragraphId, isReading: true });
+
+  return (
+    <FlashList
+      contentContainerStyle={{
+        paddingHorizontal: 16,
+        paddingBottom: bottom + 12,
+      }}
+      data={sections}
+      keyExtractor={({ id }) => id}
+      ListHeaderComponent={
+        <View className="gap-3 pt-1 pb-3">
+          <View className="gap-0.5">
+            <Text level={2} variant="title">
+              {book.title}
+            </Text>
+            <Text tone="ink-soft">{book.author}</Text>
+          </View>
+          {current ? (
+            <Banner
+              accent="action"
+              icon={BookOpen}
+              message={current.title}
+              onPress={() => read(position)}
+              title="Continue reading"
+            />
+          ) : null}
+        </View>
+      }
+      maintainVisibleContentPosition={{ disabled: true }}
+      renderItem={({ item, index }) => (
+        <ContentsRow
+          author={item.author === book.author ? null : item.author}
+          entry={item}
+          isFirstOfPart={sections[index - 1]?.part !== item.part}
+          isLastOfPart={sections[index + 1]?.part !== item.part}
+          onPress={() => read(item.firstParagraphId)}
+        />
+      )}
+    />
+  );
+}

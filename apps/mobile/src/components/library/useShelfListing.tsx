@@ -1,0 +1,24 @@
+import { Text } from "@/components/ui/text";
+import { useShelves } from "@/hooks/library-queries";
+import { type Listing, unready } from "./listing";
+import { ShelfGroup } from "./ShelfGroup";
+
+export function useShelfListing(): Listing {
+  const library = useShelves();
+  if (!library.data) {
+    return unready(library, "the library");
+  }
+  const { shelves, edition } = library.data;
+  return {
+    rows: shelves.map((shelf) => (
+      <ShelfGroup key={shelf.author} shelf={shelf} />
+    )),
+    footer:
+      edition === "starter" ? (
+        <Text className="px-1" variant="caption">
+          This is the starter edition, which follows older printings and leaves
+          out a few sections. The other books are in the full library.
+        </Text>
+      ) : undefined,
+  };
+}

@@ -1,0 +1,51 @@
+import EllipsisVertical from "lucide-react-native/icons/ellipsis-vertical";
+import { Text as Span, View } from "react-native";
+import { Extract } from "@/components/library/Extract";
+import { CARD } from "@/components/ui/card";
+import { IconButton } from "@/components/ui/icon-button";
+import { Text } from "@/components/ui/text";
+import { Touchable } from "@/components/ui/touchable";
+import type { ListedMark } from "@/hooks/mark-queries";
+import { cn } from "@/lib/theme/cn";
+import { COLOURS } from "./colours";
+
+interface Props {
+  mark: ListedMark;
+  onChange: () => void;
+  onRead: () => void;
+}
+
+export function MarkRow({ mark, onRead, onChange }: Props) {
+  const colour = mark.colour && COLOURS[mark.colour];
+  return (
+    <View className={cn(CARD, "mb-3 flex-row items-start")}>
+      <Touchable
+        className="flex-1 gap-1 py-3 pl-4"
+        onPress={mark.isPresent ? onRead : onChange}
+      >
+        <Extract>
+          <Span className={colour?.className}>{mark.openingWords}</Span>
+        </Extract>
+        <Text variant="caption">
+          {colour ? `${mark.citation} · ${colour.name}` : mark.citation}
+        </Text>
+        {mark.noteText ? (
+          <Text className="pt-1" numberOfLines={6}>
+            {mark.noteText}
+          </Text>
+        ) : null}
+        {mark.isPresent ? null : (
+          <Text className="font-medium" variant="caption">
+            This passage is not in this edition of the library.
+          </Text>
+        )}
+      </Touchable>
+      <IconButton
+        icon={EllipsisVertical}
+        label={`Change ${mark.kind}: ${mark.citation}`}
+        onPress={onChange}
+        tone="ink-soft"
+      />
+    </View>
+  );
+}

@@ -1,0 +1,129 @@
+import type { SectionParagraph } from "@devotional/library";
+import { markMatches, type Query } from "@devotional/library/search";
+import type { ParagraphMarks } from "@devotional/storage";
+import BookmarkCheck from "lucide-react-native/icons/bookmark-check";
+import EllipsisVertical from "lucide-react-native/icons/ellipsis-vertical";
+import PenLine from "lucide-react-native/icons/pen-line";
+import { memo } from "react";
+import { Pressable, Text as Span, View } from "react-native";
+import { MatchedText } from "@/components/library/MatchedText";
+import { COLOURS } from "@/components/marks/colours";
+import { ScriptureText } from "@/components/scripture/ScriptureText";
+import { Icon } from "@/components/ui/icon";
+import { Text } from "@/components/ui/text";
+import { Touchable } from "@/components/ui/touchable";
+import { cn } from "@/lib/theme/cn";
+
+interface Props {
+  isPointedOut: boolean;
+  marks: ParagraphMarks | undefined;
+  onMark: (paragraph: SectionParagraph, view?: "note") => void;
+  ordinal: number;
+  paragraph: SectionParagraph;
+  /** The search that led here, whose words are marked. */
+  query: Query | null;
+}
+
+function Note({
+  text,
+  isDraft,
+  onPress,
+}: {
+  text: string;
+  isDraft: boolean;
+  onPress: () => void;
+}) {
+  return (
+    <Touchable
+      className="mt-2 flex-row gap-2 rounded-card border border-hairline bg-surface p-3"
+      onPress={onPress}
+    >
+      <View className="pt-0.5">
+        <Icon icon={PenLine} size={16} tone="action" />
+      </View>
+      <View className="flex-1">
+        <Text className="font-medium" tone="action" variant="caption">
+          {isDraft ? "Your note, not yet saved" : "Your note"}
+        </Text>
+        <Text numberOfLines={6}>{text}</Text>
+      </View>
+    </Touchable>
+  );
+}
+
+export const ReaderParagraph = memo(function Row({
+  paragraph,
+  ordinal,
+  marks: { colour, isBookmarked, note, draft } = {},
+  isPointedOut,
+  query,
+  onMark,
+}: Props) {
+  const { id, kind, text, printedNumber } = paragraph;
+  const words = query ? <MatchedText runs={markMatches(text, query)} /> : text;
+  const noteText = draft ?? note;
+  const name = [
+    `Mark paragraph ${ordinal}`,
+    colour && `highlighted ${colour}`,
+    isBookmarked && "bookmarked",
+  ];
+  return (
+    <View
+      className={cn(
+        "min-h-12 py-2 pr-8 pl-6",
+        isPointedOut && "bg-action-wash"
+      )}
+      testID={`paragraph-${id}`}
+      {...(isPointedOut && { "aria-current": "location" })}
+    >
+      {isPointedOut ? (
+        <View className="absolute inset-y-0 left-0 w-1 bg-action" />
+      ) : null}
+      {/* Not a control: the text is read as text, and the dots do the same job. */}
+      <Pressable
+        accessible={false}
+        className="cursor-auto"
+        onLongPress={() => onMark(paragraph)}
+        tabIndex={-1}
+      >
+        <ScriptureText
+          className={cn(kind === "heading" && "pt-2")}
+          kind={kind}
+          {...(kind === "heading" && { role: "heading", "aria-level": 3 })}
+        >
+          {printedNumber ? (
+            <Text variant="caption">{`${printedNumber}\u2002`}</Text>
+          ) : null}
+          {colour ? (
+            <Span
+              className={cn("text-ink", COLOURS[colour].className)}
+              testID={`highlight-${colour}`}
+            >
+              {words}
+            </Span>
+          ) : (
+            words
+          )}
+        </ScriptureText>
+      </Pressable>
+      <Touchable
+        aria-label={name.filter(Boolean).join(", ")}
+        className="absolute top-0 right-0 items-end justify-center pr-2"
+        onPress={() => onMark(paragraph)}
+      >
+        {isBookmarked ? (
+          <Icon icon={BookmarkCheck} size={18} tone="action" />
+        ) : (
+          <Icon icon={EllipsisVertical} size={16} tone="edge" />
+        )}
+      </Touchable>
+      {noteText ? (
+        <Note
+          isDraft={draft !== undefined}
+          onPress={() => onMark(paragraph, "note")}
+          text={noteText}
+        />
+      ) : null}
+    </View>
+  );
+});

@@ -1,0 +1,72 @@
+import type { Neighbour, Section } from "@devotional/library";
+import { View } from "react-native";
+import { CARD } from "@/components/ui/card";
+import { Text } from "@/components/ui/text";
+import { Touchable } from "@/components/ui/touchable";
+import { cn } from "@/lib/theme/cn";
+
+export function SectionHeader({ section }: { section: Section }) {
+  const { part, title, subtitle } = section;
+  return (
+    <View className="gap-1 px-6 pt-3 pb-2">
+      {part ? <Text variant="label">{part}</Text> : null}
+      <Text level={2} variant="title">
+        {title}
+      </Text>
+      {subtitle ? <Text tone="ink-soft">{subtitle}</Text> : null}
+    </View>
+  );
+}
+
+interface StepProps {
+  direction: "Previous" | "Next";
+  neighbour: Neighbour | null;
+  onTurn: (paragraphId: string) => void;
+}
+
+function Step({ direction, neighbour, onTurn }: StepProps) {
+  if (!neighbour) {
+    return <View className="flex-1" />;
+  }
+  const side = direction === "Next" && "text-right";
+  return (
+    <View className="flex-1">
+      <Touchable
+        aria-label={`${direction} section: ${neighbour.title}`}
+        className={cn(CARD, "grow gap-0.5 px-4 py-3")}
+        onPress={() => onTurn(neighbour.firstParagraphId)}
+      >
+        <Text className={cn(side)} tone="action" variant="strong">
+          {direction}
+        </Text>
+        <Text className={cn(side)} numberOfLines={2} variant="caption">
+          {neighbour.title}
+        </Text>
+      </Touchable>
+    </View>
+  );
+}
+
+export function SectionFooter({
+  section,
+  onTurn,
+}: { section: Section } & Pick<StepProps, "onTurn">) {
+  return (
+    <View className="gap-6 px-6 pt-3 pb-6">
+      <View>
+        <Text className="font-medium" tone="ink" variant="caption">
+          {section.author}
+        </Text>
+        <Text variant="caption">{section.citation}</Text>
+      </View>
+      <View className="flex-row gap-3">
+        <Step
+          direction="Previous"
+          neighbour={section.previous}
+          onTurn={onTurn}
+        />
+        <Step direction="Next" neighbour={section.next} onTurn={onTurn} />
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,110 @@
+import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet";
+import X from "lucide-react-native/icons/x";
+import type { ReactNode } from "react";
+import { Modal, StyleSheet, View } from "react-native";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useReducedMotion } from "@/hooks/useReducedMotion";
+import { useColor } from "@/lib/theme/colors";
+import { IconButton } from "./icon-button";
+import { AboveKeyboard } from "./keyboard";
+import { Text } from "./text";
+
+// The web honours "box-none" only from a style sheet.
+const styles = StyleSheet.create({
+  passThrough: { pointerEvents: "box-none" },
+});
+const RISE = { duration: 240 };
+
+function Surface() {
+  return (
+    <View className="pointer-events-none absolute inset-0 rounded-t-hero bg-surface" />
+  );
+}
+
+/** Hidden from screen readers, which have the Close button. */
+function Handle() {
+  return (
+    <View aria-hidden className="items-center pt-2">
+      <View className="h-1 w-9 rounded-full bg-edge" />
+    </View>
+  );
+}
+
+interface Props {
+  children: ReactNode;
+  isOpen: boolean;
+  onClose: () => void;
+  title: string;
+}
+
+/**
+ * Fits its content, and scrolls when that is too tall. The Modal around it
+ * answers Android's back button and Escape, and keeps focus and screen readers inside.
+ */
+export function Sheet({ isOpen, title, onClose, children }: Props) {
+  const { top, bottom, left, right } = useSafeAreaInsets();
+  const isStill = useReducedMotion();
+  return (
+    <Modal
+      animationType={isStill ? "none" : "fade"}
+      aria-label={title}
+      navigationBarTranslucent
+      onRequestClose={onClose}
+      statusBarTranslucent
+      supportedOrientations={["portrait", "landscape"]}
+      transparent
+      visible={isOpen}
+    >
+      {/* On Android a Modal is a window of its own, outside the app's gesture root. */}
+      <GestureHandlerRootView
+        onAccessibilityEscape={onClose}
+        style={{ flex: 1, backgroundColor: useColor("scrim") }}
+      >
+        <View
+          aria-hidden
+          className="absolute inset-0"
+          onResponderRelease={onClose}
+          onStartShouldSetResponder={() => true}
+        />
+        <AboveKeyboard>
+          <View
+            className="w-full max-w-page flex-1 self-center"
+            style={[styles.passThrough, { marginTop: top + 16 }]}
+          >
+            <BottomSheet
+              accessibilityLabel={null}
+              accessibilityRole={null}
+              accessible={false}
+              animateOnMount={!isStill}
+              animationConfigs={RISE}
+              backgroundComponent={Surface}
+              enableOverDrag={false}
+              enablePanDownToClose
+              handleComponent={Handle}
+              onClose={onClose}
+            >
+              <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+                <View
+                  style={{
+                    paddingBottom: bottom + 20,
+                    paddingLeft: left + 20,
+                    paddingRight: right + 20,
+                  }}
+                >
+                  <View className="-mr-3 flex-row items-center">
+                    <Text className="flex-1 py-2" level={1} variant="heading">
+                      {title}
+                    </Text>
+                    <IconButton icon={X} label="Close" onPress={onClose} />
+                  </View>
+                  {children}
+                </View>
+              </BottomSheetScrollView>
+            </BottomSheet>
+          </View>
+        </AboveKeyboard>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}

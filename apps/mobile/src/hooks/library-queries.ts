@@ -1,0 +1,53 @@
+import {
+  type ContentDatabase,
+  listShelves,
+  readContents,
+  readEdition,
+  readSection,
+} from "@devotional/library";
+import { type Query, searchLibrary } from "@devotional/library/search";
+import { keepPreviousData, skipToken, useQuery } from "@tanstack/react-query";
+import { content } from "@/lib/db/content";
+
+export const useShelves = () =>
+  useQuery({
+    queryKey: ["library", "shelves"],
+    queryFn: async () => ({
+      edition: await readEdition(content),
+      shelves: await listShelves(content),
+    }),
+  });
+
+export const useContents = (bookId: string) =>
+  useQuery({
+    queryKey: ["library", "contents", bookId],
+    queryFn: () => readContents(content, bookId),
+  });
+
+export const useSection = (sectionId: string) =>
+  useQuery({
+    queryKey: ["library", "section", sectionId],
+    queryFn: () => readSection(content, sectionId),
+  });
+
+/** A search that the user has typed past gives up its remaining statements. */
+const until = (signal: AbortSignal): ContentDatabase => ({
+  all: (sql, params) =>
+    signal.aborted
+      ? Promise.reject(new Error("A newer search replaced this one."))
+      : content.all(sql, params),
+});
+
+/** Each query has its own key, so a slow answer can never replace a newer one. */
+export const useSearch = (query: Query | null) =>
+  useQuery({
+    queryKey: ["library", "search", query],
+    queryFn: query
+      ? async ({ signal }) => ({
+          query,
+          ...(await searchLibrary(until(signal), query)),
+        })
+      : skipToken,
+    placeholderData: query ? keepPreviousData : undefined,
+    gcTime: 0,
+  });
