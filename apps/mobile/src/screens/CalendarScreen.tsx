@@ -1,1 +1,59 @@
-export const CalendarScreen = () => null;
+import { type BadiMonth, formatBadi, toBadi } from "@devotional/almanac";
+import { useNavigation } from "@react-navigation/native";
+import Compass from "lucide-react-native/icons/compass";
+import Printer from "lucide-react-native/icons/printer";
+import { useState } from "react";
+import { View } from "react-native";
+import { MonthCard } from "@/components/calendar/MonthCard";
+import { YearLists } from "@/components/calendar/YearLists";
+import { YearStepper } from "@/components/calendar/YearStepper";
+import { Button } from "@/components/ui/button";
+import { IconButton } from "@/components/ui/icon-button";
+import { TabScreen } from "@/components/ui/screen";
+import { useToday } from "@/hooks/useMoment";
+
+export function CalendarScreen() {
+  const navigation = useNavigation();
+  const today = useToday();
+  // Until the user moves, the grid follows today into each new month.
+  const [chosen, setChosen] = useState<BadiMonth | null>(null);
+  const { year, month } = chosen ?? toBadi(today);
+
+  return (
+    <TabScreen
+      actions={
+        <>
+          <IconButton
+            icon={Printer}
+            label="Print"
+            onPress={() => navigation.navigate("Print", { year })}
+          />
+          <IconButton
+            icon={Compass}
+            label="Compass"
+            onPress={() => navigation.navigate("Qiblih")}
+          />
+        </>
+      }
+      subtitle={`Today is ${formatBadi(toBadi(today))}`}
+      title="Calendar"
+    >
+      <View className="flex-row items-center gap-3 pl-1.5">
+        <View className="flex-1">
+          <YearStepper
+            onChange={(next) => setChosen({ year: next, month })}
+            year={year}
+          />
+        </View>
+        <Button
+          aria-label="Back to today"
+          label="Today"
+          onPress={() => setChosen(null)}
+          variant="outline"
+        />
+      </View>
+      <MonthCard onChange={setChosen} shown={{ year, month }} today={today} />
+      <YearLists onShowMonth={setChosen} year={year} />
+    </TabScreen>
+  );
+}

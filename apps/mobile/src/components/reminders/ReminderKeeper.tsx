@@ -1,1 +1,8 @@
-export const ReminderKeeper = () => null;
+import { useOpenFromReminder } from "@/hooks/useOpenFromReminder";
+import { useReminderUpkeep } from "@/hooks/useReminderUpkeep";
+
+export function ReminderKeeper() {
+  useReminderUpkeep();
+  useOpenFromReminder();
+  return null;
+}

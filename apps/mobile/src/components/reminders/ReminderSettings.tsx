@@ -1,1 +1,25 @@
-export const ReminderSettings = () => null;
+import { useSettings } from "@/hooks/useSettings";
+import { ReminderSwitches } from "./ReminderSwitches";
+import { FEAST_SWITCH, HOLY_DAY_SWITCH } from "./switches";
+
+export function ReminderSettings() {
+  const { morningTime, eveningTime } = useSettings();
+  return (
+    <ReminderSwitches
+      switches={[
+        {
+          setting: "remindMorning",
+          title: "Every morning",
+          caption: `At ${morningTime}`,
+        },
+        {
+          setting: "remindEvening",
+          title: "Every evening",
+          caption: `At ${eveningTime}`,
+        },
+        HOLY_DAY_SWITCH,
+        FEAST_SWITCH,
+      ]}
+    />
+  );
+}

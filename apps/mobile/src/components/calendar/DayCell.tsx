@@ -1,0 +1,67 @@
+import { formatBadiDay, formatCivil } from "@devotional/almanac";
+import {
+  type CalendarDay,
+  observancesOf,
+  shortParts,
+} from "@devotional/almanac/calendar";
+import { View } from "react-native";
+import { Icon } from "@/components/ui/icon";
+import { Text } from "@/components/ui/text";
+import { Touchable } from "@/components/ui/touchable";
+import { cn } from "@/lib/theme/cn";
+import { WASH } from "@/lib/theme/colors";
+import { markersOf } from "./markers";
+
+/** Beyond this, a month's name would no longer fit a fifth of the screen. */
+const LARGEST_TEXT = 2;
+
+interface Props {
+  day: CalendarDay;
+  isToday: boolean;
+  onPress: () => void;
+}
+
+export function DayCell({ day, isToday, onPress }: Props) {
+  const civil = shortParts(day.date);
+  const markers = markersOf(day);
+  const [weightiest] = markers;
+  const name = [
+    formatBadiDay(day.badi),
+    formatCivil(day.date),
+    ...observancesOf(day),
+    ...(isToday ? ["today"] : []),
+  ];
+  return (
+    <View className="w-1/5 p-0.5">
+      <Touchable
+        aria-label={name.join(", ")}
+        className={cn(
+          "grow items-center rounded-control border-2 py-1",
+          weightiest && WASH[weightiest.accent],
+          isToday ? "border-action" : "border-transparent"
+        )}
+        onPress={onPress}
+      >
+        <Text
+          maxFontSizeMultiplier={LARGEST_TEXT}
+          tone={isToday ? "action" : "ink"}
+          variant="heading"
+        >
+          {day.badi.day}
+        </Text>
+        <Text
+          className="text-center text-label"
+          maxFontSizeMultiplier={LARGEST_TEXT}
+          tone="ink-soft"
+        >
+          {`${civil.weekday}\n${civil.day} ${civil.month}`}
+        </Text>
+        <View className="mt-0.5 h-3.5 flex-row gap-1">
+          {markers.map(({ label, icon, accent }) => (
+            <Icon icon={icon} key={label} size={14} tone={accent} />
+          ))}
+        </View>
+      </Touchable>
+    </View>
+  );
+}

@@ -1,0 +1,166 @@
+import { clockIn } from "@devotional/almanac";
+import { listScheduledReminders, readSettings } from "@devotional/storage";
+import { act, screen } from "@testing-library/react-native";
+import { Linking } from "react-native";
+import { launch, press, resume, wait } from "@/test/launch";
+import { deviceReminders, tapReminder } from "@/test/reminders";
+
+const EVERYTHING = {
+  remindFeasts: true,
+  remindHolyDays: true,
+  remindMorning: true,
+  remindEvening: true,
+};
+
+const switches = () => screen.getAllByRole("switch", { name: /^Every / });
+const dated = () => deviceReminders.pending.filter(({ fireAt }) => fireAt);
+const clocksIn = (zone) =>
+  dated().map(({ id, fireAt }) => {
+    const { date, time } = clockIn({ instant: fireAt, zone });
+    return `${id} ${date} ${time}`;
+  });
+
+function launchAllowed(options) {
+  deviceReminders.permission = "granted";
+  return launch({ settings: EVERYTHING, ...options });
+}
+
+describe("the reminder switches", () => {
+  it("are off, and ask nothing, until one is switched on", async () => {
+    const { storage } = await launch({ link: "settings" });
+    expect(switches()).toHaveLength(4);
+    for (const control of switches()) {
+      expect(control).toBeEnabled();
+      expect(control).not.toBeChecked();
+    }
+    expect(deviceReminders.requestPermission).not.toHaveBeenCalled();
+
+    await press(/Every Feast/, "switch");
+    expect(screen.getByRole("switch", { name: /Every Feast/ })).toBeChecked();
+    expect(deviceReminders.pending).toHaveLength(60);
+    expect((await listScheduledReminders(storage))[0]).toEqual({
+      id: "feast-2027-01-19",
+      kind: "feast",
+      targetDate: "2027-01-19",
+      fireAt: "2027-01-18T18:00:00.000Z",
+    });
+
+    await press(/Every Feast/, "switch");
+    expect(deviceReminders.pending).toEqual([]);
+    expect(await listScheduledReminders(storage)).toEqual([]);
+  });
+
+  it("acceptance 11: are disabled, with a link to system settings, when notifications are denied", async () => {
+    deviceReminders.permission = "denied";
+    await launch({ link: "settings", settings: EVERYTHING });
+    expect(switches()).toHaveLength(4);
+    for (const control of switches()) {
+      expect(control).toBeDisabled();
+    }
+    expect(deviceReminders.pending).toEqual([]);
+    await press(/Open system settings/, "link");
+    expect(Linking.openSettings).toHaveBeenCalled();
+
+    deviceReminders.permission = "granted";
+    await resume({ at: "2027-01-06T07:01Z" });
+    expect(switches()[0]).toBeEnabled();
+    expect(deviceReminders.pending).toHaveLength(62);
+  });
+
+  it("stay off when the prompt is refused", async () => {
+    deviceReminders.answer = "denied";
+    const { storage } = await launch({ link: "settings" });
+    await press(/Every morning/, "switch");
+    expect((await readSettings(storage)).remindMorning).toBe(false);
+    expect(screen.getByRole("link", { name: /system settings/ })).toBeVisible();
+  });
+
+  it("ask again on a new phone, where a backup has switched them on", async () => {
+    await launch({ link: "settings", settings: { remindFeasts: true } });
+    expect(
+      screen.getByRole("switch", { name: /Every Feast/ })
+    ).not.toBeChecked();
+    await press(/Every Feast/, "switch");
+    expect(deviceReminders.pending).toHaveLength(60);
+  });
+
+  it("on a day, change the setting for every day of its kind", async () => {
+    const { storage } = await launch({ link: "calendar/2027-04-21" });
+    expect(switches()).toHaveLength(1);
+    expect(screen.getByText(/every day of this kind/)).toBeVisible();
+    await press(/Every Holy Day/, "switch");
+    expect((await readSettings(storage)).remindHolyDays).toBe(true);
+    expect(deviceReminders.pending[0].title).toBe("Naw-Rúz");
+  });
+});
+
+describe("pending reminders", () => {
+  it("keep their clock times, once each, when set in Chicago and resumed in London", async () => {
+    await launchAllowed({ zone: "America/Chicago" });
+    const inChicago = clocksIn("America/Chicago");
+    await resume({ at: "2027-01-07T09:00Z", zone: "Europe/London" });
+    expect(inChicago).toHaveLength(60);
+    expect(clocksIn("Europe/London")).toEqual(inChicago);
+  });
+
+  it("hold nothing past, nothing twice and at most 64 after the phone was off across a Feast", async () => {
+    await launchAllowed();
+    const { storage } = await launchAllowed({ at: "2027-01-20T07:00Z" });
+    const ids = deviceReminders.pending.map(({ id }) => id);
+    expect(ids).toHaveLength(62);
+    expect(new Set(ids).size).toBe(62);
+    expect(dated().filter(({ fireAt }) => fireAt <= new Date())).toEqual([]);
+    expect((await listScheduledReminders(storage)).map(({ id }) => id)).toEqual(
+      ids.slice(2)
+    );
+  });
+
+  it("are tried again at the next launch after an error", async () => {
+    const warn = jest.spyOn(console, "warn").mockReturnValue();
+    const schedule = jest
+      .spyOn(deviceReminders, "schedule")
+      .mockRejectedValue(new Error("Busy"));
+    await launchAllowed();
+    expect(warn).toHaveBeenCalledWith(
+      "Could not schedule reminders",
+      new Error("Busy")
+    );
+    schedule.mockRestore();
+    warn.mockRestore();
+    await launchAllowed();
+    expect(deviceReminders.pending).toHaveLength(62);
+  });
+});
+
+describe("a tapped reminder", () => {
+  async function tap(target) {
+    await act(() => tapReminder(target));
+    await wait(100);
+  }
+
+  it("opens its devotion when it launches the app", async () => {
+    deviceReminders.launchedBy = { occasion: "morning" };
+    await launchAllowed();
+    expect(
+      await screen.findByRole("heading", { name: "Morning" })
+    ).toBeVisible();
+    expect(screen.getByRole("button", { name: "Mark complete" })).toBeVisible();
+  });
+
+  it("opens last night's Evening just after midnight", async () => {
+    const { driver } = await launchAllowed({ at: "2027-01-07T00:10Z" });
+    await tap({ occasion: "evening" });
+    await press("Mark complete");
+    expect(
+      await (await driver).run("select local_date from devotion_log", [])
+    ).toEqual([["2027-01-06"]]);
+  });
+
+  it("opens its Feast in the calendar", async () => {
+    await launchAllowed();
+    await tap({ date: "2027-01-19" });
+    expect(
+      screen.getByRole("heading", { name: "Feast of Sulṭán" })
+    ).toBeVisible();
+  });
+});

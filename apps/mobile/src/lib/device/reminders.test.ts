@@ -1,0 +1,125 @@
+// The real expo-notifications runs here; only its native modules are stand-ins.
+const mockNative = {};
+
+jest.mock("expo-notifications/build/NotificationPermissionsModule", () => ({
+  __esModule: true,
+  default: mockNative,
+}));
+jest.mock("expo-notifications/build/NotificationScheduler", () => ({
+  __esModule: true,
+  default: mockNative,
+}));
+
+const FRESH_IOS = { status: "undetermined", granted: false, canAskAgain: true };
+const FRESH_ANDROID = { status: "denied", granted: false, canAskAgain: true };
+const ALLOWED = { status: "granted", granted: true, canAskAgain: true };
+
+const FEAST = {
+  id: "feast-2027-01-19",
+  kind: "feast",
+  targetDate: "2027-01-19",
+  title: "Feast",
+  body: "From sunset",
+  fireAt: new Date("2027-01-18T18:00Z"),
+};
+const MORNING = {
+  id: "daily-morning",
+  kind: "daily",
+  occasion: "morning",
+  title: "Morning",
+  body: "",
+  hour: 5,
+  minute: 45,
+};
+
+function phoneThatSays(permission, { os = "ios", lastTap = null } = {}) {
+  jest.resetModules();
+  const channels = jest.fn(() => Promise.resolve(null));
+  let tap = lastTap;
+  Object.assign(mockNative, {
+    getPermissionsAsync: () => Promise.resolve(permission),
+    requestPermissionsAsync: jest.fn(() => Promise.resolve(permission)),
+    scheduleNotificationAsync: jest.fn(() => Promise.resolve("")),
+  });
+  jest.doMock("expo-notifications", () => ({
+    ...jest.requireActual("expo-notifications"),
+    setNotificationChannelAsync: channels,
+    getLastNotificationResponse: () => tap,
+    clearLastNotificationResponse: () => {
+      tap = null;
+    },
+  }));
+  require("react-native").Platform.OS = os;
+  return { channels, ...jest.requireActual("./reminders").deviceReminders };
+}
+
+describe("permission", () => {
+  it.each([
+    ["a fresh iPhone", FRESH_IOS, "undetermined"],
+    ["a fresh Android 13, which says denied", FRESH_ANDROID, "undetermined"],
+    ["a final refusal", { ...FRESH_ANDROID, canAskAgain: false }, "denied"],
+    [
+      "Android switched off after a grant",
+      { ...ALLOWED, status: "denied" },
+      "denied",
+    ],
+    ["a grant", ALLOWED, "granted"],
+  ])("on %s", async (_, reported, expected) => {
+    expect(await phoneThatSays(reported).permissionStatus()).toBe(expected);
+  });
+
+  it("is asked for on Android after its channels exist, and a refusal is then denied", async () => {
+    const phone = phoneThatSays(FRESH_ANDROID, { os: "android" });
+    expect(await phone.requestPermission()).toBe("denied");
+    expect(await phone.permissionStatus()).toBe("denied");
+    expect(phone.channels.mock.invocationCallOrder[2]).toBeLessThan(
+      mockNative.requestPermissionsAsync.mock.invocationCallOrder[0]
+    );
+  });
+});
+
+describe("scheduling", () => {
+  it("gives the system an instant for a Feast and a clock time for a devotion", async () => {
+    const phone = phoneThatSays(ALLOWED, { os: "android" });
+    await phone.schedule(FEAST);
+    await phone.schedule(MORNING);
+    expect(mockNative.scheduleNotificationAsync.mock.calls).toMatchObject([
+      [
+        FEAST.id,
+        { data: { date: "2027-01-19" } },
+        { type: "date", timestamp: FEAST.fireAt.getTime(), channelId: "feast" },
+      ],
+      [
+        MORNING.id,
+        { data: { occasion: "morning" } },
+        { type: "daily", hour: 5, minute: 45, channelId: "daily" },
+      ],
+    ]);
+    expect(phone.channels.mock.calls.map(([id]) => id)).toEqual([
+      "daily",
+      "feast",
+      "holyDay",
+    ]);
+  });
+
+  it("does nothing without permission", async () => {
+    await phoneThatSays(FRESH_IOS).schedule(FEAST);
+    expect(mockNative.scheduleNotificationAsync).not.toHaveBeenCalled();
+  });
+});
+
+describe("the tap that launched the app", () => {
+  it.each([
+    [{ occasion: "evening" }, [[{ occasion: "evening" }]]],
+    [{ date: "2027-01-19" }, [[{ date: "2027-01-19" }]]],
+    [{ date: "soon" }, []],
+    [undefined, []],
+  ])("with %j is reported at most once", (data, calls) => {
+    const lastTap = { notification: { request: { content: { data } } } };
+    const phone = phoneThatSays(ALLOWED, { lastTap });
+    const listener = jest.fn();
+    phone.onOpen(listener)();
+    phone.onOpen(listener)();
+    expect(listener.mock.calls).toEqual(calls);
+  });
+});

@@ -1,0 +1,147 @@
+import { isCivilDate } from "@devotional/almanac";
+import type {
+  Reminder,
+  ReminderPermission,
+} from "@devotional/practice/reminders";
+import {
+  AndroidImportance,
+  addNotificationResponseReceivedListener,
+  cancelAllScheduledNotificationsAsync,
+  clearLastNotificationResponse,
+  getLastNotificationResponse,
+  getPermissionsAsync,
+  type NotificationResponse,
+  type NotificationTriggerInput,
+  requestPermissionsAsync,
+  SchedulableTriggerInputTypes,
+  scheduleNotificationAsync,
+  setNotificationChannelAsync,
+  setNotificationHandler,
+} from "expo-notifications";
+import { Platform } from "react-native";
+import type { DeviceReminders, ReminderTarget } from "./reminders-interface";
+
+/** One Android channel a kind, so that each can be muted alone. */
+const CHANNEL_NAMES: Record<Reminder["kind"], string> = {
+  daily: "Morning and evening",
+  feast: "Feasts",
+  holyDay: "Holy Days",
+};
+
+// Without a handler, a reminder that falls due while the app is open is lost.
+// It stays silent then, since the user may be at prayer.
+setNotificationHandler({
+  handleNotification: () =>
+    Promise.resolve({
+      shouldShowBanner: true,
+      shouldShowList: true,
+      shouldPlaySound: false,
+      shouldSetBadge: false,
+    }),
+});
+
+let channels: Promise<unknown> | undefined;
+
+/** Once a run. A failure is not remembered. */
+async function createChannels(): Promise<void> {
+  if (Platform.OS !== "android") {
+    return;
+  }
+  channels ??= Promise.all(
+    Object.entries(CHANNEL_NAMES).map(([id, name]) =>
+      setNotificationChannelAsync(id, {
+        name,
+        importance: AndroidImportance.DEFAULT,
+        showBadge: false,
+      })
+    )
+  ).catch((error: unknown) => {
+    channels = undefined;
+    throw error;
+  });
+  await channels;
+}
+
+let hasAsked = false;
+
+async function permissionStatus(): Promise<ReminderPermission> {
+  const { status, granted, canAskAgain } = await getPermissionsAsync();
+  if (status === "granted") {
+    return "granted";
+  }
+  // Android 13 says "denied" before anyone has been asked. It says so with
+  // `granted` true once notifications are switched off in the system settings.
+  return canAskAgain && !granted && !hasAsked ? "undetermined" : "denied";
+}
+
+function triggerFor(reminder: Reminder): NotificationTriggerInput {
+  const channelId = reminder.kind;
+  return reminder.kind === "daily"
+    ? {
+        type: SchedulableTriggerInputTypes.DAILY,
+        hour: reminder.hour,
+        minute: reminder.minute,
+        channelId,
+      }
+    : {
+        type: SchedulableTriggerInputTypes.DATE,
+        date: reminder.fireAt,
+        channelId,
+      };
+}
+
+function targetOf({
+  notification,
+}: NotificationResponse): ReminderTarget | null {
+  const { occasion, date } = notification.request.content.data ?? {};
+  if (occasion === "morning" || occasion === "evening") {
+    return { occasion };
+  }
+  return typeof date === "string" && isCivilDate(date) ? { date } : null;
+}
+
+export const deviceReminders: DeviceReminders = {
+  permissionStatus,
+  cancelAll: cancelAllScheduledNotificationsAsync,
+
+  async requestPermission() {
+    // Android shows its prompt only once a channel exists.
+    await createChannels();
+    await requestPermissionsAsync({
+      ios: { allowAlert: true, allowSound: true },
+    });
+    hasAsked = true;
+    return permissionStatus();
+  },
+
+  async schedule(reminder) {
+    if ((await permissionStatus()) !== "granted") {
+      return;
+    }
+    const { id, title, body } = reminder;
+    const data: ReminderTarget =
+      reminder.kind === "daily"
+        ? { occasion: reminder.occasion }
+        : { date: reminder.targetDate };
+    // Older Android grants permission unasked, so the channel may not exist yet.
+    await createChannels();
+    await scheduleNotificationAsync({
+      identifier: id,
+      content: { title, body, data, sound: true },
+      trigger: triggerFor(reminder),
+    });
+  },
+
+  onOpen(listener) {
+    const open = (response: NotificationResponse | null) => {
+      const target = response && targetOf(response);
+      if (target) {
+        clearLastNotificationResponse();
+        listener(target);
+      }
+    };
+    open(getLastNotificationResponse());
+    const subscription = addNotificationResponseReceivedListener(open);
+    return () => subscription.remove();
+  },
+};
