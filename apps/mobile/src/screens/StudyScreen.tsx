@@ -1,1 +1,17 @@
-export const StudyScreen = () => null;
+import { CourseCard } from "@/components/study/CourseCard";
+import { QueryState } from "@/components/ui/query-state";
+import { TabScreen } from "@/components/ui/screen";
+import { useCourses } from "@/hooks/useCourses";
+
+export function StudyScreen() {
+  const courses = useCourses();
+  return (
+    <TabScreen subtitle="About ten minutes a lesson" title="Study">
+      <QueryState query={courses} what="the courses">
+        {(all) =>
+          all.map((course) => <CourseCard course={course} key={course.id} />)
+        }
+      </QueryState>
+    </TabScreen>
+  );
+}

@@ -1,0 +1,82 @@
+import type { Lesson, LessonPassage } from "@devotional/library";
+import LibraryBig from "lucide-react-native/icons/library-big";
+import { Fragment, type ReactNode } from "react";
+import { View } from "react-native";
+import { PieceView } from "@/components/scripture/PieceView";
+import { Card, Divider } from "@/components/ui/card";
+import { Icon } from "@/components/ui/icon";
+import { Text } from "@/components/ui/text";
+
+function Part({ label, children }: { label: string; children: ReactNode }) {
+  return (
+    <View aria-label={label} className="gap-4" role="region">
+      <View className="flex-row items-center gap-3">
+        <Text level={2} tone="action" variant="label">
+          {label}
+        </Text>
+        <Divider className="flex-1" />
+      </View>
+      {children}
+    </View>
+  );
+}
+
+function AbsentPassages({ passages }: { passages: LessonPassage[] }) {
+  return (
+    <Card className="gap-3">
+      <View className="flex-row items-center gap-2">
+        <Icon icon={LibraryBig} />
+        <Text className="flex-1" variant="strong">
+          In the full library
+        </Text>
+      </View>
+      {passages.map(({ author, citation }) => (
+        <View key={citation}>
+          <Text className="font-medium" tone="ink" variant="caption">
+            {author}
+          </Text>
+          <Text variant="caption">{citation}</Text>
+        </View>
+      ))}
+      <Divider />
+      <Text variant="caption">
+        This is the starter edition, which holds three books. The rest are also
+        in the Bahá’í Reference Library, at bahai.org/library.
+      </Text>
+    </Card>
+  );
+}
+
+export function LessonText({ lesson }: { lesson: Lesson }) {
+  const { introduction, sources, passages, prompt } = lesson;
+  const absent = passages.filter(({ piece }) => !piece);
+  const pieces = passages.flatMap(({ piece }) => piece ?? []);
+  return (
+    <>
+      <View className="gap-3">
+        {introduction.map((paragraph) => (
+          <Text key={paragraph}>{paragraph}</Text>
+        ))}
+        {sources.length > 0 ? (
+          <Text variant="caption">
+            Based on: {sources.map(({ citation }) => citation).join("; ")}
+          </Text>
+        ) : null}
+      </View>
+      <Part label="Read">
+        {absent.length > 0 ? <AbsentPassages passages={absent} /> : null}
+        {pieces.map((piece, position) => (
+          <Fragment key={piece.paragraphs[0]?.id}>
+            {position > 0 ? <Divider /> : null}
+            <PieceView piece={piece} />
+          </Fragment>
+        ))}
+      </Part>
+      <Part label="Reflect">
+        <Text className="font-medium" variant="heading">
+          {prompt}
+        </Text>
+      </Part>
+    </>
+  );
+}
