@@ -1,6 +1,7 @@
 import "react-native-gesture-handler/jestSetup";
 import { setUpTests } from "react-native-reanimated";
 import { resetPhone } from "./phone";
+import { resetReminders } from "./reminders";
 
 jest.mock("react-native-worklets", () =>
   require("react-native-worklets/src/mock")
@@ -67,10 +68,12 @@ jest.mock("expo-sqlite", () => ({
   },
 }));
 jest.mock("@/lib/device/content/open-content", () => require("./library"));
+jest.mock("@/lib/device/reminders", () => require("./reminders"));
 
 setUpTests();
 
 beforeEach(() => {
   jest.clearAllMocks();
   resetPhone();
+  resetReminders();
 });
