@@ -1,6 +1,7 @@
 import { formatBadi, isCivilDate, toBadi } from "@devotional/almanac";
 import { useQuery } from "@tanstack/react-query";
 import { useState } from "react";
+import { View } from "react-native";
 import { Closing } from "@/components/devotion/Closing";
 import { DevotionText } from "@/components/devotion/DevotionText";
 import { FullDay } from "@/components/devotion/FullDay";
@@ -31,7 +32,7 @@ export function DevotionScreen({ route: { params } }: ScreenProps<"Devotion">) {
     <>
       <Screen
         actions={<TextSizeControl />}
-        className="gap-6 px-6 pt-4 pb-10"
+        className="gap-6 px-6 pt-4"
         leading="close"
         subtitle={formatBadi(toBadi(date))}
         title={name}
@@ -40,11 +41,14 @@ export function DevotionScreen({ route: { params } }: ScreenProps<"Devotion">) {
           {(dayPlan) => (
             <>
               <DevotionText accent={accent} devotion={dayPlan[occasion]} />
-              <Closing
-                date={date}
-                occasion={occasion}
-                onCelebrate={() => setIsCelebrating(true)}
-              />
+              {/* Room for what replaces the button, so that it appears in view. */}
+              <View className="min-h-44">
+                <Closing
+                  date={date}
+                  occasion={occasion}
+                  onCelebrate={() => setIsCelebrating(true)}
+                />
+              </View>
             </>
           )}
         </QueryState>

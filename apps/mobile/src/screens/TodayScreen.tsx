@@ -44,9 +44,9 @@ export function TodayScreen() {
     >
       <NightfallLine {...day} />
       <DayBanners {...day} />
+      <PlaceBanner place={place} />
       <PassageCard date={date} />
       <OccasionCards moment={moment} />
-      <PlaceBanner place={place} />
       <MonthStrip today={date} />
     </TabScreen>
   );

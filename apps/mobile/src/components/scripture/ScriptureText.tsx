@@ -11,7 +11,7 @@ const SETTINGS: Record<
   ParagraphKind | "quote",
   { className: string; scale: number; leading: number }
 > = {
-  quote: { className: "font-scripture", scale: 1.2 * GENTIUM, leading: 1.45 },
+  quote: { className: "font-scripture", scale: 1.22, leading: 1.5 },
   text: { className: "font-scripture", scale: GENTIUM, leading: 1.55 },
   verse: { className: "pl-4 font-scripture", scale: GENTIUM, leading: 1.55 },
   rubric: {
