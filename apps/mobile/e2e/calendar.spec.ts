@@ -62,16 +62,14 @@ test("acceptance 5: five Intercalary Days, with no Feast, sit before Loftiness",
   await button(page, "Next month").click();
   await expect(heading(page, /Loftiness/)).toBeVisible();
   await expect(button(page, /Day of fasting$/)).toHaveCount(19);
-  await expect(button(page, /^1 ‘Alá’, .*Feast of/).locator("svg")).toHaveCount(
+  await expect(button(page, /^‘Alá’ 1, .*Feast of/).locator("svg")).toHaveCount(
     2
   );
 
   await button(page, "Next month").click();
-  await expect(
-    button(page, /^1 Bahá, Saturday 21 March 2026, Naw-Rúz/)
-  ).toBeVisible();
+  await expect(button(page, /^Bahá 1, Sat 21 Mar, Naw-Rúz/)).toBeVisible();
   await button(page, "Back to today").click();
-  await expect(button(page, /^7 Sharaf, .*today$/)).toBeVisible();
+  await expect(button(page, /^Sharaf 7, .*today$/)).toBeVisible();
 });
 
 test.describe("in Chicago", () => {
@@ -97,7 +95,7 @@ test.describe("in Chicago", () => {
       { day: 14, begins: "07:04", ends: "18:56" },
     ];
     for (const { day, begins, ends } of days) {
-      await button(page, new RegExp(`day ${day} March 2027, `)).click();
+      await button(page, new RegExp(` ${day} Mar, `)).click();
       await expect(timeRow(page, "Fast begins")).toContainText(begins);
       await expect(timeRow(page, "Fast ends")).toContainText(ends);
       await button(page, "Back").click();
@@ -114,13 +112,13 @@ test("Reykjavík's sunset of 23 June 2027 falls at 00:04 on the 24th", async ({
   page,
 }) => {
   await openCalendar(page, { at: "2027-06-23T12:00:00Z", city: "Reykjavík" });
-  await button(page, /23 June 2027/).click();
+  await button(page, /Wed 23 Jun/).click();
   await expect(timeRow(page, "Day ends")).toContainText(/24 June\s*00:04/);
 });
 
 test("Tromsø has no sunrise or sunset on 23 June 2027", async ({ page }) => {
   await openCalendar(page, { at: "2027-06-23T12:00:00Z", city: "Tromsø" });
-  await button(page, /23 June 2027/).click();
+  await button(page, /Wed 23 Jun/).click();
   await expect(timeRow(page, "Day ends")).toContainText("No sunrise/sunset");
   await expect(
     page.getByText(/clock is followed instead: 06:00–18:00/)

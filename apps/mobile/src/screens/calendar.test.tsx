@@ -15,12 +15,12 @@ describe("the Calendar", () => {
     await launch({ link: "calendar" });
     await resume({ at: "2027-01-19T07:00Z" });
     expect(
-      screen.getByRole("button", { name: /^1 Sulṭán, .*today$/ })
+      screen.getByRole("button", { name: /^Sulṭán 1, .*today$/ })
     ).toBeVisible();
     await press("Next year");
     await press("Previous month");
     expect(
-      screen.getByRole("button", { name: /^1 Sharaf, Friday 31 December 2027/ })
+      screen.getByRole("button", { name: /^Sharaf 1, Fri 31 Dec/ })
     ).toBeVisible();
     await press("Back to today");
     expect(heading("183 B.E.")).toBeVisible();

@@ -1,4 +1,4 @@
-import { formatBadiDay, formatCivil } from "@devotional/almanac";
+import { monthOf } from "@devotional/almanac";
 import {
   type CalendarDay,
   observancesOf,
@@ -25,9 +25,10 @@ export function DayCell({ day, isToday, onPress }: Props) {
   const civil = shortParts(day.date);
   const markers = markersOf(day);
   const [weightiest] = markers;
+  // The name holds the visible words in order, so that voice control finds it.
   const name = [
-    formatBadiDay(day.badi),
-    formatCivil(day.date),
+    `${monthOf(day.badi.month).name} ${day.badi.day}`,
+    `${civil.weekday} ${civil.day} ${civil.month}`,
     ...observancesOf(day),
     ...(isToday ? ["today"] : []),
   ];

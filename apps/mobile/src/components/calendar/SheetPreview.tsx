@@ -63,7 +63,7 @@ function Table({
       {cells.map((cell, at) => (
         <Text
           className={cn(
-            "flex-1 text-label",
+            "min-w-0 flex-1 text-label",
             at === 0 && hasLongNames && "flex-2",
             isHead && "font-semibold"
           )}

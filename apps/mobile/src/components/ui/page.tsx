@@ -37,6 +37,8 @@ export function PageScroll({
       contentContainerStyle={{ flexGrow: 1, paddingBottom: bottomInset }}
       keyboardShouldPersistTaps="handled"
       scrollEventThrottle={16}
+      // In a browser, a page with no control is otherwise out of the keyboard's reach.
+      tabIndex={process.env.EXPO_OS === "web" ? 0 : undefined}
       {...rest}
     >
       <View
