@@ -56,7 +56,7 @@ test("acceptance 5: five Intercalary Days, with no Feast, sit before Loftiness",
   await expect(intercalary).toHaveCount(5);
   await expect(intercalary.locator("svg")).toHaveCount(0);
   await expect(intercalary.last()).toHaveAccessibleName(
-    "Ayyám-i-Há 5, Sunday 1 March 2026, Intercalary Day"
+    "Ayyám-i-Há 5, Sun 1 Mar, Intercalary Day"
   );
 
   await button(page, "Next month").click();
