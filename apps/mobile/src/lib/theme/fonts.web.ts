@@ -1,0 +1,15 @@
+import { Asset } from "expo-asset";
+import { FACES } from "./faces";
+
+/** expo-font rewrites a style sheet for each face, which holds up the databases. */
+export async function loadFonts(): Promise<void> {
+  await Promise.all(
+    Object.entries(FACES).map(async ([family, asset]) => {
+      const face = new FontFace(
+        family,
+        `url("${Asset.fromModule(asset).uri}")`
+      );
+      document.fonts.add(await face.load());
+    })
+  );
+}
