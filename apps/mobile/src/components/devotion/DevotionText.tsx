@@ -1,8 +1,6 @@
 import type { Devotion } from "@devotional/library";
-import { View } from "react-native";
 import { PieceView } from "@/components/scripture/PieceView";
-import { Divider } from "@/components/ui/card";
-import { Text } from "@/components/ui/text";
+import { Part } from "@/components/ui/part";
 import type { Accent } from "@/lib/theme/colors";
 
 const PARTS = [
@@ -18,14 +16,8 @@ interface Props {
 
 export function DevotionText({ devotion, accent }: Props) {
   return PARTS.map(([part, label]) => (
-    <View aria-label={label} className="gap-4" key={part} role="region">
-      <View className="flex-row items-center gap-3">
-        <Text level={2} tone={accent} variant="label">
-          {label}
-        </Text>
-        <Divider className="flex-1" />
-      </View>
+    <Part accent={accent} key={part} label={label}>
       <PieceView isQuote={part === "quote"} piece={devotion[part]} />
-    </View>
+    </Part>
   ));
 }

@@ -1,25 +1,12 @@
 import type { Lesson, LessonPassage } from "@devotional/library";
 import LibraryBig from "lucide-react-native/icons/library-big";
-import { Fragment, type ReactNode } from "react";
+import { Fragment } from "react";
 import { View } from "react-native";
 import { PieceView } from "@/components/scripture/PieceView";
 import { Card, Divider } from "@/components/ui/card";
 import { Icon } from "@/components/ui/icon";
+import { Part } from "@/components/ui/part";
 import { Text } from "@/components/ui/text";
-
-function Part({ label, children }: { label: string; children: ReactNode }) {
-  return (
-    <View aria-label={label} className="gap-4" role="region">
-      <View className="flex-row items-center gap-3">
-        <Text level={2} tone="action" variant="label">
-          {label}
-        </Text>
-        <Divider className="flex-1" />
-      </View>
-      {children}
-    </View>
-  );
-}
 
 function AbsentPassages({ passages }: { passages: LessonPassage[] }) {
   return (

@@ -1,0 +1,26 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import type { Accent } from "@/lib/theme/colors";
+import { Divider } from "./card";
+import { Text } from "./text";
+
+interface Props {
+  accent?: Accent;
+  children: ReactNode;
+  label: string;
+}
+
+/** A labelled part of a page of reading. */
+export function Part({ label, accent = "action", children }: Props) {
+  return (
+    <View aria-label={label} className="gap-4" role="region">
+      <View className="flex-row items-center gap-3">
+        <Text level={2} tone={accent} variant="label">
+          {label}
+        </Text>
+        <Divider className="flex-1" />
+      </View>
+      {children}
+    </View>
+  );
+}
