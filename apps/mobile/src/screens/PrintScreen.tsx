@@ -8,9 +8,9 @@ import { useMutation } from "@tanstack/react-query";
 import Printer from "lucide-react-native/icons/printer";
 import { useMemo } from "react";
 import { NotInCalendar } from "@/components/calendar/NotInCalendar";
-import { PlaceNotice } from "@/components/calendar/PlaceNotice";
 import { SheetPreview } from "@/components/calendar/SheetPreview";
 import { YearStepper } from "@/components/calendar/YearStepper";
+import { PlaceBanner } from "@/components/place/PlaceBanner";
 import { Button } from "@/components/ui/button";
 import { Screen } from "@/components/ui/screen";
 import { usePlace } from "@/hooks/usePlace";
@@ -51,7 +51,7 @@ function PrintYear({ year, onChangeYear }: Props) {
         label="Print this year"
         onPress={() => printing.mutate()}
       />
-      <PlaceNotice place={place} />
+      <PlaceBanner place={place} />
       <SheetPreview sheet={sheet} />
     </Screen>
   );

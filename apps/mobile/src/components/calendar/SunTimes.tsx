@@ -5,11 +5,11 @@ import {
   eventsOf,
 } from "@devotional/almanac/calendar";
 import { View } from "react-native";
+import { PlaceBanner } from "@/components/place/PlaceBanner";
 import { Group } from "@/components/ui/card";
 import { Row } from "@/components/ui/row";
 import { Text } from "@/components/ui/text";
 import { usePlace } from "@/hooks/usePlace";
-import { PlaceNotice } from "./PlaceNotice";
 
 export function SunTimes({ day }: { day: CalendarDay }) {
   const place = usePlace();
@@ -37,7 +37,7 @@ export function SunTimes({ day }: { day: CalendarDay }) {
           />
         ))}
       </Group>
-      <PlaceNotice place={place} />
+      <PlaceBanner place={place} />
     </>
   );
 }

@@ -4,6 +4,7 @@ import MapPin from "lucide-react-native/icons/map-pin";
 import { Banner } from "@/components/ui/banner";
 import type { NamedPlace } from "@/lib/place";
 
+/** Speaks up wherever the times shown may not be those on the user's own clock. */
 export function PlaceBanner({ place }: { place: NamedPlace | null }) {
   const navigation = useNavigation();
   if (!place) {
