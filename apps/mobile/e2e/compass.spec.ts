@@ -14,16 +14,27 @@ async function openCompass(page: Page) {
   await page.getByRole("heading", { name: "Qiblih" }).waitFor();
 }
 
+/** The page starts listening a moment after it shows, so an event is repeated until it is heard. */
+const untilHeard = (page: Page, send: () => Promise<unknown>) =>
+  expect
+    .poll(async () => {
+      await send();
+      return advice(page).count();
+    })
+    .toBe(1);
+
 /** Holds a phone flat with its top edge at a magnetic heading. */
 const point = (page: Page, magnetic: number) =>
-  page.evaluate(
-    (alpha) => {
-      const init = { alpha, beta: 0, gamma: 0, absolute: true };
-      window.dispatchEvent(
-        new DeviceOrientationEvent("deviceorientationabsolute", init)
-      );
-    },
-    (720 - magnetic) % 360
+  untilHeard(page, () =>
+    page.evaluate(
+      (alpha) => {
+        const init = { alpha, beta: 0, gamma: 0, absolute: true };
+        window.dispatchEvent(
+          new DeviceOrientationEvent("deviceorientationabsolute", init)
+        );
+      },
+      (720 - magnetic) % 360
+    )
   );
 
 /** Where the needle is really drawn: the mean direction of its blue or green, clockwise from the top. */
@@ -62,7 +73,9 @@ async function expectNeedle(page: Page, degrees: number) {
 }
 
 test.describe("in Auckland", () => {
-  test.use({ timezoneId: "Pacific/Auckland" });
+  // A mobile page turns with its viewport. An orientation set through a DevTools session
+  // of our own would be undone by the next screenshot.
+  test.use({ timezoneId: "Pacific/Auckland", isMobile: true });
 
   test("with location refused, a magnetic heading of 255.1° faces the Qiblih", async ({
     page,
@@ -98,17 +111,10 @@ test.describe("in Auckland", () => {
 
     // The user stays put and turns the phone anticlockwise, and the page turns back upright.
     await point(page, 215.1 - 90);
-    const devTools = await page.context().newCDPSession(page);
+    await expectNeedle(page, 130);
     await page.setViewportSize({ width: 844, height: 390 });
-    await devTools.send("Emulation.setDeviceMetricsOverride", {
-      width: 844,
-      height: 390,
-      deviceScaleFactor: 1,
-      mobile: true,
-      screenOrientation: { type: "landscapePrimary", angle: 90 },
-    });
-    await expect(advice(page)).toHaveText("Turn right 40°");
     await expectNeedle(page, 40);
+    await expect(advice(page)).toHaveText("Turn right 40°");
   });
 });
 
@@ -206,8 +212,7 @@ test("Safari's compass is asked for inside a tap, and doubted when Safari doubts
   await onboard(page, { at, city: "London" });
   await openCompass(page);
   await button(page, "Allow the compass").click();
-  await dial(page).waitFor();
-  await report(10);
+  await untilHeard(page, () => report(10));
   await expect(advice(page)).toHaveText("Turn left 40°");
   await report(45);
   await expect(page.getByText("Magnetic interference")).toBeVisible();
