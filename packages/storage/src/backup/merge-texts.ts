@@ -13,10 +13,27 @@ export const newerFirst = <Row extends { updatedAt: string }>(
 ): [Row, Row] =>
   theirs.updatedAt > ours.updatedAt ? [theirs, ours] : [ours, theirs];
 
+/** `text`, then the lines of `other` that it lacks. */
+export function withLinesOf(text: string, other: string): string {
+  if (other.includes(text)) {
+    return other;
+  }
+  const lacking = other
+    .split("\n")
+    .filter((line) => line.trim() === "" || !text.includes(line.trim()))
+    .join("\n")
+    .trim();
+  return lacking === "" ? text : `${text}\n\n${lacking}`;
+}
+
+/** Both phones must settle a tie alike, or each exchange would add a copy. */
+const inOrder = <Text extends Draft>(ours: Text, theirs: Text) =>
+  theirs.body > ours.body ? newerFirst(theirs, ours) : newerFirst(ours, theirs);
+
 /** The newer text takes the id. Gives back the older, if the newer lacks it. */
 function place<Text extends Draft>(texts: Map<string, Text>, text: Text) {
   const present = texts.get(text.id);
-  const [newer, older] = present ? newerFirst(present, text) : [text];
+  const [newer, older] = present ? inOrder(present, text) : [text];
   texts.set(text.id, newer);
   return older && !newer.body.includes(older.body) ? setAside(older) : null;
 }

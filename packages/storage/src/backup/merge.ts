@@ -1,6 +1,11 @@
 import type { Settings } from "../settings";
 import type { Backup, Records } from "./format";
-import { mergeDrafts, mergeEntries, newerFirst } from "./merge-texts";
+import {
+  mergeDrafts,
+  mergeEntries,
+  newerFirst,
+  withLinesOf,
+} from "./merge-texts";
 
 type Mark = Records["marks"][number];
 
@@ -25,12 +30,11 @@ function unite<Row>({
 /** A paragraph has one note, so two different ones are joined. */
 function chooseMark(ours: Mark, theirs: Mark): Mark {
   const [newer, older] = newerFirst(ours, theirs);
-  const [kept, other] = [newer.noteText ?? "", older.noteText ?? ""];
-  if (kept.includes(other)) {
-    return newer === ours ? ours : { ...theirs, id: ours.id };
-  }
-  const noteText = other.includes(kept) ? other : `${kept}\n\n${other}`;
-  return { ...newer, id: ours.id, noteText };
+  const noteText =
+    newer.noteText && withLinesOf(newer.noteText, older.noteText ?? "");
+  return newer === ours && noteText === ours.noteText
+    ? ours
+    : { ...newer, id: ours.id, noteText };
 }
 
 /** Writing a mark under an id that another holds would replace that other. */
@@ -79,8 +83,11 @@ export function mergeRecords({
   };
 }
 
-/** The backup's settings, except that no place replaces a place and the lock is left alone. */
-export function settingsFrom({ settings }: Backup): Partial<Settings> {
+/** The backup's settings, without its lock, and without a place that is worse than ours. */
+export function settingsFrom(
+  { settings }: Backup,
+  ours: Settings
+): Partial<Settings> {
   const {
     locationMode,
     lat,
@@ -91,11 +98,14 @@ export function settingsFrom({ settings }: Backup): Partial<Settings> {
     journalLock,
     ...choices
   } = settings;
-  const hasPlace = locationMode !== "none" && lat !== null && lon !== null;
-  return hasPlace
+  // Another phone's position is an old one, and this phone has no leave to follow it.
+  const isWanted =
+    locationMode === "manual" ||
+    (locationMode === "device" && ours.locationMode === "none");
+  return isWanted && lat !== null && lon !== null
     ? {
         ...choices,
-        locationMode,
+        locationMode: "manual",
         lat,
         lon,
         tz,

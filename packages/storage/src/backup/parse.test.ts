@@ -53,6 +53,13 @@ describe("a file that cannot be restored", async () => {
       Buffer.from(original).toString("latin1"),
     ],
     [
+      "was saved again in an encoding other than UTF-8",
+      Buffer.from(`\ufeff${original}`, "utf16le").toString(),
+    ],
+    ["holds a backup with other text around it", `Here it is:\n${original}`],
+    ["holds a backup with other text around it", `{\\rtf1 ${original}}`],
+    ["is not a backup from this app", "{\\rtf1 A letter}"],
+    [
       "is damaged: a value is missing or wrong at marks",
       edited({ marks: undefined }),
     ],

@@ -30,6 +30,9 @@ const NOT_A_BACKUP =
 const OTHER_ENCODING =
   "was saved again in an encoding other than UTF-8, which changes its text. Use the original file.";
 
+const OPENING_LENGTH = 10_000;
+const JSON_OPENING = /^\{\s*(?:"|$)/;
+
 function whyUnreadable(text: string): string {
   if (text === "") {
     return "is empty. Copy the backup across again.";
@@ -37,10 +40,17 @@ function whyUnreadable(text: string): string {
   if (text.startsWith(EXPORT_TITLE)) {
     return "is the journal’s text export, which is for reading and cannot be restored. Choose the file that “Make a backup” saved.";
   }
-  if (!text.startsWith("{")) {
-    return NOT_A_BACKUP;
+  const opening = text.slice(0, OPENING_LENGTH);
+  if (JSON_OPENING.test(opening)) {
+    return "is cut short or damaged. Copy the backup across again.";
   }
-  return "is cut short or damaged. Copy the backup across again.";
+  if (opening.includes(HEADER.format)) {
+    return "holds a backup with other text around it, as when it is pasted into a message or a document. Use the original file.";
+  }
+  // UTF-16, read as UTF-8, has a NUL beside each letter.
+  return opening.replaceAll("\0", "").includes(HEADER.format)
+    ? OTHER_ENCODING
+    : NOT_A_BACKUP;
 }
 
 function parseJson(text: string): unknown {

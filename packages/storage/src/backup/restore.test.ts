@@ -1,4 +1,6 @@
 import { describe, expect, it } from "vitest";
+import { createJournalWriter, listEntries } from "../journal";
+import { readSectionMarks, saveNoteDraft } from "../marks";
 import { saveSettings } from "../settings";
 import {
   backupOf,
@@ -56,9 +58,47 @@ describe("two texts of one entry", () => {
       "one~draft-1801440000000": "By the lake.",
     });
   });
+
+  it("call a text an earlier version only until it is saved again", async () => {
+    const drafts = [entry("By the lake.", LATER)];
+    const device = await deviceWith({ ...older, drafts });
+    await restore(device, backupOf(newer));
+    const writer = createJournalWriter(device);
+    const tagged = async () =>
+      (await listEntries(device)).entries.filter((one) => one.isEarlierVersion);
+
+    await writer.save((await writer.listDrafts())[0]);
+    const [earlier, ...others] = await tagged();
+    expect([earlier.excerpt, others]).toEqual(["By the river.", []]);
+    await writer.save({ ...earlier, questionDayIndex: null, body: "Its own" });
+    expect(await tagged()).toEqual([]);
+  });
 });
 
 describe("marks and positions", () => {
+  const note = (noteText, updatedAt) => ({
+    marks: [aMark({ kind: "note", noteText, updatedAt })],
+  });
+
+  it("do not repeat the lines that two notes share", async () => {
+    const { marks } = await merged(
+      note("First.\nSecond, mended.\nThird.", LATER),
+      note("First.\nSecnod.\nThird.", EARLIER)
+    );
+    expect(marks[0].noteText).toBe(
+      "First.\nSecond, mended.\nThird.\n\nSecnod."
+    );
+  });
+
+  it("add a restored note to the draft that would overwrite it", async () => {
+    const device = await openTestStorage(sqlite);
+    await saveNoteDraft(device, { paragraphId: "gleanings.5.2", body: "Half" });
+    await restore(device, backupOf(note("Theirs", LATER)));
+    expect(await readSectionMarks(device, "gleanings.5")).toEqual({
+      "gleanings.5.2": { note: "Theirs", draft: "Half\n\nTheirs" },
+    });
+  });
+
   it("join two notes on one paragraph, and take the newer colour", async () => {
     const { marks } = await merged(
       { marks: [aMark(), aMark({ kind: "note", noteText: "Ours" })] },
@@ -122,6 +162,22 @@ describe("settings", () => {
       await restore(await justOnboarded(), backupOf({ settings: old }))
     ).toMatchObject({ ...old, ...placeNamed("Leeds") });
   });
+
+  it.each([
+    ["none", "manual", "Kampala"],
+    ["manual", "manual", "Leeds"],
+    ["device", "device", "Leeds"],
+  ])(
+    "take another phone's position only for want of a place (here: %s)",
+    async (here, locationMode, placeName) => {
+      const device = await justOnboarded({ locationMode: here });
+      const settings = { ...placeNamed("Kampala"), locationMode: "device" };
+      expect(await restore(device, backupOf({ settings }))).toMatchObject({
+        locationMode,
+        placeName,
+      });
+    }
+  );
 
   it("can be left as they are", async () => {
     expect(

@@ -1,16 +1,18 @@
-import { EARLIER_VERSION, putEntries } from "../journal/entry";
+import { isEarlierVersion, putEntries } from "../journal/entry";
 import { putRows } from "../put-rows";
 import {
   annotation,
   courseProgress,
   devotionLog,
   journalDraft,
+  noteDraft,
   readingPosition,
 } from "../schema";
 import { type Settings, selectSettings, updateSettings } from "../settings";
 import type { Database, Storage } from "../storage";
 import type { Backup, Records } from "./format";
 import { mergeRecords, settingsFrom } from "./merge";
+import { withLinesOf } from "./merge-texts";
 import { selectRecords } from "./records";
 
 /** How many of each kind a restore adds or brings up to date. */
@@ -45,11 +47,9 @@ export async function previewRestore(
   const { changes, settings } = await storage.read((db) =>
     plan(db, backup, storage.newId)
   );
-  const earlierVersions = changes.entries.filter(({ id }) =>
-    id.includes(EARLIER_VERSION)
-  ).length;
+  const earlierVersions = changes.entries.filter(isEarlierVersion).length;
   return {
-    changesSettings: Object.entries(settingsFrom(backup)).some(
+    changesSettings: Object.entries(settingsFrom(backup, settings)).some(
       ([name, value]) => settings[name as keyof Settings] !== value
     ),
     counts: {
@@ -62,6 +62,24 @@ export async function previewRestore(
       lessons: changes.lessons.length,
     },
   };
+}
+
+/** Saving a note's draft replaces the note, so the draft gains what the note does. */
+async function extendNoteDrafts(db: Database, marks: Records["marks"]) {
+  const notes = new Map(
+    marks
+      .filter(({ kind }) => kind === "note")
+      .map((note) => [note.paragraphId, note.noteText])
+  );
+  const drafts = await db.select().from(noteDraft);
+  await putRows(
+    db,
+    noteDraft,
+    drafts.map(({ paragraphId, body }) => ({
+      paragraphId,
+      body: withLinesOf(body, notes.get(paragraphId) ?? ""),
+    }))
+  );
 }
 
 /** Merges a backup in one transaction, and gives the settings as they then stand. */
@@ -82,6 +100,7 @@ export const restoreBackup = (
     const { merged, changes, settings } = await plan(db, backup, storage.newId);
     await putRows(db, devotionLog, changes.devotions);
     await putRows(db, annotation, changes.marks);
+    await extendNoteDrafts(db, changes.marks);
     await putRows(db, readingPosition, changes.positions);
     await putRows(db, courseProgress, changes.lessons);
     await putEntries(db, changes.entries);
@@ -89,7 +108,7 @@ export const restoreBackup = (
     await db.delete(journalDraft);
     await putRows(db, journalDraft, merged.drafts);
     return updateSettings(db, {
-      ...(withSettings ? settingsFrom(backup) : {}),
+      ...(withSettings ? settingsFrom(backup, settings) : {}),
       journalLock:
         settings.journalLock || (canLock && backup.settings.journalLock),
       lastBackupAt: settings.lastBackupAt ?? backup.createdAt,

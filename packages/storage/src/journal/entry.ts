@@ -16,6 +16,13 @@ export const entryColumns = columns;
 /** In the id of a text that a restore set beside a newer one. */
 export const EARLIER_VERSION = "~";
 
+/** Its id ends in its own time, so a text that is saved again is one no longer. */
+export const isEarlierVersion = ({
+  id,
+  updatedAt,
+}: Pick<Entry, "id" | "updatedAt">): boolean =>
+  id.endsWith(`${EARLIER_VERSION}${Date.parse(updatedAt)}`);
+
 const SURROGATE_PAIR = /[\ud800-\udbff][\udc00-\udfff]/g;
 const NUL_OR_SURROGATES = /\0|[\ud800-\udbff][\udc00-\udfff]|[\ud800-\udfff]/g;
 

@@ -74,6 +74,14 @@ describe("search", () => {
     const { entries } = await listEntries(storage, { query: "haifa" });
     expect(entries[0].excerpt).toBe("… so and so to Haifa at last");
   });
+
+  it("shows the part that matched in a script without spaces", async () => {
+    const storage = await journalOf([
+      { body: `${"今日は雨。".repeat(200)}静かな朝` },
+    ]);
+    const { entries } = await listEntries(storage, { query: "静か" });
+    expect(entries[0].excerpt).toBe(`… ${"今日は雨。".repeat(4)}静かな朝`);
+  });
 });
 
 describe("the list", () => {

@@ -1,12 +1,14 @@
 import { and, desc, sql } from "drizzle-orm";
 import { journalEntry } from "../schema";
 import type { Storage } from "../storage";
-import { EARLIER_VERSION, storable } from "./entry";
+import { MAX_ENTRY_LENGTH } from "../vocabulary";
+import { isEarlierVersion, storable } from "./entry";
 import { foldForSearch, wordsOf } from "./fold";
 
 const PAGE_SIZE = 20;
 const EXCERPT_LENGTH = 240;
 const WORDS_BEFORE_MATCH = 4;
+const LETTERS_BEFORE_MATCH = 20;
 /** A hundred words at most, well inside SQLite's limit on nested conditions. */
 const MAX_QUERY_LENGTH = 200;
 
@@ -22,14 +24,28 @@ export interface EntryPage {
   nextOffset: number | null;
 }
 
+/** The words from just before the first that holds `term`, and whether any were passed over. */
+function fromMatch(words: string[], term: string) {
+  const match = words.findIndex((word) => foldForSearch(word).includes(term));
+  const matched = words[match] ?? "";
+  // Chinese, Japanese and Thai have no spaces, so one "word" can be a whole entry.
+  const skipped = foldForSearch(matched).indexOf(term) - LETTERS_BEFORE_MATCH;
+  if (skipped > 0) {
+    const rest = [...matched].slice(skipped).join("");
+    return { isCut: true, shown: [rest, ...words.slice(match + 1)] };
+  }
+  const start = Math.max(0, match - WORDS_BEFORE_MATCH);
+  return { isCut: start > 0, shown: words.slice(start) };
+}
+
 /** The start of a text on one line, or the part that holds `term`. */
 export function excerptOf(body: string, term = ""): string {
-  const words = wordsOf(body);
-  const match = words.findIndex((word) => foldForSearch(word).includes(term));
-  const start = Math.max(0, match - WORDS_BEFORE_MATCH);
-  const letters = [...words.slice(start, start + EXCERPT_LENGTH).join(" ")];
+  // Room for any entry. Only a draft can be longer.
+  const words = wordsOf(body.slice(0, 2 * MAX_ENTRY_LENGTH));
+  const { isCut, shown } = fromMatch(words, term);
+  const letters = [...shown.slice(0, EXCERPT_LENGTH).join(" ")];
   return [
-    start > 0 ? "… " : "",
+    isCut ? "… " : "",
     ...letters.slice(0, EXCERPT_LENGTH),
     letters.length > EXCERPT_LENGTH ? "…" : "",
   ].join("");
@@ -50,10 +66,10 @@ export async function listEntries(
   { query = "", offset = 0 }: { query?: string; offset?: number } = {}
 ): Promise<EntryPage> {
   const words = wordsOf(storable(query.slice(0, MAX_QUERY_LENGTH)));
-  const { id, localDate, createdAt, body } = journalEntry;
+  const { id, localDate, createdAt, updatedAt, body } = journalEntry;
   const rows = await storage.read((db) =>
     db
-      .select({ id, localDate, body })
+      .select({ id, localDate, updatedAt, body })
       .from(journalEntry)
       .where(and(...words.map(holds)))
       .orderBy(desc(localDate), desc(createdAt), desc(id))
@@ -66,7 +82,7 @@ export async function listEntries(
       id: row.id,
       localDate: row.localDate,
       excerpt: excerptOf(row.body, term),
-      isEarlierVersion: row.id.includes(EARLIER_VERSION),
+      isEarlierVersion: isEarlierVersion(row),
     })),
     nextOffset: rows.length > PAGE_SIZE ? offset + PAGE_SIZE : null,
   };

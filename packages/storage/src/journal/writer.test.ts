@@ -51,13 +51,27 @@ describe("a draft", () => {
     }
   });
 
-  it("is held in memory while the disk is full", async () => {
-    const { writer, driver } = await setUp();
+  it("is held in memory while the disk is full, and stored once there is room", async () => {
+    const { writer, driver, afterRestart } = await setUp();
     await writer.keepDraft(writing("Old"));
-    driver.failNextWrite();
+    driver.setFull(true);
     await expect(writer.keepDraft(writing("New"))).rejects.toThrow("full");
     expect((await writer.open("one")).draft.body).toBe("New");
     expect(await writer.listDrafts()).toEqual([writing("New")]);
+    expect(writer.isHeld("one")).toBe(true);
+
+    driver.setFull(false);
+    await writer.listDrafts();
+    expect(writer.isHeld("one")).toBe(false);
+    expect((await afterRestart()).draft.body).toBe("New");
+  });
+
+  it("is not brought back by a retry that follows its discarding", async () => {
+    const { writer, driver } = await setUp();
+    driver.failNextWrite();
+    await expect(writer.keepDraft(writing("New"))).rejects.toThrow("full");
+    await Promise.all([writer.discardDraft("one"), writer.storeHeld()]);
+    expect(await writer.listDrafts()).toEqual([]);
   });
 
   it("ends with a save, but keeps what is typed during it", async () => {

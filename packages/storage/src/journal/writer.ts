@@ -19,6 +19,8 @@ export interface OpenedEntry {
 /** Everything that the editor does. One serves the whole app. */
 export interface JournalWriter {
   discardDraft: (id: string) => Promise<void>;
+  /** Whether text typed under this id is in memory only. */
+  isHeld: (id: string) => boolean;
   /** Call on every change. Text that fails to store is still given by `open`. */
   keepDraft: (writing: Writing) => Promise<void>;
   /** Latest first. */
@@ -27,6 +29,8 @@ export interface JournalWriter {
   /** Deletes an entry and its draft. */
   remove: (id: string) => Promise<void>;
   save: (writing: Writing) => Promise<void>;
+  /** Tries again to store text that the disk refused. Never rejects. */
+  storeHeld: () => Promise<void>;
 }
 
 const selectEntry = (db: Database, id: string) =>
@@ -116,8 +120,30 @@ export function createJournalWriter(storage: Storage): JournalWriter {
     release(id, typed);
   }
 
+  async function storeHeld() {
+    if (unstored.size === 0) {
+      return;
+    }
+    const stored = await storage
+      .write(async (db) => {
+        // Taken only now, since a job ahead of this one may discard some of it.
+        const held = [...unstored.values()];
+        for (const writing of held) {
+          // biome-ignore lint/performance/noAwaitInLoops: a failure must leave no statement to run after the rollback
+          await writeDraft(db, writing, storage.now());
+        }
+        return held;
+      })
+      .catch(() => []);
+    for (const writing of stored) {
+      release(writing.id, writing);
+    }
+  }
+
   return {
     keepDraft,
+    storeHeld,
+    isHeld: (id) => unstored.has(id),
     save: (writing) =>
       endDraft(writing.id, (db) => writeEntry(db, writing, storage.now())),
     discardDraft: (id) => endDraft(id, (db) => deleteDraft(db, id)),
@@ -126,8 +152,9 @@ export function createJournalWriter(storage: Storage): JournalWriter {
         await db.delete(journalEntry).where(eq(journalEntry.id, id));
         await deleteDraft(db, id);
       }),
-    open: (id) =>
-      storage.read(async (db) => {
+    open: async (id) => {
+      await storeHeld();
+      return storage.read(async (db) => {
         const entry = (await selectEntry(db, id)) ?? null;
         const stored = await db
           .select()
@@ -135,8 +162,10 @@ export function createJournalWriter(storage: Storage): JournalWriter {
           .where(eq(journalDraft.id, id))
           .get();
         return { entry, draft: unstored.get(id) ?? stored ?? null };
-      }),
+      });
+    },
     listDrafts: async () => {
+      await storeHeld();
       const stored = await storage.read((db) =>
         db.select().from(journalDraft).orderBy(desc(journalDraft.updatedAt))
       );

@@ -2,13 +2,15 @@ import type { Database, Sqlite3Static } from "@sqlite.org/sqlite-wasm";
 import type { SqlDriver, SqlParam } from "../driver";
 import { openStorage, type Storage } from "../storage";
 
-const WRITE = /^\s*(insert|update|delete|replace)\b/i;
+const WRITE = /^\s*(insert|update|delete|replace|commit)\b/i;
 
 export interface TestDriver extends SqlDriver {
   /** The database file as it stands. */
   bytes: () => Uint8Array;
   /** Fails one writing statement as a full disk does, after letting `after` pass. */
   failNextWrite: (options?: { after: number }) => void;
+  /** Fails every writing statement until there is room again. */
+  setFull: (isFull: boolean) => void;
   /** Every statement asked for so far. */
   statements: string[];
 }
@@ -37,13 +39,14 @@ export function createTestDriver(
   const db = openInMemory(sqlite, file);
   const statements: string[] = [];
   let writesBeforeFailure = Number.POSITIVE_INFINITY;
+  let isFull = false;
 
   const execute = async (sql: string, params: SqlParam[]) => {
     statements.push(sql);
     await Promise.resolve();
     if (WRITE.test(sql)) {
       writesBeforeFailure -= 1;
-      if (writesBeforeFailure < 0) {
+      if (isFull || writesBeforeFailure < 0) {
         writesBeforeFailure = Number.POSITIVE_INFINITY;
         throw new Error("database or disk is full");
       }
@@ -62,6 +65,9 @@ export function createTestDriver(
       await execute(sql, []);
     },
     bytes: () => sqlite.capi.sqlite3_js_db_export(db),
+    setFull: (value) => {
+      isFull = value;
+    },
     failNextWrite: (options) => {
       writesBeforeFailure = options?.after ?? 0;
     },
