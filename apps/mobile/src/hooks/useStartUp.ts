@@ -1,23 +1,19 @@
 import { NewerDatabaseError } from "@devotional/storage";
-import { useQueryClient } from "@tanstack/react-query";
 import { useStore } from "jotai";
 import { useCallback, useEffect, useState } from "react";
-import { dayPlanQuery } from "@/lib/db/day-plan";
 import { openUserDatabase } from "@/lib/db/user-database";
 import { applyTheme } from "@/lib/device/appearance";
 import { claimUserFile, setUserFileAside } from "@/lib/device/user-file";
-import { todayAtom } from "@/lib/store/moment";
 import { loadUserDataAtom, settingsAtom } from "@/lib/store/user-data";
 import { loadFonts } from "@/lib/theme/fonts";
 
 export type StartUpProblem = "open-elsewhere" | "newer-data" | "unreadable";
 type Phase = "loading" | "ready" | StartUpProblem;
 
-/** Opens both databases and the fonts side by side. */
+/** Opens the user database and the fonts side by side. */
 export function useStartUp() {
   const [phase, setPhase] = useState<Phase>("loading");
   const store = useStore();
-  const queryClient = useQueryClient();
 
   const start = useCallback(
     async ({ afresh }: { afresh: boolean }) => {
@@ -28,8 +24,8 @@ export function useStartUp() {
         if (afresh) {
           await setUserFileAside();
         }
-        const name = await claimUserFile(() => setPhase("open-elsewhere"));
-        await openUserDatabase(name, (storage) =>
+        await claimUserFile(() => setPhase("open-elsewhere"));
+        await openUserDatabase((storage) =>
           store.set(loadUserDataAtom, storage)
         );
         applyTheme(store.get(settingsAtom).theme);
@@ -48,8 +44,7 @@ export function useStartUp() {
 
   useEffect(() => {
     start({ afresh: false });
-    queryClient.prefetchQuery(dayPlanQuery(store.get(todayAtom)));
-  }, [start, store, queryClient]);
+  }, [start]);
 
   return { phase, start };
 }

@@ -4,21 +4,16 @@ import {
   widgetDates,
   widgetEntries,
 } from "@devotional/practice/widget";
-import { type QueryClient, useQueryClient } from "@tanstack/react-query";
 import { useAtomValue } from "jotai";
 import { useCallback, useEffect, useRef } from "react";
-import { dayPlanQuery } from "@/lib/db/day-plan";
+import { passageOn } from "@/lib/db/passages";
 import { writeWidgets } from "@/lib/device/widget-store/write-widgets";
 import { todayAtom, zoneAtom } from "@/lib/store/moment";
 import { logsAtom } from "@/lib/store/user-data";
 import { useForeground } from "./useForeground";
 
-async function readQuote(
-  client: QueryClient,
-  date: CivilDate
-): Promise<WidgetQuote> {
-  const { passage } = await client.fetchQuery(dayPlanQuery(date));
-  const { author, citation, isExcerpt, paragraphs } = passage;
+function quoteOn(date: CivilDate): WidgetQuote {
+  const { author, citation, isExcerpt, paragraphs } = passageOn(date);
   return {
     date,
     quote: paragraphs.map(({ text }) => text).join("\n"),
@@ -28,7 +23,6 @@ async function readQuote(
 
 /** Rewrites the widgets at launch, on each return, and whenever the date or the logs change. */
 export function useWidgetSync(): void {
-  const client = useQueryClient();
   const logs = useAtomValue(logsAtom);
   const today = useAtomValue(todayAtom);
   const zone = useAtomValue(zoneAtom);
@@ -38,15 +32,13 @@ export function useWidgetSync(): void {
     // In turn, so that an earlier streak never overwrites a later one.
     queue.current = queue.current
       .then(async () => {
-        const quotes = await Promise.all(
-          widgetDates(today).map((date) => readQuote(client, date))
-        );
+        const quotes = widgetDates(today).map(quoteOn);
         await writeWidgets(widgetEntries({ logs, quotes, zone }));
       })
       .catch((error: unknown) =>
         console.warn("The widgets were not updated", error)
       );
-  }, [client, logs, today, zone]);
+  }, [logs, today, zone]);
 
   useEffect(sync, [sync]);
   useForeground(sync);

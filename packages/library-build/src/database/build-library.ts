@@ -1,4 +1,4 @@
-import type { Edition } from "@devotional/library";
+import { type Edition, PASSAGES_QUERY } from "@devotional/library";
 import { checkSources } from "../sources/source-files";
 import { fingerprintInputs, isUpToDate, writeLibrary } from "./library-file";
 
@@ -24,8 +24,9 @@ export async function buildLibrary(dir: string, edition: Edition) {
   const { db, toBytes } = await buildDatabase(corpus, STEPS);
   db.exec("vacuum");
   const bytes = toBytes();
+  const passages = String(db.selectValue(PASSAGES_QUERY));
   db.close();
-  writeLibrary(dir, { bytes, edition, inputs });
+  writeLibrary(dir, { bytes, edition, inputs, passages });
   const megabytes = (bytes.length / 1e6).toFixed(1);
   return `Built the ${edition} library: ${corpus.books.length} books, ${megabytes} MB.`;
 }

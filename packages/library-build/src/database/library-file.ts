@@ -18,10 +18,19 @@ export interface Manifest {
   hash: string;
   /** Of everything that the file was built from. */
   inputs: string;
+  passagesHash: string;
+}
+
+interface Built {
+  bytes: Uint8Array;
+  edition: Edition;
+  inputs: string;
+  passages: string;
 }
 
 const DATABASE = "library.db";
 const MANIFEST = "manifest.json";
+const PASSAGES = "passages.json";
 const HASH_LENGTH = 16;
 const INPUT_PACKAGES = ["almanac", "library", "library-build", "practice"];
 const NOT_INPUT = /\.test\.ts$|node_modules|\.turbo/;
@@ -44,24 +53,31 @@ export function fingerprintInputs(edition: Edition) {
   return sha256([edition, ...digests].join("\n"));
 }
 
-function manifestOf(bytes: Uint8Array, edition: Edition, inputs: string) {
+function manifestOf({ bytes, edition, inputs, passages }: Built) {
   const manifest: Manifest = {
     edition,
     hash: hashOf(bytes),
     bytes: bytes.length,
     inputs,
+    passagesHash: sha256(passages).slice(0, HASH_LENGTH),
   };
   return `${JSON.stringify(manifest, null, 2)}\n`;
 }
 
 /** Whether `dir` holds an undamaged library built from these inputs. */
 export function isUpToDate(dir: string, edition: Edition, inputs: string) {
-  const [database, manifest] = [join(dir, DATABASE), join(dir, MANIFEST)];
+  const read = (name: string) => readFileSync(join(dir, name));
   return (
-    existsSync(database) &&
-    existsSync(manifest) &&
-    readFileSync(manifest, "utf8") ===
-      manifestOf(readFileSync(database), edition, inputs)
+    [DATABASE, PASSAGES, MANIFEST].every((name) =>
+      existsSync(join(dir, name))
+    ) &&
+    read(MANIFEST).toString() ===
+      manifestOf({
+        bytes: read(DATABASE),
+        passages: read(PASSAGES).toString(),
+        edition,
+        inputs,
+      })
   );
 }
 
@@ -71,14 +87,9 @@ function replaceFile(path: string, content: Uint8Array | string) {
   renameSync(temporary, path);
 }
 
-export function writeLibrary(
-  dir: string,
-  built: { bytes: Uint8Array; edition: Edition; inputs: string }
-) {
+export function writeLibrary(dir: string, built: Built) {
   mkdirSync(dir, { recursive: true });
   replaceFile(join(dir, DATABASE), built.bytes);
-  replaceFile(
-    join(dir, MANIFEST),
-    manifestOf(built.bytes, built.edition, built.inputs)
-  );
+  replaceFile(join(dir, PASSAGES), built.passages);
+  replaceFile(join(dir, MANIFEST), manifestOf(built));
 }

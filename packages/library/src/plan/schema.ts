@@ -24,3 +24,10 @@ create table plan_slot (
   primary key (day, slot)
 ) without rowid;
 `;
+
+/** Every day's passage as one JSON object by day, which the app bundles so that Today need not open the library. */
+export const PASSAGES_QUERY = `
+select json_group_object(day, json(piece)) from plan_slot
+join plan_piece on plan_piece.id = piece_id
+where slot = 'passage'
+`;

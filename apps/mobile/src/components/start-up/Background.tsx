@@ -1,4 +1,4 @@
-import { useQuery } from "@tanstack/react-query";
+import { usePrefetchQuery } from "@tanstack/react-query";
 import { useEffect, useState } from "react";
 import { ErrorBoundary } from "react-error-boundary";
 import { JournalHousekeeping } from "@/components/journal/JournalHousekeeping";
@@ -18,23 +18,27 @@ function FollowPosition() {
   return null;
 }
 
-/** What runs beside the screens, begun once Today has its passage. */
+/** Opens the library, so that a devotion is ready by the time it is tapped. */
+function DevotionPrefetch() {
+  usePrefetchQuery(dayPlanQuery(useToday()));
+  return null;
+}
+
+/** What runs beside the screens, begun once the first has painted. */
 export function Background() {
-  const hasPassage = useQuery(dayPlanQuery(useToday())).isFetched;
   const { onboarded } = useSettings();
   const [hasBegun, setHasBegun] = useState(false);
 
   useEffect(() => {
-    if (hasPassage) {
-      const timer = setTimeout(() => setHasBegun(true), DELAY_MS);
-      return () => clearTimeout(timer);
-    }
-  }, [hasPassage]);
+    const timer = setTimeout(() => setHasBegun(true), DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
 
   if (!hasBegun) {
     return null;
   }
   const tasks = {
+    DevotionPrefetch,
     Toaster,
     JournalHousekeeping,
     WidgetSync,

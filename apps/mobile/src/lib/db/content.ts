@@ -17,8 +17,3 @@ export const content: ContentDatabase = {
   all: async <Row>(sql: string, params?: SqlValue[]) =>
     (await opened()).all<Row>(sql, params),
 };
-
-/** A failure is left for the first query, which tries again and shows it. */
-export function openContentEarly(): void {
-  opened().catch(() => undefined);
-}

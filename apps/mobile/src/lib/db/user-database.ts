@@ -2,6 +2,7 @@ import { openStorage, type SqlDriver, type Storage } from "@devotional/storage";
 import { randomUUID } from "expo-crypto";
 import { openDatabaseAsync, type SQLiteDatabase } from "expo-sqlite";
 import { now } from "@/lib/device/clock";
+import { claimUserFile } from "@/lib/device/user-file";
 
 // Async only: the sync API cuts long results short on the web.
 const driverFor = (database: SQLiteDatabase): SqlDriver => ({
@@ -18,14 +19,26 @@ const driverFor = (database: SQLiteDatabase): SqlDriver => ({
   },
 });
 
-/** Opens the file and reads from it; on any failure it is closed, untouched. */
-export async function openUserDatabase<Value>(
-  name: string,
-  firstRead: (storage: Storage) => Promise<Value>
-): Promise<Value> {
-  const database = await openDatabaseAsync(name, {
+const connect = async () =>
+  openDatabaseAsync(await claimUserFile(), {
     finalizeUnusedStatementsBeforeClosing: false,
   });
+
+let earlyConnection: Promise<SQLiteDatabase> | undefined;
+
+/** Begins what `openUserDatabase` will finish, which also reports any failure. */
+export function connectEarly(): void {
+  earlyConnection = connect();
+  earlyConnection.catch(() => undefined);
+}
+
+/** Opens the file and reads from it; on any failure it is closed, untouched. */
+export async function openUserDatabase<Value>(
+  firstRead: (storage: Storage) => Promise<Value>
+): Promise<Value> {
+  const connecting = earlyConnection ?? connect();
+  earlyConnection = undefined;
+  const database = await connecting;
   try {
     return await firstRead(
       await openStorage({ driver: driverFor(database), now, newId: randomUUID })

@@ -4,7 +4,7 @@ import { now } from "./clock";
 const NAME = "user.db";
 
 /** Resolves with the name of the user database once this app may open it. */
-export const claimUserFile = (_onBusy: () => void): Promise<string> =>
+export const claimUserFile = (_onBusy?: () => void): Promise<string> =>
   Promise.resolve(NAME);
 
 /** Keeps a file that will not open under another name, with its journals. */

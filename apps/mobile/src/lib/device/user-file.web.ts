@@ -8,18 +8,17 @@ const BUSY_AFTER_MS = 500;
 let claim: Promise<void> | undefined;
 
 /** Only one tab can have the file open; the next waits until that one closes. */
-export async function claimUserFile(onBusy: () => void): Promise<string> {
+export async function claimUserFile(onBusy?: () => void): Promise<string> {
   claim ??= new Promise((granted, failed) => {
-    const timer = setTimeout(onBusy, BUSY_AFTER_MS);
     navigator.locks
       .request(LOCK, () => {
-        clearTimeout(timer);
         granted();
         return new Promise<never>(() => undefined);
       })
       .catch(failed);
   });
-  await claim;
+  const timer = setTimeout(() => onBusy?.(), BUSY_AFTER_MS);
+  await claim.finally(() => clearTimeout(timer));
   return localStorage.getItem(NAME_KEY) ?? "user.db";
 }
 

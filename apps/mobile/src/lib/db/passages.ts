@@ -1,0 +1,15 @@
+import type { CivilDate } from "@devotional/almanac";
+import { type Piece, planKeyOf } from "@devotional/library";
+import { devotionDayOf } from "@devotional/practice";
+// `npm run library` writes this file.
+import passages from "../../../assets/library/passages.json";
+
+/** The passage of the day. It is in the bundle, so it never waits for the library. */
+export function passageOn(date: CivilDate): Piece {
+  const key = planKeyOf(devotionDayOf(date));
+  const passage = (passages as Record<string, Piece>)[key];
+  if (!passage) {
+    throw new Error(`The library has no passage for day "${key}".`);
+  }
+  return passage;
+}
