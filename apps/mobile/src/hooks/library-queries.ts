@@ -43,10 +43,7 @@ export const useSearch = (query: Query | null) =>
   useQuery({
     queryKey: ["library", "search", query],
     queryFn: query
-      ? async ({ signal }) => ({
-          query,
-          ...(await searchLibrary(until(signal), query)),
-        })
+      ? ({ signal }) => searchLibrary(until(signal), query)
       : skipToken,
     placeholderData: query ? keepPreviousData : undefined,
     gcTime: 0,

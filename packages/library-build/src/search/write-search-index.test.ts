@@ -35,6 +35,9 @@ describe.for(["starter", "full"])("searching the %s edition", (edition) => {
 
   test.for([
     ["Baha'u'llah", "Baha’u’llah", "bahaullah", "BAHÁ’U’LLÁH "],
+    ["bahaullah", "baha ullah", "baha u llah", "baha-ullah"],
+    ["God’s will", "gods will"],
+    ["loving-kindness and", "lovingkindness and"],
     ["naw-ruz", "nawruz", "Naw\u2011Rúz"],
   ])("gives the same hits however %s is typed", async ([first, ...others]) => {
     const hits = await ids(first);
@@ -66,6 +69,30 @@ describe.for(["starter", "full"])("searching the %s edition", (edition) => {
       const result = await search(`${line} ${last}`);
       expect(result.hits[0].paragraphId).toBe("hidden-words.arabic-1.1");
       expect(result.isApproximate).toBe(last === "zzzz");
+    }
+  });
+
+  test("holds its results steady at the first letter of a new word", async () => {
+    for (const [before, next] of [
+      ["o son of spirit my first", " c"],
+      ["naw", "-r"],
+    ]) {
+      expect(await search(before + next)).toEqual(await search(before));
+    }
+  });
+
+  test("finds a line with two words misremembered, and marks the rest", async () => {
+    const gleanings = loadCorpus(edition).books.find(
+      ({ id }) => id === "gleanings"
+    );
+    for (const { paragraphs } of gleanings.sections.slice(20, 40)) {
+      const { id, text } = paragraphs.find((each) => each.text.length > 200);
+      const words = text.split(/\s+/).slice(8, 22);
+      const typed = words.with(3, "kettle").with(9, "you").join(" ");
+      const { hits, isApproximate } = await search(typed);
+      expect(isApproximate).toBe(true);
+      const hit = hits.slice(0, 3).find((each) => each.paragraphId === id);
+      expect(marked(hit, typed)).toContain(words[6]);
     }
   });
 

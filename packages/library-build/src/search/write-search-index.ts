@@ -3,6 +3,7 @@ import {
   SEARCH_SCHEMA,
   STANDING,
   STANDING_STRIDE,
+  spellingsIn,
 } from "@devotional/library/search";
 import type { Database } from "@sqlite.org/sqlite-wasm";
 import type { Corpus, CorpusParagraph, CorpusSection } from "../corpus";
@@ -14,6 +15,16 @@ const standingOf = (section: CorpusSection, { kind }: CorpusParagraph) =>
   CENTRAL_FIGURES.has(section.author) && (kind === "text" || kind === "verse")
     ? STANDING.scripture
     : STANDING.commentary;
+
+/** Where the books divide the same letters in two ways, the commoner one is kept. */
+function writeSpellings(db: Database, texts: string[]): void {
+  db.exec({
+    sql: `insert or ignore into spelling
+      select value ->> 0, value ->> 1 from json_each(?)
+      group by 1, 2 order by 1, count(*) desc, 2`,
+    bind: [JSON.stringify(texts.flatMap(spellingsIn))],
+  });
+}
 
 export function writeSearchIndex(db: Database, corpus: Corpus): void {
   const rowids = new Map(
@@ -61,5 +72,9 @@ export function writeSearchIndex(db: Database, corpus: Corpus): void {
     insert.bind([id, ...indexColumns(text)]).stepReset();
   }
   insert.finalize();
+  writeSpellings(
+    db,
+    entries.map(({ text }) => text)
+  );
   db.exec("insert into search (search) values ('optimize')");
 }

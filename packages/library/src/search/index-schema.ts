@@ -1,10 +1,14 @@
 import { fold } from "../fold";
 
-/** Holds folded words only; the verbatim text stays in `paragraph`. */
+/**
+ * Holds folded words only; the verbatim text stays in `paragraph`. `spelling`
+ * says how the index divides each word that has a hyphen or an apostrophe.
+ */
 export const SEARCH_SCHEMA = `
 create virtual table search using fts5(
   text, joined, content='', tokenize='unicode61 remove_diacritics 2'
 );
+create table spelling (joined text primary key, parts text not null) without rowid;
 `;
 
 /** Among equal matches, results come in this order. */

@@ -1,5 +1,6 @@
 export * from "./index-schema";
 export {
+  formatQuery,
   MAX_QUERY_LENGTH,
   parseQuery,
   type Query,
@@ -7,3 +8,4 @@ export {
 } from "./query";
 export * from "./search";
 export * from "./snippet";
+export { spellingsIn } from "./spelling";

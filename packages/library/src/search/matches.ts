@@ -1,4 +1,4 @@
-import type { Query, Term } from "./query";
+import { pairsOf, type Query, type Term } from "./query";
 import type { Token } from "./tokens";
 
 /** Tokens `from` to `to` inclusive, and which term they match. */
@@ -7,6 +7,8 @@ export interface Match {
   term: Term;
   to: number;
 }
+
+const inReadingOrder = (a: Match, b: Match) => a.from - b.from;
 
 const fits = (word: string | undefined, wanted: string, isPrefix: boolean) =>
   isPrefix ? word?.startsWith(wanted) : word === wanted;
@@ -45,16 +47,49 @@ function findRuns(tokens: Token[], terms: Term[]): Match[] {
   });
 }
 
+/** A remembered line may lack a few of the text's words. */
+const SLACK_WORDS = 6;
+
+/** The pairs of a line's words in the one stretch that holds most of them, if it holds enough. */
+function findResemblance(tokens: Token[], query: Query): Match[] {
+  const { pairs, needed } = pairsOf(query);
+  const found = pairs
+    .flatMap((pair) => findRuns(tokens, pair).map((run) => ({ ...run, pair })))
+    .sort(inReadingOrder);
+  let best: Match[] = [];
+  for (const [i, { from }] of found.entries()) {
+    const reach = from + query.terms.length + SLACK_WORDS;
+    const stretch = found.slice(i).filter(({ to }) => to < reach);
+    const distinct = pairs.flatMap(
+      (pair) => stretch.find((run) => run.pair === pair) ?? []
+    );
+    // A later start with as many pairs has shed a stray one.
+    if (distinct.length >= Math.max(needed, best.length)) {
+      best = distinct.sort(inReadingOrder);
+    }
+  }
+  return best;
+}
+
 /** What the search found in a text, by the same order of exactness; in reading order. */
-export function findMatches(tokens: Token[], { terms }: Query): Match[] {
-  const whole = findRuns(
-    tokens,
-    terms.map((term) => ({ ...term, isPrefix: false }))
-  );
-  const phrases = whole.length > 0 ? whole : findRuns(tokens, terms);
-  return phrases.length > 0
-    ? phrases
-    : terms
-        .flatMap((term) => findRuns(tokens, [term]))
-        .sort((a, b) => a.from - b.from);
+export function findMatches(tokens: Token[], query: Query): Match[] {
+  const { terms } = query;
+  const finders = [
+    () =>
+      findRuns(
+        tokens,
+        terms.map((term) => ({ ...term, isPrefix: false }))
+      ),
+    () => findRuns(tokens, terms),
+    () => findResemblance(tokens, query),
+    () =>
+      terms.flatMap((term) => findRuns(tokens, [term])).sort(inReadingOrder),
+  ];
+  for (const find of finders) {
+    const matches = find();
+    if (matches.length > 0) {
+      return matches;
+    }
+  }
+  return [];
 }

@@ -6,6 +6,8 @@ export interface Term {
   /** The last word may be unfinished. */
   isPrefix: boolean;
   parts: string[];
+  /** How the index divides these letters, where that is not as typed. */
+  spelling?: string[];
 }
 
 export interface Query {
@@ -37,39 +39,40 @@ export function parseQuery(typed: string): Query | QueryProblem {
   };
 }
 
-const quote = (words: string[], isPrefix: boolean) =>
-  `"${words.join(" ")}"${isPrefix ? "*" : ""}`;
+/** The query as text that `parseQuery` reads back. */
+export const formatQuery = ({ terms }: Query): string =>
+  terms.map(({ parts }) => parts.join("-")).join(" ");
 
-const either = (expressions: string[]) =>
-  `(${[...new Set(expressions)].join(" OR ")})`;
+const LETTER = /^\p{L}$/u;
 
-const every = (terms: Term[]) =>
-  [
-    ...new Set(
-      terms.map(({ parts, isPrefix }) =>
-        either([quote(parts, isPrefix), quote([parts.join("")], isPrefix)])
-      )
-    ),
-  ].join(" AND ");
+/** The query as it stood before a last, lone letter began another word; null if none did. */
+export function withoutLoneLetter({ terms }: Query): Query | null {
+  const parts = terms.at(-1)?.parts ?? [];
+  if (!LETTER.test(parts.at(-1) ?? "")) {
+    return null;
+  }
+  const shorter = parseQuery(formatQuery({ terms }).slice(0, -1));
+  return typeof shorter === "string" ? null : shorter;
+}
 
-/** The words side by side, in order. */
-export const phraseMatch = ({ terms }: Query, isPrefix: boolean): string =>
-  either([
-    quote(
-      terms.flatMap(({ parts }) => parts),
-      isPrefix
-    ),
-    quote(
-      terms.map(({ parts }) => parts.join("")),
-      isPrefix
-    ),
-  ]);
+const LINE_WORDS = { min: 5, max: 24 };
+const MIN_SHARED_PAIRS = 3;
 
-/** Every word, anywhere in a paragraph. */
-export const everyWordMatch = ({ terms }: Query): string => every(terms);
-
-/** Every word but one, whichever that is. */
-export const allButOneMatch = ({ terms }: Query): string =>
-  either(
-    terms.map((left) => `(${every(terms.filter((term) => term !== left))})`)
+/**
+ * Each two neighbouring words of a query long enough to be a line, and how many
+ * such pairs a text must share to resemble it. A wrong word spoils only two.
+ */
+export function pairsOf({ terms }: Query): { pairs: Term[][]; needed: number } {
+  const line =
+    terms.length < LINE_WORDS.min ? [] : terms.slice(0, LINE_WORDS.max);
+  const pairs = new Map(
+    line
+      .slice(1)
+      .map((_, i) => line.slice(i, i + 2))
+      .map((pair) => [formatQuery({ terms: pair }), pair])
   );
+  return {
+    pairs: [...pairs.values()],
+    needed: Math.max(MIN_SHARED_PAIRS, Math.ceil(pairs.size / 2)),
+  };
+}

@@ -31,6 +31,11 @@ describe("marking matches", () => {
     ["gard", "regard the garden", "regard the [garden]"],
     ["the red", "the hat, the red hat", "the hat, [the red] hat"],
     ["hat red", "the red old hat", "the [red] old [hat]"],
+    [
+      "put the blue kettle on the stove",
+      "On the whole, put the old blue kettle on the hob by the door",
+      "On the whole, [put the] old [blue kettle on the] hob by the door",
+    ],
   ])("marks %s in %s", (typed, text, expected) => {
     expect(shown(markMatches(text, parseQuery(typed)))).toBe(expected);
   });
@@ -56,6 +61,12 @@ describe("a snippet", () => {
       `… ${filler(6)}[the] [blue] old [kettle] ${filler(16)}…`
     );
     expect(matchDepth(text, query)).toBeCloseTo(0.75, 1);
+  });
+
+  it("runs lines of verse together", () => {
+    expect(shown(snippetOf("A blue\nkettle", parseQuery("blue kettle")))).toBe(
+      "A [blue kettle]"
+    );
   });
 
   it("is the whole of a short text", () => {

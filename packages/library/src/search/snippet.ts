@@ -51,7 +51,10 @@ function cutIntoRuns({
   const advance = (offset: number, isMatch: boolean) => {
     const end = Math.min(offset, to);
     if (end > cursor) {
-      runs.push({ start: cursor, text: text.slice(cursor, end), isMatch });
+      // Matches that overlap make one run.
+      const last = isMatch && runs.at(-1)?.isMatch ? runs.pop() : undefined;
+      const start = last?.start ?? cursor;
+      runs.push({ start, text: text.slice(start, end), isMatch });
       cursor = end;
     }
   };
@@ -71,7 +74,9 @@ export function markMatches(text: string, query: Query): Run[] {
 }
 
 /** A line or two around the best match, with an ellipsis wherever the text goes on. */
-export function snippetOf(text: string, query: Query): Run[] {
+export function snippetOf(verbatim: string, query: Query): Run[] {
+  // Verse runs on, or its short lines would fill the screen.
+  const text = verbatim.replaceAll("\n", " ");
   const tokens = tokenise(text);
   const matches = findMatches(tokens, query);
   const best = bestMatch(matches) ?? { from: 0, to: 0 };

@@ -1,4 +1,5 @@
 import {
+  formatQuery,
   MAX_HITS,
   MAX_QUERY_LENGTH,
   parseQuery,
@@ -26,7 +27,7 @@ function summaryOf({ hits, isCapped, isApproximate }: SearchResult): string {
     ? `Showing the first ${MAX_HITS}. Add a word to refine your search.`
     : count;
   return isApproximate
-    ? `No passage has every word; these have all but one. ${summary}`
+    ? `No passage has those exact words; these come closest. ${summary}`
     : summary;
 }
 
@@ -54,7 +55,7 @@ export function useSearchListing(typed: string): Listing | null {
           Keyboard.dismiss();
           navigation.navigate("Reader", {
             paragraphId: hit.paragraphId,
-            search: typed,
+            search: formatQuery(query),
           });
         }}
         query={query}

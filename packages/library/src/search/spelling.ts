@@ -1,0 +1,63 @@
+import type { ContentDatabase } from "../content-database";
+import { APOSTROPHES, foldedWords } from "../fold";
+import type { Query, Term } from "./query";
+import { COMPOUND } from "./tokens";
+
+/** As in "abdu l baha s". */
+const MAX_PIECES = 4;
+const INNER_MARK = new RegExp(`[${APOSTROPHES}\\u2010\\u2011-]`);
+
+/** The rows of the `spelling` table that a text calls for. */
+export const spellingsIn = (text: string): [joined: string, parts: string][] =>
+  (text.match(COMPOUND) ?? [])
+    .filter((word) => INNER_MARK.test(word))
+    .map(foldedWords)
+    .map((parts) => [parts.join(""), parts.join(" ")]);
+
+/** The ways to read the next word, longest first: each as so many typed terms. */
+const readingsAt = (terms: Term[], from: number) =>
+  terms
+    .slice(from, from + MAX_PIECES)
+    .map(({ isPrefix }, i) => ({
+      count: i + 1,
+      isPrefix,
+      parts: terms.slice(from, from + i + 1).flatMap(({ parts }) => parts),
+    }))
+    .reverse();
+
+/**
+ * Gives the index's spelling to words that were typed with their breaks in
+ * other places: "gods" for "God’s", or "baha ullah" for "Bahá’u’lláh".
+ */
+export async function respell(
+  db: ContentDatabase,
+  { terms }: Query
+): Promise<Query> {
+  const candidates = terms.flatMap((_, at) =>
+    readingsAt(terms, at).map(({ parts }) => parts.join(""))
+  );
+  const rows = await db.all<{ joined: string; parts: string }>(
+    "select joined, parts from spelling where joined in (select value from json_each(?))",
+    [JSON.stringify(candidates)]
+  );
+  const known = new Map(rows.map(({ joined, parts }) => [joined, parts]));
+
+  const respelt: Term[] = [];
+  let from = 0;
+  while (from < terms.length) {
+    const readings = readingsAt(terms, from).map(({ count, ...term }) => {
+      const indexed = known.get(term.parts.join(""));
+      const differs = indexed && indexed !== term.parts.join(" ");
+      return {
+        count,
+        term: differs ? { ...term, spelling: indexed.split(" ") } : term,
+      };
+    });
+    const chosen = readings.filter(
+      ({ count, term }) => count === 1 || "spelling" in term
+    );
+    respelt.push(...chosen.slice(0, 1).map(({ term }) => term));
+    from += chosen[0]?.count ?? 1;
+  }
+  return { terms: respelt };
+}
