@@ -5,7 +5,6 @@ import {
   getCurrentPositionAsync,
   requestForegroundPermissionsAsync,
 } from "expo-location";
-import { toast } from "sonner-native";
 import { launch, press, wait } from "@/test/launch";
 
 jest.mock("expo-location", () => ({
@@ -50,11 +49,6 @@ async function keepFirstMorning(storage) {
   expect(screen.getByLabelText("Streak: 1 day")).toBeOnTheScreen();
   expect(impactAsync.mock.calls).toEqual([["light"]]);
 }
-
-// Toasts are held in a module, and would outlive their test.
-beforeEach(() => {
-  toast.dismiss();
-});
 
 describe("a newcomer reaches a streak of 1", () => {
   it("with the device's position", async () => {

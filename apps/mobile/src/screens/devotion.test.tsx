@@ -3,7 +3,6 @@ import { listDevotionDays } from "@devotional/storage";
 import { aDevotionLog, seed } from "@devotional/storage/testing";
 import { fireEvent, screen, within } from "@testing-library/react-native";
 import { impactAsync } from "expo-haptics";
-import { toast } from "sonner-native";
 import { LONDON, launch, press, resume, wait } from "@/test/launch";
 
 const CHICAGO = "America/Chicago";
@@ -45,11 +44,6 @@ async function keepThreeDaysOfMay(zone, offset) {
   await keepMorningAt(`2027-05-09T07:00${offset}`);
   await keepMorningAt(`2027-05-10T07:00${offset}`);
 }
-
-// Toasts are held in a module, and would outlive their test.
-beforeEach(() => {
-  toast.dismiss();
-});
 
 describe("when the clocks change", () => {
   it("takes a day of 25 hours as one full day", async () => {

@@ -43,6 +43,7 @@ describe("studying", () => {
     const { driver, storage } = await launch({
       link: "study/pilgrimage/setting-out",
     });
+    jest.spyOn(console, "warn").mockReturnValueOnce();
     driver.failNextWrite();
     await press("Mark complete");
     expect(await seen(/Could not save your progress/)).toBeOnTheScreen();

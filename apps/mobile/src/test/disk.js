@@ -4,12 +4,12 @@ import {
   mkdirSync,
   mkdtempSync,
   readdirSync,
+  readFileSync,
   renameSync,
   rmSync,
   statSync,
   writeFileSync,
 } from "node:fs";
-import { readFile } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import { basename, dirname, join } from "node:path";
 import { fileURLToPath, pathToFileURL } from "node:url";
@@ -46,8 +46,9 @@ export class File extends Entry {
   write(text) {
     writeFileSync(this.path, text);
   }
+  /** Reads at once, since a fake clock does not wait for a real disk. */
   text() {
-    return readFile(this.path, "utf8");
+    return Promise.resolve().then(() => readFileSync(this.path, "utf8"));
   }
   move(destination) {
     return destination.exists

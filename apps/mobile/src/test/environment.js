@@ -10,6 +10,8 @@ module.exports = class extends ReactNativeEnvironment {
       module.default()
     );
     const sqlite = await loading;
+    // It would print each failed statement as well as throw.
+    sqlite.config.warn = () => undefined;
     this.global.sqlite = sqlite;
     // SQLite recognises only the typed arrays of its own realm.
     this.global.Uint8Array = Uint8Array;

@@ -59,7 +59,7 @@ jest.mock("expo-file-system", () => {
   const inside = (uri) =>
     [...mockPhone.files.keys()].filter((file) => file.startsWith(`${uri}/`));
   return {
-    Paths: { cache: "file:///cache" },
+    Paths: { cache: "file:///cache", document: "file:///document" },
     Directory: jest.fn((...parts) => {
       const uri = uriOf(parts);
       return {

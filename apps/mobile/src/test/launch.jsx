@@ -25,6 +25,7 @@ export async function setAppState(state) {
     for (const listener of [...appStateListeners]) {
       listener(state);
     }
+    return jest.advanceTimersByTimeAsync(0);
   });
   await wait(0);
 }

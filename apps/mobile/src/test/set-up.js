@@ -1,5 +1,8 @@
 import "react-native-gesture-handler/jestSetup";
+import "./quiet-console";
+import { NativeModules } from "react-native";
 import { setUpTests } from "react-native-reanimated";
+import { toast } from "sonner-native";
 import { resetPhone } from "./phone";
 import { resetReminders } from "./reminders";
 
@@ -37,6 +40,7 @@ jest.mock("@/components/qiblih/drawings", () => ({
 jest.mock("expo-widgets", () => ({
   createWidget: () => ({ updateTimeline: jest.fn() }),
 }));
+NativeModules.AndroidWidget = { getWidgetInfo: async () => [] };
 jest.mock("expo-crypto", () => ({
   randomUUID: require("node:crypto").randomUUID,
 }));
@@ -76,4 +80,6 @@ beforeEach(() => {
   jest.clearAllMocks();
   resetPhone();
   resetReminders();
+  // Toasts are held in a module, and would outlive their test.
+  toast.dismiss();
 });

@@ -9,6 +9,11 @@ jest.mock("expo-notifications/build/NotificationScheduler", () => ({
   __esModule: true,
   default: mockNative,
 }));
+// jest-expo poses as Expo Go, where importing the library warns about push.
+jest.mock("expo", () => ({
+  ...jest.requireActual("expo"),
+  isRunningInExpoGo: () => false,
+}));
 
 const FRESH_IOS = { status: "undetermined", granted: false, canAskAgain: true };
 const FRESH_ANDROID = { status: "denied", granted: false, canAskAgain: true };
