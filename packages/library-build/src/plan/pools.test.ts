@@ -1,5 +1,6 @@
 import { describe, expect, it } from "vitest";
 import { loadCorpus } from "../sources/load-corpus";
+import { hasFullSources } from "../test/build-content";
 import { parsePool } from "./pools";
 import { resolvePools } from "./selections";
 
@@ -69,6 +70,25 @@ describe("resolving the pools", () => {
       "text",
       "text",
     ]);
+  });
+
+  it.each([
+    ["gleanings.82.1 reading eternity", "it answers a letter"],
+    ["prayers-meditations.158 prayer light", "it is for the morning alone"],
+    ["prayers-meditations.171 prayer trust morning", "for the evening alone"],
+    ["gleanings.147.2 reading unity", "it is for the evening alone"],
+    ["gleanings.147.2:2 passage unity evening", "a passage is shown all day"],
+    ["gleanings.22.3:4 quote unity", "it opens in the middle of an argument"],
+  ])("refuses %j for its wording", (text, fault) => {
+    expect(() => resolve(text)).toThrow(fault);
+  });
+
+  it.runIf(hasFullSources)("refuses one item of a numbered series", () => {
+    const pool = parse("[reading virtue]\ntablets.4.13\ntablets.6.26");
+
+    expect(() => resolvePools(loadCorpus("full"), pool)).toThrow(
+      /4.13: it is labelled as one of a series.*\n.*6.26: it is labelled/
+    );
   });
 
   it("refuses a text with a rubric inside it", () => {

@@ -3,6 +3,7 @@ import type { Corpus } from "../corpus";
 import { countWords, resolveReference, textOf } from "../references";
 import type { PoolEntry } from "./pools";
 import { MAX_WORDS } from "./rules";
+import { faultOfWording } from "./wording";
 
 export interface Selection extends PoolEntry {
   /** No ordinary day's pool has it too. */
@@ -38,7 +39,12 @@ function select(corpus: Corpus, entry: PoolEntry) {
     return null;
   }
   const piece = scriptureOf(resolved);
-  const words = countWords(textOf(piece));
+  const text = textOf(piece);
+  const fault = faultOfWording(text, entry);
+  if (fault) {
+    throw new Error(fault);
+  }
+  const words = countWords(text);
   const tooLongFor = (["passage", "quote"] as const).filter(
     (role) => entry.roles.includes(role) && words > MAX_WORDS[role]
   );

@@ -54,9 +54,13 @@ describe("the checker", { timeout: 30_000 }, () => {
   ] as const)(
     "refuses %s in the %s: it is %s, whatever its tags",
     (id, occasion) => {
-      expect(
-        faultsAfter(["100", `${occasion}.prayer`, line(`${id} prayer mercy`)])
-      ).toContain(`${id} is not a prayer for this ${occasion}`);
+      const otherHour = occasion === "morning" ? "evening" : "morning";
+      const prayer = line(`${id} prayer mercy ${otherHour}`);
+      const mistagged = prayer && { ...prayer, occasions: [occasion] };
+
+      expect(faultsAfter(["100", `${occasion}.prayer`, mistagged])).toContain(
+        `${id} is not a prayer for this ${occasion}`
+      );
     }
   );
 
@@ -68,19 +72,22 @@ describe("the checker", { timeout: 30_000 }, () => {
   });
 
   it("finds texts that are too long or too short", () => {
-    const long = line("gleanings.81.1 reading eternity");
+    const long = line("gleanings.81.1:2-21 reading eternity");
     const short = line("hidden-words.arabic-1 reading virtue");
     const faults = faultsAfter(
       ["100", "passage", long],
       ["101", "morning.quote", long],
+      ["101", "morning.reading", line("gleanings.26.3 reading praise")],
       ["101", "morning.prayer", line("prayers-meditations.2 prayer light")],
       ["200", "evening.quote", line("hidden-words.arabic-16 quote love")],
       ["200", "evening.reading", short],
       ["200", "evening.prayer", line("prayers-meditations.170 prayer love")]
     );
 
-    expect(faults).toContain("the passage gleanings.81.1 is too long");
-    expect(faults).toContain("the morning quote gleanings.81.1 is too long");
+    expect(faults).toContain("the passage gleanings.81.1:2-21 is too long");
+    expect(faults).toContain(
+      "the morning quote gleanings.81.1:2-21 is too long"
+    );
     expect(faults).toContain("is no longer than its quote");
     expect(faults).toMatch(/the morning devotion has 1\d{3} words/);
     expect(faults).toMatch(/the evening devotion has 1\d{2} words/);
