@@ -66,11 +66,14 @@ const LETTERS = /^[A-Z]+$/;
 
 /** A name, folded, in each form that it is typed: St or Saint, ü or ue, with or without its gaps. */
 function formsOf(name: string): string[] {
-  return [name, name.normalize("NFD").replace(UMLAUT, "$1e")]
+  const decomposed = name.normalize("NFD");
+  return [...new Set([decomposed, decomposed.replace(UMLAUT, "$1e")])]
     .map(foldedWords)
     .flatMap((words) => [
       words,
-      ...SAME_WORDS.flatMap((same) =>
+      ...SAME_WORDS.filter((same) =>
+        same.some((form) => words.includes(form))
+      ).flatMap((same) =>
         same.map((form) =>
           words.map((word) => (same.includes(word) ? form : word))
         )

@@ -1,4 +1,4 @@
-import { type Cheerio, type CheerioAPI, load } from "cheerio";
+import { type CheerioAPI, load } from "cheerio";
 import type { BookFacts, Role } from "./facts";
 
 export type Node = ReturnType<CheerioAPI["root"]>[number]["children"][number];
@@ -73,9 +73,23 @@ function textOf(node: Node, marks: Set<Node>) {
     .normalize("NFC");
 }
 
-function isVerse(line: Cheerio<Element>, text: string, marks: Set<Node>) {
-  const [stanza] = line.children("span.be");
-  return line.hasClass("rd") || (!!stanza && textOf(stanza, marks) === text);
+const childrenOf = (node: Element) =>
+  node.children.filter((child) => "attribs" in child);
+
+/** Walks the tree itself: a selector would be compiled anew for every line. */
+function linksIn(node: Element, className: string): Element[] {
+  return childrenOf(node).flatMap((child) =>
+    child.name === "a" && hasClass(child, className)
+      ? child
+      : linksIn(child, className)
+  );
+}
+
+function isVerse(line: Element, text: string, marks: Set<Node>) {
+  const stanza = childrenOf(line).find(
+    (child) => child.name === "span" && hasClass(child, "be")
+  );
+  return hasClass(line, "rd") || (!!stanza && textOf(stanza, marks) === text);
 }
 
 export function parsePage(xhtml: string) {
@@ -106,16 +120,15 @@ export function readLines(
     throw new Error("The page has no trailer, so it may be cut short.");
   }
   return elements.slice(0, end).map((element) => {
-    const line = $(element);
     const text = textOf(element, marks);
     return {
       element,
       text,
       role:
         roles.find(({ matches }) => matches.has(element))?.role ??
-        (isVerse(line, text, marks) ? "verse" : "text"),
-      anchor: line.find("a.sf").attr("id") ?? null,
-      printedNumber: line.find("a.td").text() || null,
+        (isVerse(element, text, marks) ? "verse" : "text"),
+      anchor: linksIn(element, "sf")[0]?.attribs.id ?? null,
+      printedNumber: $.text(linksIn(element, "td")) || null,
       opens: opens.has(element),
       closes: closes.has(element),
       isLeadIn: leadIns.has(element),
