@@ -6,6 +6,7 @@ import { useEffect, useRef, useState } from "react";
 import { notify, notifyFailure, tryWrite } from "@/lib/notify";
 import { journalWriterAtom, LISTS_KEY } from "@/lib/store/journal";
 import { unlockAtom } from "@/lib/store/journal-lock";
+import { useForeground } from "./useForeground";
 
 /** The editor's writes. Those that end the editing go back once they succeed. */
 export function useEntryWrites(id: string) {
@@ -13,7 +14,7 @@ export function useEntryWrites(id: string) {
   const unlock = useSetAtom(unlockAtom);
   const navigation = useNavigation();
   const queryClient = useQueryClient();
-  const [isDraftStored, setDraftStored] = useState(true);
+  const [isDraftStored, setDraftStored] = useState(() => !writer.isHeld(id));
   const isFailing = useRef<boolean>(false);
   const isEnding = useRef<boolean>(false);
 
@@ -24,6 +25,15 @@ export function useEntryWrites(id: string) {
     },
     [queryClient]
   );
+
+  // The user may have gone to free some space.
+  useForeground(async () => {
+    if (!isDraftStored) {
+      await writer.storeHeld();
+      isFailing.current = writer.isHeld(id);
+      setDraftStored(!isFailing.current);
+    }
+  });
 
   async function keepDraft(writing: Writing) {
     const isStored = await writer.keepDraft(writing).then(

@@ -15,13 +15,18 @@ export function useExportJournal() {
   const unlock = useSetAtom(unlockAtom);
   return useMutation({
     async mutationFn() {
+      if (!(await unlock())) {
+        return;
+      }
+      const text = await exportJournal(storage, (day) =>
+        readDailyQuestion(content, day)
+      );
+      // The lock may have closed while the text was being made.
       if (await unlock()) {
         await shareTextFile({
           name: `journal-${today}.txt`,
           mimeType: "text/plain",
-          text: await exportJournal(storage, (day) =>
-            readDailyQuestion(content, day)
-          ),
+          text,
         });
       }
     },

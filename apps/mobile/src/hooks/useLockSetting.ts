@@ -25,9 +25,6 @@ export function useLockSetting() {
   // The user may have gone to set a passcode.
   useForeground(() => availability.refetch());
 
-  const writeFlag = (value: boolean) =>
-    tryWrite("that setting", () => writeSecureFlag(value));
-
   // Either flag keeps the lock on, so a failure between the two leaves it on.
   async function switchOn() {
     // Passing the prompt once proves that the user will be able to get back in.
@@ -36,12 +33,16 @@ export function useLockSetting() {
       (await saveSettings({ journalLock: true }))
     ) {
       send({ type: "shut" });
-      await writeFlag(true);
+      // The flag in the database already holds the lock.
+      await writeSecureFlag(true).catch(() => undefined);
     }
   }
 
   async function switchOff() {
-    if ((await unlock()) && (await writeFlag(false))) {
+    if (
+      (await unlock()) &&
+      (await tryWrite("that setting", () => writeSecureFlag(false)))
+    ) {
       await saveSettings({ journalLock: false });
     }
   }

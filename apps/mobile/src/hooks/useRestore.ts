@@ -7,16 +7,19 @@ import {
   restoreBackup,
 } from "@devotional/storage/backup";
 import { useMutation, useQueryClient } from "@tanstack/react-query";
-import { useAtomValue, useSetAtom } from "jotai";
+import { useAtom, useAtomValue, useSetAtom } from "jotai";
 import { useState } from "react";
 import { pickFile } from "@/lib/device/files";
 import { lockDevice } from "@/lib/device/lock";
+import { deviceReminders } from "@/lib/device/reminders";
 import { notify, tryWrite } from "@/lib/notify";
+import { journalWriterAtom } from "@/lib/store/journal";
 import {
   lockAtom,
   unlockAtom,
   writeSecureFlagAtom,
 } from "@/lib/store/journal-lock";
+import { reminderPermissionAtom } from "@/lib/store/reminders";
 import { loadUserDataAtom } from "@/lib/store/user-data";
 import { useStorage } from "./useStorage";
 
@@ -33,6 +36,8 @@ export function useRestore() {
   const unlock = useSetAtom(unlockAtom);
   const writeSecureFlag = useSetAtom(writeSecureFlagAtom);
   const loadUserData = useSetAtom(loadUserDataAtom);
+  const writer = useAtomValue(journalWriterAtom);
+  const [permission, setPermission] = useAtom(reminderPermissionAtom);
   const [pending, setPending] = useState<PendingRestore | null>(null);
   if (pending && access === "locked") {
     setPending(null);
@@ -52,6 +57,8 @@ export function useRestore() {
 
   async function restore(backup: Backup, withSettings: boolean) {
     const canLock = (await lockDevice.availability()) === "available";
+    // The merge protects only the drafts that it can see.
+    await writer.storeHeld();
     const { journalLock } = await restoreBackup(storage, {
       backup,
       withSettings,
@@ -65,6 +72,18 @@ export function useRestore() {
     await queryClient.invalidateQueries();
   }
 
+  /** A new phone has not yet been asked, and would stay silent. */
+  function askToRemind({ settings }: Backup) {
+    const isWanted =
+      settings.remindMorning ||
+      settings.remindEvening ||
+      settings.remindFeasts ||
+      settings.remindHolyDays;
+    if (isWanted && permission === "undetermined") {
+      deviceReminders.requestPermission().then(setPermission, console.warn);
+    }
+  }
+
   const apply = useMutation({
     async mutationFn(withSettings: boolean) {
       if (
@@ -75,6 +94,9 @@ export function useRestore() {
       ) {
         setPending(null);
         notify("Backup restored");
+        if (withSettings) {
+          askToRemind(pending.backup);
+        }
       }
     },
   });

@@ -1,4 +1,5 @@
 import { dayIndexOf } from "@devotional/practice";
+import { useIsFocused } from "@react-navigation/native";
 import { type ReactNode, useEffect, useState } from "react";
 import { EntryEditor } from "@/components/journal/EntryEditor";
 import { JournalGate } from "@/components/journal/JournalGate";
@@ -36,14 +37,30 @@ function OpenedEntry({ id, isAnswer }: { id: string; isAnswer: boolean }) {
   return <EntryEditor initial={draft ?? entry ?? blank} saved={entry} />;
 }
 
+/** How often another screen has covered this one and then left. */
+function useReturns(): number {
+  const isFocused = useIsFocused();
+  const [seen, setSeen] = useState({ isFocused, returns: 0 });
+  if (seen.isFocused !== isFocused) {
+    setSeen({ isFocused, returns: seen.returns + Number(isFocused) });
+  }
+  return seen.returns;
+}
+
 export function EntryScreen({ navigation, route }: ScreenProps<"Entry">) {
   const [newId] = useState(useStorage().newId);
   const id = route.params?.id || newId;
+  // A restore or a second editor may have changed the text meanwhile, so it is read again.
+  const opening = `${id} ${useReturns()}`;
   // With the id in the address, reloading the page comes back to the draft.
   useEffect(() => navigation.setParams({ id }), [navigation, id]);
   return (
     <JournalGate frame={frame}>
-      <OpenedEntry id={id} isAnswer={route.params?.answer === true} key={id} />
+      <OpenedEntry
+        id={id}
+        isAnswer={route.params?.answer === true}
+        key={opening}
+      />
     </JournalGate>
   );
 }

@@ -152,6 +152,31 @@ describe("an unlocked journal", () => {
     expect(await screen.findByText(SECRET)).toBeOnTheScreen();
   });
 
+  it.each([
+    ["journal", "Export"],
+    ["settings", /Make a backup/],
+  ])(
+    "offers no file from %s that was finished after the lock closed",
+    async (link, action) => {
+      mockPhone.passesPrompt = true;
+      const { driver } = await launchWithEntry({ link });
+      const { run } = driver;
+      driver.run = async (...query) => {
+        await new Promise((resolve) => setTimeout(resolve, 1000));
+        return run(...query);
+      };
+      await press(action);
+      mockPhone.passesPrompt = false;
+      await setAppState("background");
+      await wait(20_000);
+      // Android would never answer a prompt asked for now.
+      expect(authenticateAsync).toHaveBeenCalledTimes(1);
+      await setAppState("active");
+      expect(authenticateAsync).toHaveBeenCalledTimes(2);
+      expect(shareAsync).not.toHaveBeenCalled();
+    }
+  );
+
   it("opens with a notice once the phone has no passcode", async () => {
     mockPhone.securityLevel = 0;
     await launchWithEntry({ link: "journal" });

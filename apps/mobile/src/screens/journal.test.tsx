@@ -1,11 +1,12 @@
 import { readSettings, saveSettings } from "@devotional/storage";
 import { createBackup } from "@devotional/storage/backup";
-import { createJournalWriter } from "@devotional/storage/journal";
+import { createJournalWriter, listEntries } from "@devotional/storage/journal";
 import { anEntry, openTestStorage, seed } from "@devotional/storage/testing";
-import { fireEvent, screen } from "@testing-library/react-native";
-import { Alert } from "react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
+import { Alert, Linking } from "react-native";
 import { choosesFile, mockCalls, mockPhone } from "@/test/journal-phone";
 import { launch, press, setAppState, wait } from "@/test/launch";
+import { deviceReminders } from "@/test/reminders";
 
 const { shareAsync } = mockCalls;
 
@@ -16,6 +17,11 @@ const stored = (storage) => createJournalWriter(storage).open("one");
 async function type(text) {
   fireEvent.changeText(await screen.findByLabelText("Your reflection"), text);
   await wait(50);
+}
+
+async function followLink(path) {
+  const [, listener] = Linking.addEventListener.mock.lastCall;
+  await act(() => listener({ url: `devotional://${path}` }));
 }
 
 beforeEach(() =>
@@ -60,7 +66,7 @@ describe("the editor", () => {
       link: "entry",
       settings: { journalLock: true },
     });
-    driver.failNextWrite();
+    driver.setFull(true);
     await type("Not on the disk");
     expect(screen.getByText(/latest words are not stored/)).toBeOnTheScreen();
     await setAppState("background");
@@ -69,6 +75,48 @@ describe("the editor", () => {
     expect(
       await screen.findByDisplayValue("Not on the disk")
     ).toBeOnTheScreen();
+    expect(screen.getByText(/latest words are not stored/)).toBeOnTheScreen();
+  });
+
+  it("stores such text on a return with room, without another keystroke", async () => {
+    const { storage, driver } = await launch({ link: "entry/one" });
+    driver.setFull(true);
+    await type("Not on the disk");
+    await setAppState("background");
+    driver.setFull(false);
+    await setAppState("active");
+    expect(await screen.findByText("Draft kept")).toBeOnTheScreen();
+    expect((await stored(storage)).draft.body).toBe("Not on the disk");
+  });
+
+  it("makes two entries of two written in a row, whatever is tapped twice", async () => {
+    const { storage } = await launch({ link: "journal" });
+    for (const text of ["First", "Second"]) {
+      await press("New entry");
+      expect(await screen.findByDisplayValue("")).toBeOnTheScreen();
+      await type(text);
+      fireEvent.press(screen.getByRole("button", { name: "Save" }));
+      await press("Save");
+    }
+    const { entries } = await listEntries(storage);
+    expect(entries.map(({ excerpt }) => excerpt)).toEqual(["Second", "First"]);
+    expect(screen.queryByText("Draft")).toBeNull();
+  });
+
+  it("shows what a restore brought while it lay under Settings", async () => {
+    const other = await openTestStorage(globalThis.sqlite);
+    const body = "By the river, and then home";
+    const updatedAt = "2027-01-06T06:00:00.000Z";
+    await seed(other, { entries: [{ ...ENTRY, body, updatedAt }] });
+    await launch({ link: "entry/one", prepare });
+    await screen.findByDisplayValue(ENTRY.body);
+
+    await followLink("settings");
+    choosesFile("backup.json", await createBackup(other));
+    await press(/Restore from a backup/);
+    await press("Restore");
+    await press("Back");
+    expect(await screen.findByDisplayValue(body)).toBeOnTheScreen();
   });
 
   it("does not delete by a confirmation that outlasted the unlock", async () => {
@@ -103,6 +151,25 @@ describe("the editor", () => {
   });
 });
 
+it("says so when the drafts cannot be read, rather than that there are none", async () => {
+  const { driver } = await launch();
+  const { run } = driver;
+  driver.run = (sql, params) =>
+    sql.includes("journal_draft")
+      ? Promise.reject(new Error("I/O"))
+      : run(sql, params);
+  await press("Journal", "tab");
+  expect(
+    await screen.findByText("Could not open your entries")
+  ).toBeOnTheScreen();
+  expect(screen.queryByText("Write your first reflection")).toBeNull();
+  driver.run = run;
+  await press("Try again");
+  expect(
+    await screen.findByText("Write your first reflection")
+  ).toBeOnTheScreen();
+});
+
 describe("files on a phone", () => {
   it("shares the export, and clears it with other temporary files at the next launch", async () => {
     await launch({ link: "journal", prepare });
@@ -129,6 +196,31 @@ describe("files on a phone", () => {
     expect(
       screen.getByText("Last made on Wednesday 6 January 2027")
     ).toBeOnTheScreen();
+  });
+
+  it("puts text that the disk once refused in the backup", async () => {
+    const { driver } = await launch({ link: "entry" });
+    driver.setFull(true);
+    await type("Not on the disk");
+    await followLink("settings");
+    driver.setFull(false);
+    await press(/Make a backup/);
+    const [uri] = shareAsync.mock.lastCall;
+    expect(mockPhone.files.get(uri)).toContain("Not on the disk");
+  });
+
+  it("asks a new phone to allow the reminders that a backup brings", async () => {
+    const old = await openTestStorage(globalThis.sqlite);
+    await saveSettings(old, { remindFeasts: true });
+    await launch({ link: "settings" });
+    choosesFile("backup.json", await createBackup(old));
+    await press(/Restore from a backup/);
+    await press("Restore");
+    expect(
+      await screen.findByRole("switch", { name: /Feast/, checked: true })
+    ).toBeOnTheScreen();
+    await wait();
+    expect(deviceReminders.pending).not.toEqual([]);
   });
 
   it("restores a locked journal as locked, at a second try if the first fails", async () => {

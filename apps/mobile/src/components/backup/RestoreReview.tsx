@@ -43,30 +43,41 @@ export function RestoreReview({
   );
   return (
     <View aria-live="polite" className="gap-2 p-4">
-      <Text level={3} variant="heading">
-        Backup of {madeOn}
-      </Text>
-      <Text tone="ink-soft">
-        {lines.length > 0
-          ? "Restoring keeps what is on this device, and adds:"
-          : "All the entries, devotions and marks in it are already on this device."}
-      </Text>
-      {lines.map((line) => (
-        <Text key={line} variant="strong">
-          {line}
+      <View>
+        <Text level={3} variant="strong">
+          Backup of {madeOn}
         </Text>
-      ))}
+        <Text variant="caption">
+          {lines.length > 0
+            ? "Nothing you wrote here is lost. It adds or updates:"
+            : "All the entries, devotions and marks in it are already on this device."}
+        </Text>
+      </View>
+      {lines.length > 0 ? (
+        <View className="gap-0.5 rounded-control bg-well px-3 py-2">
+          {lines.map((line) => (
+            <Text
+              className="font-medium"
+              key={line}
+              tone="ink"
+              variant="caption"
+            >
+              {line}
+            </Text>
+          ))}
+        </View>
+      ) : null}
       {changesSettings ? (
         <View className="-mx-4">
           <SwitchRow
-            caption="Place, times, reminders and appearance"
+            caption="Place, times, reminders, theme"
             onChange={setWithSettings}
             title="Use its settings too"
             value={withSettings}
           />
         </View>
       ) : null}
-      <View className="mt-1 flex-row flex-wrap gap-2">
+      <View className="flex-row flex-wrap gap-2">
         <Button
           className="grow"
           disabled={isBusy}

@@ -10,12 +10,14 @@ import { useController, useForm } from "react-hook-form";
 import { TextInput, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Button } from "@/components/ui/button";
+import { CARD } from "@/components/ui/card";
 import { confirm } from "@/components/ui/confirm";
 import { IconButton } from "@/components/ui/icon-button";
 import { AboveKeyboard } from "@/components/ui/keyboard";
 import { Page } from "@/components/ui/page";
 import { TopBar } from "@/components/ui/top-bar";
 import { useEntryWrites } from "@/hooks/useEntryWrites";
+import { cn } from "@/lib/theme/cn";
 import { useColor } from "@/lib/theme/colors";
 import { EntryHeading } from "./EntryHeading";
 import { EntryStatus } from "./EntryStatus";
@@ -89,18 +91,21 @@ export function EntryEditor({ initial, saved }: Props) {
               change(link.field.onChange, isLinked ? dayIndex : null)
             }
           />
-          <TextInput
-            aria-label="Your reflection"
-            autoFocus={!saved}
-            className="flex-1 web:resize-none rounded-card border border-edge bg-surface p-4 font-regular text-body text-ink web:outline-none focus:border-action"
-            multiline
-            onChangeText={(text) => change(body.field.onChange, text)}
-            placeholder="Write your reflection"
-            placeholderTextColor={useColor("ink-soft")}
-            textAlignVertical="top"
-            value={body.field.value}
-          />
-          <View className="max-h-[30%] min-h-12 flex-row items-center pb-1 pl-1">
+          {/* A page to write on: the caret shows the focus, and scrolled text stops short of the edge. */}
+          <View className={cn(CARD, "flex-1 py-2")}>
+            <TextInput
+              aria-label="Your reflection"
+              autoFocus={!saved}
+              className="flex-1 web:resize-none px-4 py-2 font-regular text-body text-ink web:outline-none"
+              multiline
+              onChangeText={(text) => change(body.field.onChange, text)}
+              placeholder="Write your reflection"
+              placeholderTextColor={useColor("ink-soft")}
+              textAlignVertical="top"
+              value={body.field.value}
+            />
+          </View>
+          <View className="max-h-[30%] min-h-13 flex-row items-center pb-1 pl-1">
             <EntryStatus
               body={body.field.value}
               error={body.fieldState.error?.message}

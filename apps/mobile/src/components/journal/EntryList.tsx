@@ -35,7 +35,7 @@ export function EntryList() {
   const [query, setQuery] = useState("");
   const sought = query.trim();
   const entries = useEntries(sought);
-  const drafts = useDrafts().data ?? [];
+  const drafts = useDrafts();
   const exporting = useExportJournal();
   const { onScroll, titleOpacity } = useTitleOnScroll();
   const rows = useMemo(
@@ -43,13 +43,18 @@ export function EntryList() {
     [entries.data]
   );
 
+  const failed = [entries, drafts].find(({ isError }) => isError);
+
   function whenEmpty() {
-    if (entries.isError) {
-      return (
-        <ErrorState onRetry={() => entries.refetch()} what="your entries" />
-      );
+    if (failed) {
+      return null;
     }
-    if (entries.isPending) {
+    // Until a cleared search is answered, its empty result stands in.
+    if (
+      entries.isPending ||
+      drafts.isPending ||
+      (entries.isPlaceholderData && !sought)
+    ) {
       return <Loading />;
     }
     if (sought) {
@@ -61,7 +66,7 @@ export function EntryList() {
         />
       );
     }
-    return drafts.length > 0 ? null : (
+    return drafts.data?.length ? null : (
       <EmptyState
         icon={NotebookPen}
         message="Answer today’s question, or write freely. Your words stay on this device."
@@ -92,8 +97,20 @@ export function EntryList() {
           keyboardShouldPersistTaps="handled"
           keyExtractor={({ id }) => id}
           ListEmptyComponent={whenEmpty()}
+          ListFooterComponent={
+            failed && (
+              <ErrorState
+                onRetry={() => failed.refetch()}
+                what="your entries"
+              />
+            )
+          }
           ListHeaderComponent={
-            <JournalHeader drafts={drafts} onSearch={setQuery} query={query} />
+            <JournalHeader
+              drafts={drafts.data ?? []}
+              onSearch={setQuery}
+              query={query}
+            />
           }
           maintainVisibleContentPosition={UNANCHORED}
           onEndReached={() => entries.fetchNextPage({ cancelRefetch: false })}

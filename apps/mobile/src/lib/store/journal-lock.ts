@@ -38,12 +38,26 @@ lockAtom.onMount = (send) => {
   };
 };
 
+const untilInFront = () =>
+  new Promise<void>((resolve) => {
+    const subscription = AppState.addEventListener("change", (status) => {
+      if (status === "active") {
+        subscription.remove();
+        resolve();
+      }
+    });
+  });
+
 /** Shows the system's prompt, unless one is already up. */
 export const promptAtom = atom(null, async (get, set, reason: string) => {
   if (get(stateAtom).prompting) {
     return "refused";
   }
   set(lockAtom, { type: "prompt-opened" });
+  // Android never answers a prompt asked for from the background, nor any after it.
+  if (AppState.currentState === "background") {
+    await untilInFront();
+  }
   const result = await lockDevice.prompt(reason);
   set(lockAtom, { type: "prompt-closed", result, at: now().getTime() });
   return result;
