@@ -26,7 +26,11 @@ describe("building the library", { timeout: 240_000 }, () => {
       async () => {
         expect(await buildLibrary(dir, edition)).toMatch(/^Built/);
         const first = read("library.db");
-        expect(readdirSync(dir)).toEqual(["library.db", "manifest.json", "passages.json"]);
+        expect(readdirSync(dir)).toEqual([
+          "library.db",
+          "manifest.json",
+          "passages.json",
+        ]);
         expect(JSON.parse(read("manifest.json"))).toMatchObject({
           edition,
           bytes: first.length,
