@@ -15,11 +15,17 @@ function refuseStarter(manifest = MANIFEST) {
   }
 }
 
-/** Xcode and Gradle bundle a release with `expo export:embed --dev false`; `expo export` is not one. */
-function isBundlingRelease(argv = process.argv) {
-  return (
-    argv.includes("export:embed") && argv[argv.indexOf("--dev") + 1] === "false"
-  );
-}
+/**
+ * Xcode and Gradle bundle with `expo export:embed`, unless `expo run` has
+ * bundled for them beforehand. `expo export` makes no release.
+ */
+const RELEASE_COMMANDS = [
+  /export:embed.* --dev[ =]false/,
+  /run:ios.* --configuration[ =]release/i,
+  /run:android.* --variant[ =]\w*release/i,
+];
+
+const isBundlingRelease = (argv = process.argv) =>
+  RELEASE_COMMANDS.some((command) => command.test(argv.join(" ")));
 
 module.exports = { isBundlingRelease, refuseStarter };

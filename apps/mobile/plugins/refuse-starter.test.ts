@@ -17,7 +17,11 @@ it("refuses a release on the starter or on no library, and names the remedy", ()
 
 it.each([
   ["expo export:embed --platform android --dev false --reset-cache", true],
+  ["expo run:ios --device --configuration Release", true],
+  ["expo run:android --variant=release", true],
   ["expo export:embed --platform ios --dev true", false],
+  ["expo run:ios", false],
+  ["expo run:android --variant debug", false],
   ["expo export --platform ios --platform android", false],
   ["expo start --web", false],
 ])("takes `%s` for a release: %s", (command, isRelease) => {
