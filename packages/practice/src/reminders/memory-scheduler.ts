@@ -5,7 +5,6 @@ import type {
 } from "./reminder";
 
 export interface MemoryScheduler extends ReminderScheduler {
-  /** A plain list, so that a test sees any duplicate. */
   pending: Reminder[];
   permission: ReminderPermission;
 }
@@ -20,12 +19,17 @@ export function createMemoryScheduler(
     permissionStatus: () => Promise.resolve(scheduler.permission),
     schedule: (reminder) => {
       if (scheduler.permission === "granted") {
-        scheduler.pending.push(reminder);
+        scheduler.pending = [
+          ...scheduler.pending.filter(({ id }) => id !== reminder.id),
+          reminder,
+        ];
       }
       return Promise.resolve();
     },
-    cancelAll: () => {
-      scheduler.pending = [];
+    cancelAll: (options) => {
+      scheduler.pending = scheduler.pending.filter(({ id }) =>
+        options?.except.includes(id)
+      );
       return Promise.resolve();
     },
   };

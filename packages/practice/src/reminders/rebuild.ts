@@ -18,7 +18,8 @@ export function createRebuilder({ scheduler, record, log }: RebuilderNeeds) {
     const isAllowed = (await scheduler.permissionStatus()) === "granted";
     // Planning comes first, so that a failure leaves the old reminders standing.
     const plan = isAllowed ? planReminders(readContext()) : [];
-    await scheduler.cancelAll();
+    // The rest are replaced in place, since the app may be closed at any moment.
+    await scheduler.cancelAll({ except: plan.map(({ id }) => id) });
     const results = await Promise.allSettled(
       plan.map((reminder) => scheduler.schedule(reminder))
     );

@@ -31,8 +31,8 @@ export type ReminderPermission =
   | "unavailable";
 
 export interface ReminderScheduler {
-  cancelAll: () => Promise<void>;
+  cancelAll: (options?: { except: string[] }) => Promise<void>;
   permissionStatus: () => Promise<ReminderPermission>;
-  /** Does nothing unless permission is granted. */
+  /** Replaces any with the same id. Does nothing unless permission is granted. */
   schedule: (reminder: Reminder) => Promise<void>;
 }

@@ -181,6 +181,15 @@ describe("rebuilding", () => {
     expect(scheduler.pending).toHaveLength(60);
   });
 
+  it("loses none that are still to come when a rebuild is cut short", async () => {
+    const { scheduler, open } = phone();
+    await open();
+    vi.spyOn(scheduler, "schedule").mockRejectedValue(new Error("Closed"));
+    await open({ now: new Date("2027-01-20T15:00Z") });
+    expect(onTheClock(scheduler.pending)[0]).toContain("2027-02-06");
+    expect(scheduler.pending).toHaveLength(61);
+  });
+
   it("keeps the old reminders when no plan can be made", async () => {
     const { scheduler, log, open } = phone();
     await open();

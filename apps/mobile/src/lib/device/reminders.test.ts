@@ -107,6 +107,17 @@ describe("scheduling", () => {
     ]);
   });
 
+  it("cancels only what has left the plan", async () => {
+    const phone = phoneThatSays(ALLOWED);
+    mockNative.getAllScheduledNotificationsAsync = async () =>
+      [FEAST, MORNING].map(({ id }) => ({ identifier: id, content: {} }));
+    mockNative.cancelScheduledNotificationAsync = jest.fn();
+    await phone.cancelAll({ except: [MORNING.id] });
+    expect(mockNative.cancelScheduledNotificationAsync.mock.calls).toEqual([
+      [FEAST.id],
+    ]);
+  });
+
   it("does nothing without permission", async () => {
     await phoneThatSays(FRESH_IOS).schedule(FEAST);
     expect(mockNative.scheduleNotificationAsync).not.toHaveBeenCalled();

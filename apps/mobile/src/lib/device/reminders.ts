@@ -6,8 +6,9 @@ import type {
 import {
   AndroidImportance,
   addNotificationResponseReceivedListener,
-  cancelAllScheduledNotificationsAsync,
+  cancelScheduledNotificationAsync,
   clearLastNotificationResponse,
+  getAllScheduledNotificationsAsync,
   getLastNotificationResponse,
   getPermissionsAsync,
   type NotificationResponse,
@@ -102,7 +103,15 @@ function targetOf({
 
 export const deviceReminders: DeviceReminders = {
   permissionStatus,
-  cancelAll: cancelAllScheduledNotificationsAsync,
+
+  async cancelAll(options) {
+    const pending = await getAllScheduledNotificationsAsync();
+    await Promise.all(
+      pending
+        .filter(({ identifier }) => !options?.except.includes(identifier))
+        .map(({ identifier }) => cancelScheduledNotificationAsync(identifier))
+    );
+  },
 
   async requestPermission() {
     // Android shows its prompt only once a channel exists.
