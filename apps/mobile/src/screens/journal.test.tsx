@@ -171,14 +171,13 @@ it("says so when the drafts cannot be read, rather than that there are none", as
 });
 
 describe("files on a phone", () => {
-  it("shares the export, and clears it with other temporary files at the next launch", async () => {
+  it("shares the export, and clears it at the next launch", async () => {
     await launch({ link: "journal", prepare });
     await press("Export");
     const uri = "file:///cache/Shared/journal-2027-01-06.txt";
     expect(shareAsync).toHaveBeenCalledWith(uri, { mimeType: "text/plain" });
     expect(mockPhone.files.get(uri)).toContain("By the river");
 
-    choosesFile("backup.json", "{}");
     mockPhone.files.set("file:///cache/library.db", "");
     await launch();
     expect([...mockPhone.files.keys()]).toEqual(["file:///cache/library.db"]);

@@ -14,7 +14,7 @@ beforeEach(() => {
 });
 
 export function choosesFile(name, text) {
-  const uri = "file:///cache/DocumentPicker/copy";
+  const uri = "content://documents/document/7";
   mockPhone.files.set(uri, text);
   mockPhone.pickedFile = { name, uri };
 }
@@ -48,10 +48,20 @@ jest.mock("expo-screen-capture", () => mockCalls);
 jest.mock("expo-sharing", () => mockCalls);
 
 jest.mock("expo-document-picker", () => ({
-  getDocumentAsync: async () =>
-    mockPhone.pickedFile
-      ? { canceled: false, assets: [mockPhone.pickedFile] }
-      : { canceled: true, assets: null },
+  getDocumentAsync: ({ copyToCacheDirectory = true } = {}) => {
+    const { files, pickedFile } = mockPhone;
+    if (!pickedFile) {
+      return Promise.resolve({ canceled: true, assets: null });
+    }
+    const uri = copyToCacheDirectory
+      ? "file:///cache/DocumentPicker/copy"
+      : pickedFile.uri;
+    files.set(uri, files.get(pickedFile.uri));
+    return Promise.resolve({
+      canceled: false,
+      assets: [{ ...pickedFile, uri }],
+    });
+  },
 }));
 
 jest.mock("expo-file-system", () => {

@@ -4,9 +4,7 @@ import { Directory, File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 import type { TextFile } from "./text-file";
 
-const SHARED_FOLDER = "Shared";
-/** Ours, and those that expo-print and expo-document-picker leave behind. */
-const TEMPORARY_FOLDERS = [SHARED_FOLDER, "Print", "DocumentPicker"];
+const sharedFolder = () => new Directory(Paths.cache, "Shared");
 
 /**
  * Opens the share sheet, which does not tell whether the user cancelled. The
@@ -17,7 +15,7 @@ export async function shareTextFile({
   text,
   mimeType,
 }: TextFile): Promise<void> {
-  const folder = new Directory(Paths.cache, SHARED_FOLDER);
+  const folder = sharedFolder();
   folder.create({ idempotent: true });
   const file = new File(folder, name);
   file.write(text);
@@ -26,24 +24,24 @@ export async function shareTextFile({
 
 /** Any type may be chosen, because mail and cloud drives relabel files. */
 export async function pickFile(): Promise<BackupFile | null> {
-  const asset = (await getDocumentAsync()).assets?.[0];
+  // Android would copy it on the main thread, however large, before its size is known.
+  const { assets } = await getDocumentAsync({ copyToCacheDirectory: false });
+  const asset = assets?.[0];
   if (!asset) {
     return null;
   }
-  const copy = new File(asset.uri);
-  return { name: asset.name, size: copy.size, text: () => copy.text() };
+  const file = new File(asset.uri);
+  return { name: asset.name, size: file.size, text: () => file.text() };
 }
 
-/** Exports and picked backups hold the journal in clear text. */
+/** Exports and backups hold the journal in clear text. */
 export function clearTemporaryFiles(): void {
-  for (const name of TEMPORARY_FOLDERS) {
-    try {
-      const folder = new Directory(Paths.cache, name);
-      if (folder.exists) {
-        folder.delete();
-      }
-    } catch (error) {
-      console.warn(`Could not clear the ${name} folder`, error);
+  try {
+    const folder = sharedFolder();
+    if (folder.exists) {
+      folder.delete();
     }
+  } catch (error) {
+    console.warn("Could not clear the shared files", error);
   }
 }
