@@ -16,6 +16,14 @@ export function isInstalled() {
   return file.exists && file.size === BUNDLED_LIBRARY.bytes;
 }
 
+function deleteUnpackedAssets() {
+  for (const entry of Paths.cache.list()) {
+    if (UNPACKED_ASSET.test(entry.name)) {
+      entry.delete();
+    }
+  }
+}
+
 /**
  * Copies the library out of the bundle, in place of every older, damaged or
  * half-copied one. It takes its name only once it is whole.
@@ -30,19 +38,10 @@ export async function installLibrary() {
     partial,
     { assetId: BUNDLED_LIBRARY.asset },
     folder.uri
-  );
+  ).finally(deleteUnpackedAssets);
   const copy = new File(folder, partial);
   if (copy.size !== BUNDLED_LIBRARY.bytes) {
     throw new Error("The library could not be copied. Is the phone full?");
   }
   await copy.move(new File(folder, LIBRARY_NAME));
-}
-
-/** Only before this launch's first install: expo-asset remembers what it has unpacked. */
-export function deleteUnpackedAssets() {
-  for (const entry of Paths.cache.list()) {
-    if (UNPACKED_ASSET.test(entry.name)) {
-      entry.delete();
-    }
-  }
 }

@@ -46,16 +46,18 @@ function openFile(name, _options, folderUri) {
 
 beforeEach(() => {
   openDatabaseAsync.mockImplementation(openFile);
-  importDatabaseFromAssetAsync.mockImplementation((name, _asset, folderUri) =>
-    importAsset({ source, name, folderUri })
-  );
+  importDatabaseFromAssetAsync.mockImplementation((name, _asset, folderUri) => {
+    // As on Android, which unpacks the asset first.
+    writeFileSync(join(Paths.cache.path, "ExponentAsset-new.db"), "whole");
+    return Promise.resolve(importAsset({ source, name, folderUri }));
+  });
 });
 
 const SECTION = "select title from section where id = ?";
 const readTitle = async () =>
   (await (await openContentDatabase()).all(SECTION, ["gleanings.5"]))[0].title;
 
-it("installs the library once, and clears older and half-copied ones", async () => {
+it("installs the library once, and leaves no older, half-made or unpacked copy", async () => {
   mkdirSync(folder);
   writeFileSync(join(folder, "library-older.db"), "old");
   writeFileSync(join(folder, `${NAME}.partial`), "half");
@@ -94,7 +96,7 @@ it.each([
 
 it("never gives a short copy the library's name, and succeeds on the next try", async () => {
   importDatabaseFromAssetAsync.mockImplementationOnce(
-    (name, _asset, folderUri) =>
+    async (name, _asset, folderUri) =>
       truncateSync(importAsset({ source, name, folderUri }), 8192)
   );
   await expect(openContentDatabase()).rejects.toThrow("could not be copied");

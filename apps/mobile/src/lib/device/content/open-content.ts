@@ -1,7 +1,6 @@
 import type { ContentDatabase, SqlValue } from "@devotional/library";
 import { openDatabaseAsync, type SQLiteDatabase } from "expo-sqlite";
 import {
-  deleteUnpackedAssets,
   installLibrary,
   isInstalled,
   LIBRARY_NAME,
@@ -10,8 +9,6 @@ import {
 
 /** SQLite's words for a damaged file, which both platforms pass on. */
 const DAMAGE = /malformed|not a database|corrupt/i;
-
-let hasTidiedCache = false;
 
 async function connect() {
   const db = await openDatabaseAsync(
@@ -33,10 +30,6 @@ async function reinstall() {
 
 /** Opens the phone's copy of the library, replacing it from the bundle if it is missing, old or damaged. */
 export async function openContentDatabase(): Promise<ContentDatabase> {
-  if (!hasTidiedCache) {
-    hasTidiedCache = true;
-    deleteUnpackedAssets();
-  }
   const first = await (isInstalled() ? connect() : reinstall());
   let replacement: Promise<SQLiteDatabase> | undefined;
 
