@@ -1,12 +1,14 @@
 import type { WIDGET_TYPE } from "@devotional/practice/widget";
 import { HStack, Spacer, Text, VStack } from "@expo/ui/swift-ui";
 import {
+  background,
   containerBackground,
   font,
   foregroundStyle,
   frame,
   lineLimit,
   minimumScaleFactor,
+  padding,
   widgetURL,
 } from "@expo/ui/swift-ui/modifiers";
 import type { WidgetEnvironment, WidgetFamily } from "expo-widgets";
@@ -26,7 +28,11 @@ export interface IosWidgetProps {
 /** Runs as a string, apart from the app: it can reach only its props and @expo/ui. */
 export function IosWidget(
   { day }: IosWidgetProps,
-  { colorScheme = "light", widgetFamily }: WidgetEnvironment
+  {
+    colorScheme = "light",
+    widgetFamily,
+    widgetContentMargins,
+  }: WidgetEnvironment
 ) {
   "widget";
   if (!day) {
@@ -52,7 +58,10 @@ export function IosWidget(
     foregroundStyle(
       isLockScreen ? { type: "hierarchical", style: "primary" } : colours[name]
     );
+  // Before iOS 17 the system gives a widget neither margins nor a background.
+  const isBare = !(isLockScreen || widgetContentMargins);
   const root = [
+    ...(isBare ? [padding({ all: 16 }), background(colours.page)] : []),
     containerBackground(isLockScreen ? "clear" : colours.page, "widget"),
     widgetURL(day.link),
   ];

@@ -46,8 +46,13 @@ describe("the iOS widget, in expo-widgets' own runtime", () => {
   });
 
   const [{ props: full }] = iosTimeline([ENTRY], 390);
-  const render = (props, widgetFamily, colorScheme = "light") =>
-    runtime.__expoWidgetRender(props, { widgetFamily, colorScheme });
+  const IOS_17 = {
+    colorScheme: "light",
+    widgetContentMargins: { top: 16, bottom: 16, leading: 16, trailing: 16 },
+  };
+  const render = (props, widgetFamily, environment = IOS_17) =>
+    runtime.__expoWidgetRender(props, { ...environment, widgetFamily });
+  const modifiersOf = (tree) => tree.props.modifiers.map(({ $type }) => $type);
 
   it.each([
     ["systemLarge", EVERYTHING],
@@ -60,14 +65,27 @@ describe("the iOS widget, in expo-widgets' own runtime", () => {
     (family, texts) => {
       const tree = render(full, family);
       expect(textsOf(tree)).toEqual(texts);
-      expect(tree.props.modifiers.map(({ $type }) => $type)).toEqual(
+      expect(modifiersOf(tree)).toEqual(
         expect.arrayContaining(["containerBackground", "widgetURL"])
       );
     }
   );
 
+  it("brings its own margins and background on iOS 16 alone", () => {
+    const ios16 = { colorScheme: "light" };
+    expect(modifiersOf(render(full, "systemSmall", ios16)).slice(0, 3)).toEqual(
+      ["frame", "padding", "background"]
+    );
+    expect(modifiersOf(render(full, "systemSmall"))).not.toContain("padding");
+    expect(
+      modifiersOf(render(full, "accessoryRectangular", ios16))
+    ).not.toContain("padding");
+  });
+
   it("follows the dark scheme", () => {
-    const tree = JSON.stringify(render(full, "systemMedium", "dark"));
+    const tree = JSON.stringify(
+      render(full, "systemMedium", { ...IOS_17, colorScheme: "dark" })
+    );
     expect(tree).toContain(palette.dark.page);
     expect(tree).not.toContain(palette.light.page);
   });
