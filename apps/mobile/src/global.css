@@ -50,6 +50,8 @@
       --color-dawn-wash: #fcf0dc;
       --color-dusk: #5f449e;
       --color-dusk-wash: #efeafa;
+      --color-sun: #dd9a2f;
+      --color-moon: #8468c9;
       --color-good: #1b6e3d;
       --color-danger: #b3261e;
       --color-on-fill: #ffffff;
@@ -74,6 +76,8 @@
       --color-dawn-wash: #2e2413;
       --color-dusk: #bfaef5;
       --color-dusk-wash: #241e40;
+      --color-sun: #f0bc6b;
+      --color-moon: #cfc2fa;
       --color-good: #74cd94;
       --color-danger: #ff9a90;
       --color-on-fill: #090e1b;

@@ -13,7 +13,7 @@ export async function chooseCity(page: Page, city: string) {
   await page.getByRole("searchbox", { name: "Search cities" }).fill(city);
   const [name] = city.split(",");
   await page
-    .getByText("Shanghai", { exact: true })
+    .getByRole("heading", { name: "Suggestions" })
     .waitFor({ state: "hidden" });
   await button(page, new RegExp(`^${name}`, "i"))
     .first()

@@ -51,10 +51,10 @@ export function TabBar({ state, navigation, insets, icons }: Props) {
               {/* Five labels share the width, so they grow only as far as they fit. */}
               <Text
                 className={cn(
-                  "text-[12px] leading-[16px]",
+                  "text-label",
                   isCurrent ? "font-semibold" : "font-medium"
                 )}
-                maxFontSizeMultiplier={1.15}
+                maxFontSizeMultiplier={1.1}
                 tone={tone}
               >
                 {name}

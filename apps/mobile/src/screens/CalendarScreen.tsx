@@ -2,15 +2,18 @@ import { type BadiMonth, formatBadi, toBadi } from "@devotional/almanac";
 import { useNavigation } from "@react-navigation/native";
 import Compass from "lucide-react-native/icons/compass";
 import Printer from "lucide-react-native/icons/printer";
-import { useState } from "react";
-import { View } from "react-native";
+import { useCallback, useRef, useState } from "react";
+import { type ScrollView, View } from "react-native";
 import { MonthCard } from "@/components/calendar/MonthCard";
 import { YearLists } from "@/components/calendar/YearLists";
 import { YearStepper } from "@/components/calendar/YearStepper";
 import { Button } from "@/components/ui/button";
 import { IconButton } from "@/components/ui/icon-button";
 import { TabScreen } from "@/components/ui/screen";
+import { useHasLargeText } from "@/hooks/useHasLargeText";
 import { useToday } from "@/hooks/useMoment";
+import { useReducedMotion } from "@/hooks/useReducedMotion";
+import { cn } from "@/lib/theme/cn";
 
 export function CalendarScreen() {
   const navigation = useNavigation();
@@ -18,6 +21,16 @@ export function CalendarScreen() {
   // Until the user moves, the grid follows today into each new month.
   const [chosen, setChosen] = useState<BadiMonth | null>(null);
   const { year, month } = chosen ?? toBadi(today);
+  const hasLargeText = useHasLargeText();
+  const isStill = useReducedMotion();
+  const scroll = useRef<ScrollView>(null);
+  const revealMonth = useCallback(
+    (shown: BadiMonth) => {
+      setChosen(shown);
+      scroll.current?.scrollTo({ y: 0, animated: !isStill });
+    },
+    [isStill]
+  );
 
   return (
     <TabScreen
@@ -35,11 +48,14 @@ export function CalendarScreen() {
           />
         </>
       }
+      scrollRef={scroll}
       subtitle={`Today is ${formatBadi(toBadi(today))}`}
       title="Calendar"
     >
-      <View className="flex-row items-center gap-3 pl-1.5">
-        <View className="flex-1">
+      <View
+        className={cn("gap-3", !hasLargeText && "flex-row items-center pl-1.5")}
+      >
+        <View className={cn(!hasLargeText && "flex-1")}>
           <YearStepper
             onChange={(next) => setChosen({ year: next, month })}
             year={year}
@@ -53,7 +69,7 @@ export function CalendarScreen() {
         />
       </View>
       <MonthCard onChange={setChosen} shown={{ year, month }} today={today} />
-      <YearLists onShowMonth={setChosen} year={year} />
+      <YearLists onShowMonth={revealMonth} year={year} />
     </TabScreen>
   );
 }

@@ -9,7 +9,7 @@ export function CourseScreen({ route: { params } }: ScreenProps<"Course">) {
   const courses = useCourses();
   const course = courses.data?.find(({ id }) => id === params.courseId);
   return (
-    <Screen title={course?.title ?? "Course"}>
+    <Screen title="Course">
       <QueryState query={courses} what="this course">
         {() =>
           course ? (

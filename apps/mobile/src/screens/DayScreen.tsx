@@ -1,4 +1,9 @@
-import { type CivilDate, formatBadi, formatCivil } from "@devotional/almanac";
+import {
+  type CivilDate,
+  formatBadi,
+  formatCivil,
+  monthOf,
+} from "@devotional/almanac";
 import {
   calendarDay,
   cautionFor,
@@ -18,6 +23,7 @@ import type { ScreenProps } from "@/lib/routes";
 function Day({ date }: { date: CivilDate }) {
   const day = calendarDay(date);
   const { badi, holyDay } = day;
+  const month = monthOf(badi.month);
   const [headline, ...others] = observancesOf(day);
   const work =
     holyDay &&
@@ -28,14 +34,12 @@ function Day({ date }: { date: CivilDate }) {
 
   return (
     <Screen subtitle={formatCivil(date)} title={formatBadi(badi)}>
-      {headline ? (
-        <View className="gap-0.5 px-1 pt-3">
-          <Text level={2} variant="title">
-            {headline}
-          </Text>
-          {details ? <Text tone="ink-soft">{details}</Text> : null}
-        </View>
-      ) : null}
+      <View className="gap-0.5 px-1 pt-3">
+        <Text level={2} variant="title">
+          {headline ?? `Day ${badi.day} of the month of ${month.meaning}`}
+        </Text>
+        {details ? <Text tone="ink-soft">{details}</Text> : null}
+      </View>
       {caution ? (
         <Text className="px-1" variant="caption">
           {caution}

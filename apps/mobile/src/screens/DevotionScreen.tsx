@@ -1,10 +1,11 @@
-import { formatBadi, isCivilDate, toBadi } from "@devotional/almanac";
+import { isCivilDate } from "@devotional/almanac";
 import { useQuery } from "@tanstack/react-query";
 import { useState } from "react";
 import { View } from "react-native";
 import { Closing } from "@/components/devotion/Closing";
 import { DevotionText } from "@/components/devotion/DevotionText";
 import { FullDay } from "@/components/devotion/FullDay";
+import { Opening } from "@/components/devotion/Opening";
 import { OCCASIONS } from "@/components/devotion/occasions";
 import { TextSizeControl } from "@/components/scripture/TextSizeControl";
 import { QueryState } from "@/components/ui/query-state";
@@ -13,6 +14,8 @@ import { useToday } from "@/hooks/useMoment";
 import { useScreenAwake } from "@/hooks/useScreenAwake";
 import { dayPlanQuery } from "@/lib/db/day-plan";
 import type { ScreenProps } from "@/lib/routes";
+
+const OPENING_TITLE_END = 140;
 
 export function DevotionScreen({ route: { params } }: ScreenProps<"Devotion">) {
   const today = useToday();
@@ -32,11 +35,12 @@ export function DevotionScreen({ route: { params } }: ScreenProps<"Devotion">) {
     <>
       <Screen
         actions={<TextSizeControl />}
-        className="gap-6 px-6 pt-4"
+        className="gap-9 px-6 pt-0"
         leading="close"
-        subtitle={formatBadi(toBadi(date))}
         title={name}
+        titleEnd={OPENING_TITLE_END}
       >
+        <Opening date={date} occasion={occasion} />
         <QueryState query={plan} what="this devotion">
           {(dayPlan) => (
             <>

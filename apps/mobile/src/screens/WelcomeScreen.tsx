@@ -3,7 +3,7 @@ import ShieldCheck from "lucide-react-native/icons/shield-check";
 import WifiOff from "lucide-react-native/icons/wifi-off";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { DawnAndDusk } from "@/components/devotion/DawnAndDusk";
+import { Sky } from "@/components/devotion/Sky";
 import { INDEPENDENCE_NOTICE } from "@/components/settings/notices";
 import { Button } from "@/components/ui/button";
 import { Page, PageScroll } from "@/components/ui/page";
@@ -36,7 +36,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<"Welcome">) {
     <Page>
       <PageScroll bottomInset={bottom} className="gap-4 px-6 pt-6">
         <View className="grow items-center justify-center gap-2 py-4">
-          <DawnAndDusk />
+          <Sky />
           <Text className="mt-4 text-center" level={1} variant="title">
             Devotional Journal
           </Text>

@@ -44,7 +44,7 @@ const holyDayTable = (months: CalendarMonth[]): SheetTable => ({
     holyDay
       ? [
           [
-            `${holyDay.name}${holyDay.workSuspended ? "" : " *"}`,
+            `${holyDay.name}${holyDay.workSuspended ? "" : "*"}`,
             formatBadiDay(badi),
             formatShort(date),
           ],

@@ -1,4 +1,4 @@
-import { nearestCity, searchCities } from "@devotional/library";
+import { nearestCity, searchCities, suggestCities } from "@devotional/library";
 import initSqlite from "@sqlite.org/sqlite-wasm";
 import fc from "fast-check";
 import { describe, expect, it } from "vitest";
@@ -48,10 +48,14 @@ describe("city search", () => {
     expect((await labels(query))[0]).toMatch(label);
   });
 
-  it("offers the fifty biggest before anything is typed", async () => {
-    const cities = await searchCities(db, " ");
-    expect(cities).toHaveLength(50);
-    expect(cities[0].name).toBe("Shanghai");
+  it.each([
+    ["America/Chicago", "Chicago"],
+    ["Atlantic/Reykjavik", "Reykjavík"],
+    ["UTC", "Shanghai"],
+  ])("on the clock of %s, first suggests %s", async (zone, name) => {
+    const cities = await suggestCities(db, zone);
+    expect(cities).toHaveLength(20);
+    expect(cities[0].name).toBe(name);
   });
 
   it.each(["%", "_", "'", "🙏", "zzzz", "a ".repeat(2500)])(

@@ -36,18 +36,24 @@ create table city (
 const COLUMNS =
   "id, name, detail, lat, lon, zone, utc_offset_minutes as utcOffsetMinutes";
 const MAX_CITIES = 50;
+const MAX_SUGGESTIONS = 20;
 const MAX_QUERY_LENGTH = 120;
+
+/** What to offer before anything is typed: the biggest cities on this clock, then the biggest of all. */
+export const suggestCities = (
+  db: ContentDatabase,
+  zone: string
+): Promise<City[]> =>
+  db.all<City>(
+    `select ${COLUMNS} from city order by zone = ? desc, rowid limit ${MAX_SUGGESTIONS}`,
+    [zone]
+  );
 
 /** Exact names, then names that the query begins or is begun by, then regions and countries; the biggest first in each. */
 export async function searchCities(
   db: ContentDatabase,
   query: string
 ): Promise<City[]> {
-  if (query.trim() === "") {
-    return await db.all<City>(
-      `select ${COLUMNS} from city order by rowid limit ${MAX_CITIES}`
-    );
-  }
   const words = query.length > MAX_QUERY_LENGTH ? [] : foldedWords(query);
   if (words.length === 0) {
     return [];

@@ -8,12 +8,13 @@ import { View } from "react-native";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
+import { useHasLargeText } from "@/hooks/useHasLargeText";
 import { cn } from "@/lib/theme/cn";
 import { WASH } from "@/lib/theme/colors";
 import { markersOf } from "./markers";
 
-/** Beyond this, a month's name would no longer fit a fifth of the screen. */
-const LARGEST_TEXT = 2;
+/** Beyond this, a month's name would no longer fit a third of the screen. */
+const LARGEST_TEXT = 2.5;
 
 interface Props {
   day: CalendarDay;
@@ -22,6 +23,7 @@ interface Props {
 }
 
 export function DayCell({ day, isToday, onPress }: Props) {
+  const hasLargeText = useHasLargeText();
   const civil = shortParts(day.date);
   const markers = markersOf(day);
   const [weightiest] = markers;
@@ -33,7 +35,7 @@ export function DayCell({ day, isToday, onPress }: Props) {
     ...(isToday ? ["today"] : []),
   ];
   return (
-    <View className="w-1/5 p-0.5">
+    <View className={cn("p-0.5", hasLargeText ? "w-[33.3%]" : "w-1/5")}>
       <Touchable
         aria-label={name.join(", ")}
         className={cn(

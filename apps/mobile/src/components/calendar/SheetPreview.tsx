@@ -6,6 +6,7 @@ import type {
 import { View } from "react-native";
 import { Card } from "@/components/ui/card";
 import { Text } from "@/components/ui/text";
+import { useHasLargeText } from "@/hooks/useHasLargeText";
 import { cn } from "@/lib/theme/cn";
 
 function squareOf({ holyDay, isFeast, isFast }: CalendarDay): string {
@@ -51,6 +52,7 @@ function Table({
   notes,
   hasLongNames = false,
 }: SheetTable & { hasLongNames?: boolean }) {
+  const hasLargeText = useHasLargeText();
   const line = (cells: string[], isHead = false) => (
     <View
       accessible
@@ -60,7 +62,7 @@ function Table({
       )}
       key={cells.join()}
     >
-      {cells.map((cell, at) => (
+      {(hasLargeText ? [cells.join(" · ")] : cells).map((cell, at) => (
         <Text
           className={cn(
             "min-w-0 flex-1 text-label",

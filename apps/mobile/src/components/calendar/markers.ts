@@ -3,24 +3,24 @@ import Star from "lucide-react-native/icons/star";
 import Sunrise from "lucide-react-native/icons/sunrise";
 import Users from "lucide-react-native/icons/users";
 
-/** Each kind of day has a shape of its own, so none rests on colour. */
+/** Each kind of day has a shape of its own, so none rests on colour. The colours are those of Today's banners. */
 export const MARKERS = [
   {
     label: "Holy Day",
     icon: Star,
-    accent: "dawn",
+    accent: "action",
     marks: (day: CalendarDay) => day.holyDay !== null,
   },
   {
     label: "Feast",
     icon: Users,
-    accent: "action",
+    accent: "dusk",
     marks: (day: CalendarDay) => day.isFeast,
   },
   {
     label: "Fast",
     icon: Sunrise,
-    accent: "dusk",
+    accent: "dawn",
     marks: (day: CalendarDay) => day.isFast,
   },
 ] as const;

@@ -3,7 +3,7 @@ import { AccessibilityInfo, Animated, StyleSheet, View } from "react-native";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { useReducedMotion } from "@/hooks/useReducedMotion";
-import { DawnAndDusk } from "./DawnAndDusk";
+import { Sky } from "./Sky";
 
 const FADE_MS = 300;
 const HOLD_MS = 2400;
@@ -37,7 +37,7 @@ export function FullDay({ onEnd }: { onEnd: () => void }) {
         className="flex-1 items-center justify-center bg-linear-to-b from-dusk-wash to-dawn-wash p-8 active:opacity-100"
         onPress={onEnd}
       >
-        <DawnAndDusk />
+        <Sky />
         <View className="mt-8 gap-1">
           <Text className="text-center" variant="title">
             {LINE}

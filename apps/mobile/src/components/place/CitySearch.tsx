@@ -1,5 +1,6 @@
-import { searchCities } from "@devotional/library";
+import { searchCities, suggestCities } from "@devotional/library";
 import { keepPreviousData, useQuery } from "@tanstack/react-query";
+import { useAtomValue } from "jotai";
 import MapPinOff from "lucide-react-native/icons/map-pin-off";
 import { useState } from "react";
 import { Group } from "@/components/ui/card";
@@ -9,6 +10,7 @@ import { Row } from "@/components/ui/row";
 import { SearchField } from "@/components/ui/search-field";
 import { content } from "@/lib/db/content";
 import { type PlaceSettings, settingsFor } from "@/lib/place";
+import { zoneAtom } from "@/lib/store/moment";
 
 export function CitySearch({
   onChoose,
@@ -16,16 +18,20 @@ export function CitySearch({
   onChoose: (place: PlaceSettings) => void;
 }) {
   const [text, setText] = useState("");
+  const zone = useAtomValue(zoneAtom);
   const query = useQuery({
-    queryKey: ["cities", text],
-    queryFn: () => searchCities(content, text),
+    queryKey: ["cities", text, zone],
+    queryFn: async () =>
+      text.trim() === ""
+        ? { title: "Suggestions", cities: await suggestCities(content, zone) }
+        : { cities: await searchCities(content, text) },
     placeholderData: keepPreviousData,
   });
   return (
     <>
       <SearchField label="Search cities" onChangeText={setText} value={text} />
       <QueryState query={query} what="the city list">
-        {(cities) =>
+        {({ title, cities }) =>
           cities.length === 0 ? (
             <EmptyState
               icon={MapPinOff}
@@ -33,7 +39,7 @@ export function CitySearch({
               title="No such city"
             />
           ) : (
-            <Group>
+            <Group title={title}>
               {cities.map((city) => (
                 <Row
                   caption={city.detail}

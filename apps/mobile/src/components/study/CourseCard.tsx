@@ -13,6 +13,7 @@ import { CARD } from "@/components/ui/card";
 import { Text } from "@/components/ui/text";
 import { Tile } from "@/components/ui/tile";
 import { Touchable } from "@/components/ui/touchable";
+import { useHasLargeText } from "@/hooks/useHasLargeText";
 import { cn } from "@/lib/theme/cn";
 import { CourseProgress } from "./CourseProgress";
 
@@ -27,13 +28,14 @@ const ICONS: Record<string, LucideIcon> = {
 
 export function CourseCard({ course }: { course: CourseStanding }) {
   const navigation = useNavigation();
+  const hasLargeText = useHasLargeText();
   return (
     <Touchable
       className={cn(CARD, "gap-3 p-4")}
       onPress={() => navigation.navigate("Course", { courseId: course.id })}
     >
       <View className="flex-row gap-3">
-        <Tile icon={ICONS[course.id] ?? ScrollText} />
+        {hasLargeText ? null : <Tile icon={ICONS[course.id] ?? ScrollText} />}
         <View className="flex-1 gap-0.5">
           <Text variant="heading">{course.title}</Text>
           <Text variant="caption">{course.summary}</Text>

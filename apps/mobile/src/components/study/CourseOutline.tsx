@@ -16,6 +16,9 @@ export function CourseOutline({ course }: { course: CourseStanding }) {
 
   return (
     <>
+      <Text className="px-1 pb-1" level={2} variant="title">
+        {course.title}
+      </Text>
       <Card className="gap-4">
         <Text>{course.summary}</Text>
         <CourseProgress course={course} />

@@ -1,6 +1,7 @@
 import type { LucideIcon } from "lucide-react-native";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { View } from "react-native";
+import { useHasLargeText } from "@/hooks/useHasLargeText";
 import { cn } from "@/lib/theme/cn";
 import { type Accent, WASH } from "@/lib/theme/colors";
 import { Icon } from "./icon";
@@ -17,13 +18,14 @@ interface Props {
 }
 
 export function Banner({ icon, title, message, accent, onPress }: Props) {
+  const hasLargeText = useHasLargeText();
   const className = cn(
     "flex-row items-center gap-3 rounded-card px-4 py-3",
     accent ? WASH[accent] : "bg-well"
   );
   const body = (
     <>
-      <Icon icon={icon} tone={accent} />
+      {hasLargeText ? null : <Icon icon={icon} tone={accent} />}
       <View className="flex-1">
         <Text className="font-semibold" tone="ink" variant="caption">
           {title}

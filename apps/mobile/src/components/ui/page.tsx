@@ -1,3 +1,4 @@
+import type { Ref } from "react";
 import {
   ScrollView,
   type ScrollViewProps,
@@ -23,6 +24,7 @@ export function Page({ className, ...rest }: ViewProps) {
 interface Props extends ScrollViewProps {
   /** Space to keep free beneath the content, for the home bar. */
   bottomInset?: number;
+  ref?: Ref<ScrollView>;
 }
 
 /** The scrolling column of a screen; `className` styles the column. */

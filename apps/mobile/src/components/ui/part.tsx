@@ -15,7 +15,7 @@ export function Part({ label, accent = "action", children }: Props) {
   return (
     <View aria-label={label} className="gap-4" role="region">
       <View className="flex-row items-center gap-3">
-        <Text level={2} tone={accent} variant="label">
+        <Text className="shrink" level={2} tone={accent} variant="label">
           {label}
         </Text>
         <Divider className="flex-1" />

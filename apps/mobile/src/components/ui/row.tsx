@@ -2,6 +2,7 @@ import type { LucideIcon } from "lucide-react-native";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import type { ReactNode } from "react";
 import { type PressableProps, View } from "react-native";
+import { useHasLargeText } from "@/hooks/useHasLargeText";
 import { cn } from "@/lib/theme/cn";
 import type { Accent } from "@/lib/theme/colors";
 import { Icon } from "./icon";
@@ -30,9 +31,10 @@ export function Row({
   className,
   ...pressable
 }: Props) {
+  const hasLargeText = useHasLargeText();
   const body = (
     <>
-      {icon ? <Tile accent={accent} icon={icon} /> : null}
+      {icon && !hasLargeText ? <Tile accent={accent} icon={icon} /> : null}
       <View className="shrink grow py-2">
         <Text tone={pressable.disabled ? "ink-soft" : "ink"} variant="strong">
           {title}
@@ -43,7 +45,9 @@ export function Row({
   );
   if (!pressable.onPress) {
     return (
-      <View className={cn(ROW, className)}>
+      <View
+        className={cn(ROW, hasLargeText && "flex-wrap gap-y-0 pb-2", className)}
+      >
         {body}
         {trailing}
       </View>

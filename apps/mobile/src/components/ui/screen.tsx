@@ -1,23 +1,35 @@
-import type { ReactNode } from "react";
-import { View } from "react-native";
+import { useScrollToTop } from "@react-navigation/native";
+import { type ReactNode, type RefObject, useRef } from "react";
+import { type ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useTitleOnScroll } from "@/hooks/useTitleOnScroll";
 import { Page, PageScroll } from "./page";
 import { Text } from "./text";
 import { TabTopBar, TopBar, type TopBarProps } from "./top-bar";
 
-interface Props extends TopBarProps {
+interface Props extends Omit<TopBarProps, "edgeOpacity" | "titleOpacity"> {
   children: ReactNode;
   className?: string;
+  /** Where the page's own large title ends. The bar's title appears once that has scrolled away. */
+  titleEnd?: number;
 }
 
 /** A scrolling screen above the tabs. For a list, compose Page and TopBar. */
-export function Screen({ children, className, ...bar }: Props) {
+export function Screen({ children, className, titleEnd, ...bar }: Props) {
+  const { onScroll, edgeOpacity, titleOpacity } = useTitleOnScroll(titleEnd);
   const { bottom } = useSafeAreaInsets();
   return (
     <Page>
-      <TopBar {...bar} />
-      <PageScroll bottomInset={bottom} className={className}>
+      <TopBar
+        {...bar}
+        edgeOpacity={edgeOpacity}
+        titleOpacity={titleEnd ? titleOpacity : undefined}
+      />
+      <PageScroll
+        bottomInset={bottom}
+        className={className}
+        onScroll={onScroll}
+      >
         {children}
       </PageScroll>
     </Page>
@@ -40,15 +52,24 @@ export function LargeTitle({ title, subtitle }: TitleProps) {
   );
 }
 
+interface TabProps extends Omit<Props, "leading" | "className" | "titleEnd"> {
+  barTitle?: string;
+  scrollRef?: RefObject<ScrollView | null>;
+}
+
 /** A scrolling tab. For a list, compose Page, TabTopBar and LargeTitle. */
 export function TabScreen({
   title,
   barTitle = title,
   subtitle,
   actions,
+  scrollRef,
   children,
-}: Omit<Props, "leading" | "className"> & { barTitle?: string }) {
+}: TabProps) {
   const { onScroll, titleOpacity } = useTitleOnScroll();
+  const ownRef = useRef<ScrollView>(null);
+  const ref = scrollRef ?? ownRef;
+  useScrollToTop(ref);
   return (
     <Page>
       <TabTopBar
@@ -56,7 +77,7 @@ export function TabScreen({
         title={barTitle}
         titleOpacity={titleOpacity}
       />
-      <PageScroll onScroll={onScroll}>
+      <PageScroll onScroll={onScroll} ref={ref}>
         <LargeTitle subtitle={subtitle} title={title} />
         {children}
       </PageScroll>

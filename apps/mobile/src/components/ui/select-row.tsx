@@ -36,6 +36,7 @@ export function SelectRow<Value extends string>({
         minHeight: 48,
         borderWidth: 0,
         fontFamily: "Inter_500Medium",
+        ...(Platform.OS === "web" && { textAlign: "right", paddingRight: 4 }),
       }}
     >
       {options.map((option) => (

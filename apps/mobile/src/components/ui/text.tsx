@@ -1,5 +1,6 @@
 import { cva, type VariantProps } from "class-variance-authority";
 import { Text as NativeText, type TextProps } from "react-native";
+import { capStyle } from "@/lib/device/text-scale";
 import { cn } from "@/lib/theme/cn";
 
 const textVariants = cva("", {
@@ -35,10 +36,19 @@ interface Props extends TextProps, Variants {
   level?: 1 | 2 | 3;
 }
 
-export function Text({ variant, tone, level, className, ...rest }: Props) {
+export function Text({
+  variant,
+  tone,
+  level,
+  className,
+  style,
+  ...rest
+}: Props) {
+  const largest = rest.maxFontSizeMultiplier;
   return (
     <NativeText
       className={cn(textVariants({ variant, tone }), className)}
+      style={largest ? [capStyle(largest), style] : style}
       {...(level && { role: "heading", "aria-level": level })}
       {...rest}
     />

@@ -3,16 +3,51 @@ import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import X from "lucide-react-native/icons/x";
 import type { ReactNode } from "react";
 import { Animated, View } from "react-native";
+import { cn } from "@/lib/theme/cn";
+import { Divider } from "./card";
 import { IconButton } from "./icon-button";
 import { Text } from "./text";
 
-const BAR = "min-h-14 w-full max-w-page flex-row items-center self-center";
+type Opacity = Animated.AnimatedInterpolation<number>;
+
+/** The bar stays put, so the largest sizes would leave no room to read. */
+const LARGEST_TEXT = 1.35;
+/** Two buttons wide on both sides, which centres the title; a long title takes what is spare. */
+const SIDE = "w-24 min-w-12 shrink-1000 flex-row items-center";
+
+interface BarProps {
+  children: ReactNode;
+  className: string;
+  edgeOpacity?: Opacity;
+}
+
+function Bar({ children, className, edgeOpacity }: BarProps) {
+  return (
+    <View>
+      <View
+        className={cn(
+          "min-h-14 w-full max-w-page flex-row items-center self-center",
+          className
+        )}
+      >
+        {children}
+      </View>
+      <Animated.View style={{ opacity: edgeOpacity }}>
+        <Divider />
+      </Animated.View>
+    </View>
+  );
+}
 
 export interface TopBarProps {
   actions?: ReactNode;
+  /** Of the hairline beneath, which is otherwise always there. */
+  edgeOpacity?: Opacity;
   leading?: "back" | "close";
   subtitle?: string;
   title: string;
+  /** For a page with a large title of its own, which this one only echoes. */
+  titleOpacity?: Opacity;
 }
 
 /** The bar of a screen above the tabs. */
@@ -21,23 +56,33 @@ export function TopBar({
   subtitle,
   actions,
   leading = "back",
+  edgeOpacity,
+  titleOpacity,
 }: TopBarProps) {
   const navigation = useNavigation();
   const isClose = leading === "close";
   return (
-    <View className={`${BAR} px-1`}>
-      <IconButton
-        icon={isClose ? X : ChevronLeft}
-        label={isClose ? "Close" : "Back"}
-        onPress={navigation.goBack}
-      />
-      <View className="flex-1 px-1 py-1">
-        {/* The bar stays put, so the largest sizes would leave no room to read. */}
+    <Bar className="px-1" edgeOpacity={edgeOpacity}>
+      <View className={SIDE}>
+        <IconButton
+          icon={isClose ? X : ChevronLeft}
+          label={isClose ? "Close" : "Back"}
+          onPress={navigation.goBack}
+        />
+      </View>
+      <Animated.View
+        aria-hidden={Boolean(titleOpacity)}
+        style={{
+          flexGrow: 1,
+          flexShrink: 1,
+          paddingVertical: 4,
+          opacity: titleOpacity,
+        }}
+      >
         <Text
           className="text-center"
-          level={1}
-          maxFontSizeMultiplier={1.5}
-          numberOfLines={2}
+          level={titleOpacity ? undefined : 1}
+          maxFontSizeMultiplier={LARGEST_TEXT}
           variant="heading"
         >
           {title}
@@ -45,36 +90,46 @@ export function TopBar({
         {subtitle ? (
           <Text
             className="text-center"
-            maxFontSizeMultiplier={1.5}
+            maxFontSizeMultiplier={LARGEST_TEXT}
             variant="caption"
           >
             {subtitle}
           </Text>
         ) : null}
-      </View>
-      <View className="min-w-12 flex-row items-center justify-end">
+      </Animated.View>
+      <View
+        className={cn(
+          SIDE,
+          "justify-end",
+          actions && "w-auto min-w-24 shrink-0"
+        )}
+      >
         {actions}
       </View>
-    </View>
+    </Bar>
   );
 }
 
 interface TabTopBarProps {
   actions?: ReactNode;
   title: string;
-  titleOpacity: Animated.AnimatedInterpolation<number>;
+  titleOpacity: Opacity;
 }
 
 /** The bar of a tab, whose title appears as the large one scrolls away. */
 export function TabTopBar({ title, titleOpacity, actions }: TabTopBarProps) {
   return (
-    <View className={`${BAR} pr-1 pl-4`}>
+    <Bar className="pr-1 pl-4" edgeOpacity={titleOpacity}>
       <Animated.View aria-hidden style={{ flex: 1, opacity: titleOpacity }}>
-        <Text maxFontSizeMultiplier={1.5} numberOfLines={1} variant="heading">
+        <Text
+          maxFontSizeMultiplier={LARGEST_TEXT}
+          numberOfLines={1}
+          variant="heading"
+        >
           {title}
         </Text>
       </Animated.View>
       {actions}
-    </View>
+    </Bar>
   );
 }

@@ -13,6 +13,8 @@ export type ColorToken =
   | "ink-soft"
   | "hairline"
   | "edge"
+  | "sun"
+  | "moon"
   | "good"
   | "danger"
   | "on-fill"

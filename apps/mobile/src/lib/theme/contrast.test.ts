@@ -53,10 +53,10 @@ describe.each(["light", "dark"])("the %s theme", (theme) => {
     ).toBeGreaterThanOrEqual(pair.least);
   });
 
-  it("has no colour unchecked, but for two that carry no meaning", () => {
+  it("has no colour unchecked, but for those that carry no meaning", () => {
     const checked = PAIRS.flatMap(({ ink, ground }) => [ink, ground]);
     expect(
       Object.keys(tokens).filter((name) => !checked.includes(name))
-    ).toEqual(["hairline", "scrim"]);
+    ).toEqual(["hairline", "sun", "moon", "scrim"]);
   });
 });
