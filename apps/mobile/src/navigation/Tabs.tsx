@@ -11,8 +11,8 @@ import { JournalScreen } from "@/screens/JournalScreen";
 import { LibraryScreen } from "@/screens/LibraryScreen";
 import { StudyScreen } from "@/screens/StudyScreen";
 import { TodayScreen } from "@/screens/TodayScreen";
-import { ScreenBoundary } from "./ScreenBoundary";
 import { TabBar } from "./TabBar";
+import { TabScene } from "./TabScene";
 
 const { Navigator, Screen } = createBottomTabNavigator<TabParams>();
 
@@ -27,9 +27,7 @@ const ICONS: Record<string, LucideIcon> = {
 export function Tabs() {
   return (
     <Navigator
-      screenLayout={({ children }) => (
-        <ScreenBoundary>{children}</ScreenBoundary>
-      )}
+      screenLayout={({ children }) => <TabScene>{children}</TabScene>}
       screenOptions={{ headerShown: false }}
       tabBar={(props) => <TabBar {...props} icons={ICONS} />}
     >

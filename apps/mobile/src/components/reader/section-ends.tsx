@@ -3,6 +3,7 @@ import { View } from "react-native";
 import { CARD } from "@/components/ui/card";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
+import { useHasLargeText } from "@/hooks/useHasLargeText";
 import { cn } from "@/lib/theme/cn";
 
 export function SectionHeader({ section }: { section: Section }) {
@@ -25,21 +26,22 @@ interface StepProps {
 }
 
 function Step({ direction, neighbour, onTurn }: StepProps) {
+  const hasLargeText = useHasLargeText();
   if (!neighbour) {
     return <View className="flex-1" />;
   }
   const side = direction === "Next" && "text-right";
   return (
-    <View className="flex-1">
+    <View className={hasLargeText ? "w-full" : "flex-1"}>
       <Touchable
         aria-label={`${direction} section: ${neighbour.title}`}
         className={cn(CARD, "grow gap-0.5 px-4 py-3")}
         onPress={() => onTurn(neighbour.firstParagraphId)}
       >
         <Text className={cn(side)} tone="action" variant="strong">
-          {direction}
+          {direction} section
         </Text>
-        <Text className={cn(side)} numberOfLines={2} variant="caption">
+        <Text className={cn(side)} numberOfLines={3} variant="caption">
           {neighbour.title}
         </Text>
       </Touchable>
@@ -59,7 +61,7 @@ export function SectionFooter({
         </Text>
         <Text variant="caption">{section.citation}</Text>
       </View>
-      <View className="flex-row gap-3">
+      <View className="flex-row flex-wrap gap-3">
         <Step
           direction="Previous"
           neighbour={section.previous}

@@ -1,0 +1,83 @@
+import { AxeBuilder } from "@axe-core/playwright";
+import { expect, type Page } from "@playwright/test";
+import { test } from "../support/test";
+import { smallTargets, textFaults } from "./layout-faults";
+import { tour } from "./tour";
+
+const TABS = ["Today", "Library", "Calendar", "Study", "Journal"];
+
+async function violations(page: Page) {
+  const results = await new AxeBuilder({ page }).setLegacyMode().analyze();
+  return results.violations.map(
+    ({ id, nodes }) => `${id} ${nodes[0]?.html.slice(0, 160)}`
+  );
+}
+
+for (const colorScheme of ["light", "dark"] as const) {
+  test(`in the ${colorScheme} theme, axe finds nothing and every target is 48 pt`, async ({
+    page,
+  }) => {
+    test.slow();
+    await page.emulateMedia({ colorScheme });
+    const found = await tour(page, async () => [
+      ...(await violations(page)),
+      ...(await smallTargets(page)),
+      ...(await textFaults(page)),
+    ]);
+    expect(found).toEqual([]);
+  });
+}
+
+// The tour presses "Mark complete" and the tabs, and a press fails on a covered control.
+test("at 320 pt and 200% text, nothing is clipped, overlapping or out of reach", async ({
+  page,
+}) => {
+  test.slow();
+  await page.setViewportSize({ width: 320, height: 568 });
+  await page.addInitScript(() =>
+    addEventListener("DOMContentLoaded", () => {
+      document.documentElement.style.fontSize = "200%";
+    })
+  );
+  const found = await tour(page, async () => [
+    ...(await textFaults(page)),
+    ...(await smallTargets(page)),
+  ]);
+  expect(found).toEqual([]);
+
+  for (const name of TABS) {
+    await page.getByRole("tab", { name }).click();
+    await expect(
+      page.getByRole("tab", { name, selected: true })
+    ).toBeInViewport({ ratio: 1 });
+  }
+});
+
+test("the layout checks find each fault planted in a page, and no other", async ({
+  page,
+}) => {
+  await page.setContent(`
+    <body style="font: 20px/24px monospace">
+      <p>Sound</p>
+      <div style="height: 30px; overflow-y: auto"><p style="margin-top: 200px">Scrolled</p></div>
+      <p style="width: 30px; overflow: hidden">Narrow</p>
+      <p style="height: 10px; overflow: hidden">Short</p>
+      <p style="width: 30px; background: tan">Spilt</p>
+      <p style="margin-left: 370px">Offscreen</p>
+      <p style="width: 90px; overflow: hidden; display: -webkit-box; -webkit-box-orient: vertical; -webkit-line-clamp: 1">Shown Clamped</p>
+      <p style="width: 30px; overflow-wrap: break-word">Split</p>
+      <p>Under</p><p style="margin-top: -40px">Over</p>
+      <button style="width: 90px; height: 48px">Large</button>
+      <button style="width: 90px; height: 44px">Small</button>
+    </body>`);
+  expect(await textFaults(page)).toEqual([
+    "Narrow is clipped",
+    "Short is clipped",
+    "Spilt is clipped",
+    "Offscreen is clipped",
+    "Clamped is clipped",
+    "Split is broken",
+    "Under overlaps Over",
+  ]);
+  expect(await smallTargets(page)).toEqual(["Small is 90 by 44"]);
+});
