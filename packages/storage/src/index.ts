@@ -1,3 +1,4 @@
+export { isDamage } from "./damage";
 export {
   completeDevotion,
   type DevotionDay,

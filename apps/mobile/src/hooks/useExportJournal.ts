@@ -4,7 +4,7 @@ import { useMutation } from "@tanstack/react-query";
 import { useSetAtom } from "jotai";
 import { content } from "@/lib/db/content";
 import { shareTextFile } from "@/lib/device/files";
-import { notifyFailure } from "@/lib/notify";
+import { adviceFor, notifyFailure } from "@/lib/notify";
 import { unlockAtom } from "@/lib/store/journal-lock";
 import { useToday } from "./useMoment";
 import { useStorage } from "./useStorage";
@@ -30,9 +30,7 @@ export function useExportJournal() {
         });
       }
     },
-    onError: () =>
-      notifyFailure(
-        "Could not export your journal. Check that this device has free space, then try again."
-      ),
+    onError: (error) =>
+      notifyFailure(`Could not export your journal. ${adviceFor(error)}`),
   });
 }

@@ -2,7 +2,7 @@ import { createBackup, MAX_BACKUP_BYTES } from "@devotional/storage/backup";
 import { useMutation } from "@tanstack/react-query";
 import { useAtomValue, useSetAtom } from "jotai";
 import { shareTextFile } from "@/lib/device/files";
-import { notifyFailure } from "@/lib/notify";
+import { adviceFor, notifyFailure } from "@/lib/notify";
 import { journalWriterAtom } from "@/lib/store/journal";
 import { unlockAtom } from "@/lib/store/journal-lock";
 import { useToday } from "./useMoment";
@@ -39,9 +39,7 @@ export function useMakeBackup() {
       });
       await saveSettings({ lastBackupAt: storage.now().toISOString() });
     },
-    onError: () =>
-      notifyFailure(
-        "Could not make a backup. Check that this device has free space, then try again."
-      ),
+    onError: (error) =>
+      notifyFailure(`Could not make a backup. ${adviceFor(error)}`),
   });
 }

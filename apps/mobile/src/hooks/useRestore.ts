@@ -1,3 +1,4 @@
+import { isDamage } from "@devotional/storage";
 import {
   type Backup,
   BackupRefusedError,
@@ -12,7 +13,7 @@ import { useState } from "react";
 import { pickFile } from "@/lib/device/files";
 import { lockDevice } from "@/lib/device/lock";
 import { deviceReminders } from "@/lib/device/reminders";
-import { notify, tryWrite } from "@/lib/notify";
+import { adviceFor, notify, notifyFailure } from "@/lib/notify";
 import { journalWriterAtom } from "@/lib/store/journal";
 import {
   lockAtom,
@@ -22,6 +23,9 @@ import {
 import { reminderPermissionAtom } from "@/lib/store/reminders";
 import { loadUserDataAtom } from "@/lib/store/user-data";
 import { useStorage } from "./useStorage";
+
+const DAMAGED =
+  "The backup is sound, but the data on this device is damaged, so the two cannot be merged.";
 
 interface PendingRestore {
   backup: Backup;
@@ -86,12 +90,8 @@ export function useRestore() {
 
   const apply = useMutation({
     async mutationFn(withSettings: boolean) {
-      if (
-        pending &&
-        (await tryWrite("the restored data", () =>
-          restore(pending.backup, withSettings)
-        ))
-      ) {
+      if (pending) {
+        await restore(pending.backup, withSettings);
         setPending(null);
         notify("Backup restored");
         if (withSettings) {
@@ -99,13 +99,27 @@ export function useRestore() {
         }
       }
     },
+    onError(error) {
+      if (isDamage(error)) {
+        setPending(null);
+      } else {
+        notifyFailure(`Could not restore the backup. ${adviceFor(error)}`);
+      }
+    },
   });
 
+  const isDamaged = isDamage(choose.error) || isDamage(apply.error);
   return {
     pending,
-    problem: choose.error && describeProblem(choose.error),
+    isDamaged,
+    problem: isDamaged
+      ? DAMAGED
+      : choose.error && describeProblem(choose.error),
     isBusy: choose.isPending || apply.isPending,
-    choose: () => choose.mutate(),
+    choose: () => {
+      apply.reset();
+      choose.mutate();
+    },
     apply: apply.mutate,
     cancel: () => setPending(null),
   };

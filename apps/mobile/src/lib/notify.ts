@@ -1,3 +1,4 @@
+import { isDamage } from "@devotional/storage";
 import { AccessibilityInfo } from "react-native";
 import { toast } from "sonner-native";
 
@@ -11,6 +12,12 @@ export function notifyFailure(message: string): void {
   AccessibilityInfo.announceForAccessibility(message);
 }
 
+/** What to do about a failure to read or write the user's data. */
+export const adviceFor = (error: unknown): string =>
+  isDamage(error)
+    ? "The data on this device is damaged. Restore a backup from Settings."
+    : "Check that this device has free space, then try again.";
+
 /** The one way to write: a failure becomes a toast, and the screen keeps its state. */
 export async function tryWrite(
   what: string,
@@ -21,9 +28,7 @@ export async function tryWrite(
     return true;
   } catch (error) {
     console.warn(`Could not save ${what}`, error);
-    notifyFailure(
-      `Could not save ${what}. Check that this device has free space, then try again.`
-    );
+    notifyFailure(`Could not save ${what}. ${adviceFor(error)}`);
     return false;
   }
 }

@@ -1,12 +1,29 @@
 import { readSettings, saveSettings } from "@devotional/storage";
 import { createBackup } from "@devotional/storage/backup";
 import { createJournalWriter, listEntries } from "@devotional/storage/journal";
-import { anEntry, openTestStorage, seed } from "@devotional/storage/testing";
+import {
+  anEntry,
+  createTestDriver,
+  openTestStorage,
+  seed,
+} from "@devotional/storage/testing";
 import { act, fireEvent, screen } from "@testing-library/react-native";
+import { reloadAppAsync } from "expo";
 import { Alert, Linking } from "react-native";
+import { setUserFileAside } from "@/lib/device/user-file";
 import { choosesFile, mockCalls, mockPhone } from "@/test/journal-phone";
 import { launch, press, setAppState, wait } from "@/test/launch";
+import { phone } from "@/test/phone";
 import { deviceReminders } from "@/test/reminders";
+
+jest.mock("expo", () => ({
+  ...jest.requireActual("expo"),
+  reloadAppAsync: jest.fn(),
+}));
+jest.mock("@/lib/device/user-file", () => ({
+  ...jest.requireActual("@/lib/device/user-file"),
+  setUserFileAside: jest.fn(),
+}));
 
 const { shareAsync } = mockCalls;
 
@@ -170,6 +187,37 @@ it("says so when the drafts cannot be read, rather than that there are none", as
   ).toBeOnTheScreen();
 });
 
+it("names damage that start-up did not meet, and offers a way to restore", async () => {
+  const alert = jest.spyOn(Alert, "alert");
+  const sound = await openTestStorage(globalThis.sqlite);
+  await prepare(sound);
+  const [[page, size]] = await sound.driver.run(
+    "select rootpage, page_size from sqlite_schema, pragma_page_size where name = 'journal_entry'",
+    []
+  );
+  const damaged = sound.driver
+    .bytes()
+    .fill(255, (page - 1) * size, page * size);
+  phone.userFile = createTestDriver(globalThis.sqlite, damaged);
+  await launch({ link: "settings" });
+  await press(/Make a backup/);
+  expect(
+    await screen.findByText(
+      /^Could not make a backup. The data on this device is damaged/
+    )
+  ).toBeOnTheScreen();
+
+  choosesFile("backup.json", await createBackup(sound));
+  await press(/Restore from a backup/);
+  expect(await screen.findByText(/The backup is sound/)).toBeOnTheScreen();
+  await press(/Set the damaged data aside/);
+  expect(setUserFileAside).not.toHaveBeenCalled();
+  alert.mock.lastCall[2].at(-1).onPress();
+  await wait();
+  expect(setUserFileAside).toHaveBeenCalledTimes(1);
+  expect(reloadAppAsync).toHaveBeenCalledTimes(1);
+});
+
 describe("files on a phone", () => {
   it("shares the export, and clears it at the next launch", async () => {
     await launch({ link: "journal", prepare });
@@ -233,6 +281,7 @@ describe("files on a phone", () => {
 
     driver.failNextWrite({ after: 1 });
     await press("Restore");
+    expect(await screen.findByText(/^Could not restore/)).toBeOnTheScreen();
     expect((await stored(storage)).entry).toBeNull();
     await press("Restore");
     expect((await stored(storage)).entry).toEqual(ENTRY);

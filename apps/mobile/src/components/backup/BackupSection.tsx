@@ -8,6 +8,7 @@ import { useRestore } from "@/hooks/useRestore";
 import { useSettings } from "@/hooks/useSettings";
 import { zoneAtom } from "@/lib/store/moment";
 import { RestoreReview } from "./RestoreReview";
+import { SetAsideRow } from "./SetAsideRow";
 
 export function BackupSection() {
   const { lastBackupAt } = useSettings();
@@ -43,6 +44,7 @@ export function BackupSection() {
           {restore.problem} Nothing has been changed.
         </Text>
       ) : null}
+      {restore.isDamaged ? <SetAsideRow /> : null}
       {/* In the row's place, so that it appears where the user is looking. */}
       {restore.pending ? (
         <RestoreReview

@@ -49,7 +49,7 @@ export function RestoreReview({
         </Text>
         <Text variant="caption">
           {lines.length > 0
-            ? "Nothing you wrote here is lost. It adds or updates:"
+            ? "Keeps what you have, and adds or updates:"
             : "All the entries, devotions and marks in it are already on this device."}
         </Text>
       </View>
