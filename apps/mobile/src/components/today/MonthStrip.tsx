@@ -7,23 +7,21 @@ import { Card } from "@/components/ui/card";
 import { Text } from "@/components/ui/text";
 import { countDays } from "@/lib/count-days";
 import { logsAtom } from "@/lib/store/user-data";
-import { cn } from "@/lib/theme/cn";
 
 /** A kept day fills half of its bead and a full day all of it, dusk over dawn. */
-function Bead({ state }: Pick<PracticeDay, "state">) {
-  return (
-    <View
-      className={cn(
-        "h-6 w-2.5 overflow-hidden rounded-full",
-        state === "open" ? "bg-hairline" : "border border-dawn",
-        state === "full" && "border-0"
-      )}
-    >
-      <View className={cn("flex-1", state === "full" && "bg-dusk")} />
-      <View className={cn("flex-1", state !== "open" && "bg-dawn")} />
-    </View>
-  );
-}
+const BEADS: Record<PracticeDay["state"], string> = {
+  open: "bg-hairline",
+  kept: "border border-dawn",
+  full: "bg-dusk",
+};
+
+const Bead = ({ state }: Pick<PracticeDay, "state">) => (
+  <View
+    className={`h-6 w-2.5 justify-end overflow-hidden rounded-full ${BEADS[state]}`}
+  >
+    {state !== "open" && <View className="h-1/2 bg-dawn" />}
+  </View>
+);
 
 export function MonthStrip({ today }: { today: CivilDate }) {
   const logs = useAtomValue(logsAtom);
@@ -51,9 +49,7 @@ export function MonthStrip({ today }: { today: CivilDate }) {
         {days.map(({ date, state }) => (
           <View className="w-1/19 items-center gap-1" key={date}>
             <Bead state={state} />
-            <View
-              className={cn("size-1 rounded-full", date === today && "bg-ink")}
-            />
+            {date === today && <View className="size-1 rounded-full bg-ink" />}
           </View>
         ))}
       </View>

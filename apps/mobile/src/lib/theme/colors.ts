@@ -20,9 +20,18 @@ export type ColorToken =
   | "on-fill"
   | "scrim";
 
-/** For what takes no class name: icons, canvases and library components. */
-export const useColor = (token: ColorToken): string =>
+/** The colour itself, for a canvas. */
+export const useCanvasColor = (token: ColorToken): string =>
   String(useCSSVariable(`--color-${token}`));
+
+/**
+ * For what takes no class name: icons and library components. A browser is
+ * left to look the variable up, since asking for it forces a style pass.
+ */
+export const useColor: (token: ColorToken) => string =
+  process.env.EXPO_OS === "web"
+    ? (token) => `var(--color-${token})`
+    : useCanvasColor;
 
 export const WASH = {
   action: "bg-action-wash",

@@ -1,18 +1,18 @@
-import { useColor } from "@/lib/theme/colors";
+import { useCanvasColor } from "@/lib/theme/colors";
 
 /** Read outside the canvas, whose children cannot reach the app's contexts. */
 export const useDialColors = () => ({
-  page: useColor("page"),
-  surface: useColor("surface"),
-  hairline: useColor("hairline"),
-  edge: useColor("edge"),
-  ink: useColor("ink"),
-  inkSoft: useColor("ink-soft"),
-  action: useColor("action"),
-  good: useColor("good"),
-  dawn: useColor("dawn"),
-  dawnWash: useColor("dawn-wash"),
-  onFill: useColor("on-fill"),
+  page: useCanvasColor("page"),
+  surface: useCanvasColor("surface"),
+  hairline: useCanvasColor("hairline"),
+  edge: useCanvasColor("edge"),
+  ink: useCanvasColor("ink"),
+  inkSoft: useCanvasColor("ink-soft"),
+  action: useCanvasColor("action"),
+  good: useCanvasColor("good"),
+  dawn: useCanvasColor("dawn"),
+  dawnWash: useCanvasColor("dawn-wash"),
+  onFill: useCanvasColor("on-fill"),
 });
 
 export type DialColors = ReturnType<typeof useDialColors>;
