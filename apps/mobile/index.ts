@@ -5,10 +5,12 @@ import { App } from "./src/App";
 import { connectEarly } from "./src/lib/db/user-database";
 import { holdSplash } from "./src/lib/device/splash";
 import { registerWidgets } from "./src/lib/device/widget-store/register-widgets";
+import { loadFonts } from "./src/lib/theme/fonts";
 
-// A browser must start a worker for the user database, so that begins before React does.
+// A browser must fetch the fonts and start the database's worker, so both begin before React does.
 if (Platform.OS === "web") {
   connectEarly();
+  loadFonts().catch(() => undefined);
 }
 holdSplash();
 registerWidgets();

@@ -8,10 +8,12 @@
     <script>
     "use strict";
     // The theme is applied before the first paint, so a dark room sees no flash.
-    const theme =
-      localStorage.getItem("theme") ??
-      (matchMedia("(prefers-color-scheme: dark)").matches ? "dark" : "light");
-    document.documentElement.classList.add(theme);
+    const chosen = JSON.parse(localStorage.getItem("last-settings"))?.theme;
+    const isDark =
+      chosen === "dark" ||
+      (chosen !== "light" &&
+        matchMedia("(prefers-color-scheme: dark)").matches);
+    document.documentElement.classList.add(isDark ? "dark" : "light");
     </script>
     <style>
     html,

@@ -1,4 +1,5 @@
 export { isDamage } from "./damage";
+export { DEFAULT_SETTINGS } from "./default-settings";
 export {
   completeDevotion,
   type DevotionDay,
@@ -16,7 +17,6 @@ export {
   type ScheduledReminder,
 } from "./reminders";
 export {
-  DEFAULT_SETTINGS,
   readSettings,
   type Settings,
   saveSettings,

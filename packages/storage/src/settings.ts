@@ -1,28 +1,9 @@
 import { getTableColumns } from "drizzle-orm";
+import { DEFAULT_SETTINGS } from "./default-settings";
 import { settings } from "./schema";
 import type { Database, Storage } from "./storage";
 
 export type Settings = Omit<typeof settings.$inferSelect, "id">;
-
-export const DEFAULT_SETTINGS: Settings = {
-  locationMode: "none",
-  lat: null,
-  lon: null,
-  tz: null,
-  placeName: null,
-  placeUtcOffsetMinutes: null,
-  morningTime: "06:00",
-  eveningTime: "20:00",
-  remindHolyDays: false,
-  remindFeasts: false,
-  remindMorning: false,
-  remindEvening: false,
-  journalLock: false,
-  theme: "system",
-  textSize: 18,
-  onboarded: false,
-  lastBackupAt: null,
-};
 
 const { id: _onlyRow, ...columns } = getTableColumns(settings);
 

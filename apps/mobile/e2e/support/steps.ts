@@ -52,7 +52,7 @@ export async function onboard(
     await button(page, "Skip").click();
   }
   await button(page, "Begin").click();
-  await todaysPassage(page).getByRole("button").waitFor();
+  await button(page, /^Morning,/).waitFor();
 }
 
 /** Moves the clock, and brings the app back to the front. */

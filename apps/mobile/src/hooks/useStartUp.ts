@@ -2,38 +2,33 @@ import { NewerDatabaseError } from "@devotional/storage";
 import { useStore } from "jotai";
 import { useCallback, useEffect, useState } from "react";
 import { openUserDatabase } from "@/lib/db/user-database";
-import { applyTheme } from "@/lib/device/appearance";
-import { claimUserFile, setUserFileAside } from "@/lib/device/user-file";
-import { loadUserDataAtom, settingsAtom } from "@/lib/store/user-data";
-import { loadFonts } from "@/lib/theme/fonts";
+import {
+  claimUserFile,
+  prepareAnotherTry,
+  setUserFileAside,
+} from "@/lib/device/user-file";
+import { loadUserDataAtom } from "@/lib/store/user-data";
 
 export type StartUpProblem = "open-elsewhere" | "newer-data" | "unreadable";
-type Phase = "loading" | "ready" | StartUpProblem;
+type Phase = "opening" | "open" | StartUpProblem;
 
-/** Opens the user database and the fonts side by side. */
+/** Opens the user database, and says how far that has come. */
 export function useStartUp() {
-  const [phase, setPhase] = useState<Phase>("loading");
+  const [phase, setPhase] = useState<Phase>("opening");
   const store = useStore();
 
-  const start = useCallback(
-    async ({ afresh }: { afresh: boolean }) => {
-      setPhase("loading");
-      // The system's own faces will do if ours cannot be loaded.
-      const fonts = loadFonts().catch(console.warn);
+  const open = useCallback(
+    async (prepare?: () => Promise<void>) => {
+      setPhase("opening");
       try {
-        if (afresh) {
-          await setUserFileAside();
-        }
+        await prepare?.();
         await claimUserFile(() => setPhase("open-elsewhere"));
         await openUserDatabase((storage) =>
           store.set(loadUserDataAtom, storage)
         );
-        applyTheme(store.get(settingsAtom).theme);
-        await fonts;
-        setPhase("ready");
+        setPhase("open");
       } catch (error) {
         console.warn("The user database did not open", error);
-        await fonts;
         setPhase(
           error instanceof NewerDatabaseError ? "newer-data" : "unreadable"
         );
@@ -43,8 +38,16 @@ export function useStartUp() {
   );
 
   useEffect(() => {
-    start({ afresh: false });
-  }, [start]);
+    open();
+  }, [open]);
 
-  return { phase, start };
+  const tryAgain = ({ afresh }: { afresh: boolean }) =>
+    open(async () => {
+      if (afresh) {
+        await setUserFileAside();
+      }
+      await prepareAnotherTry();
+    });
+
+  return { phase, tryAgain };
 }

@@ -5,6 +5,7 @@ import {
 } from "@react-navigation/native";
 import { useUniwind } from "uniwind";
 import { Background } from "@/components/start-up/Background";
+import { OnceOpen } from "@/components/start-up/OnceOpen";
 import { useColor } from "@/lib/theme/colors";
 import { linking } from "./linking";
 import { RootStack } from "./RootStack";
@@ -28,7 +29,9 @@ export function Navigation() {
       theme={{ ...base, colors }}
     >
       <RootStack />
-      <Background />
+      <OnceOpen>
+        <Background />
+      </OnceOpen>
     </NavigationContainer>
   );
 }

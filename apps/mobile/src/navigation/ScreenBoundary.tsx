@@ -1,6 +1,7 @@
-import { useNavigation } from "@react-navigation/native";
+import { useNavigation, useRoute } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { ErrorBoundary, type FallbackProps } from "react-error-boundary";
+import { OnceOpen } from "@/components/start-up/OnceOpen";
 import { Page, PageScroll } from "@/components/ui/page";
 import { ErrorState } from "@/components/ui/query-state";
 import { TopBar } from "@/components/ui/top-bar";
@@ -17,7 +18,15 @@ function Crashed({ resetErrorBoundary }: FallbackProps) {
   );
 }
 
+/** These show without the user database, and hold back the parts that need it. */
+const SHOWN_AT_ONCE = new Set(["Tabs", "Today"]);
+
 /** A crash in one screen leaves the others usable. */
-export const ScreenBoundary = ({ children }: { children: ReactNode }) => (
-  <ErrorBoundary FallbackComponent={Crashed}>{children}</ErrorBoundary>
-);
+export function ScreenBoundary({ children }: { children: ReactNode }) {
+  const { name } = useRoute();
+  return (
+    <ErrorBoundary FallbackComponent={Crashed}>
+      {SHOWN_AT_ONCE.has(name) ? children : <OnceOpen>{children}</OnceOpen>}
+    </ErrorBoundary>
+  );
+}

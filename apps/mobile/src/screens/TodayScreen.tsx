@@ -4,6 +4,7 @@ import { useNavigation } from "@react-navigation/native";
 import Compass from "lucide-react-native/icons/compass";
 import Settings from "lucide-react-native/icons/settings";
 import { PlaceBanner } from "@/components/place/PlaceBanner";
+import { OnceOpen } from "@/components/start-up/OnceOpen";
 import { DayBanners } from "@/components/today/DayBanners";
 import { MonthStrip } from "@/components/today/MonthStrip";
 import { NightfallLine } from "@/components/today/NightfallLine";
@@ -25,7 +26,9 @@ export function TodayScreen() {
     <TabScreen
       actions={
         <>
-          <StreakChip />
+          <OnceOpen>
+            <StreakChip />
+          </OnceOpen>
           <IconButton
             icon={Compass}
             label="Qiblih compass"
@@ -46,8 +49,10 @@ export function TodayScreen() {
       <DayBanners {...day} />
       <PlaceBanner place={place} />
       <PassageCard date={date} />
-      <OccasionCards moment={moment} />
-      <MonthStrip today={date} />
+      <OnceOpen>
+        <OccasionCards moment={moment} />
+        <MonthStrip today={date} />
+      </OnceOpen>
     </TabScreen>
   );
 }

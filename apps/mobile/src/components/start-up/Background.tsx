@@ -9,12 +9,20 @@ import { useFollowPosition } from "@/hooks/useFollowPosition";
 import { useToday } from "@/hooks/useMoment";
 import { useSettings } from "@/hooks/useSettings";
 import { dayPlanQuery } from "@/lib/db/day-plan";
+import { askToKeepUserFile } from "@/lib/device/user-file";
 
 /** Long enough for the first screen to paint. */
 const DELAY_MS = 250;
 
 function FollowPosition() {
   useFollowPosition();
+  return null;
+}
+
+function KeepUserFile() {
+  useEffect(() => {
+    askToKeepUserFile().catch(console.warn);
+  }, []);
   return null;
 }
 
@@ -42,7 +50,7 @@ export function Background() {
     Toaster,
     JournalHousekeeping,
     WidgetSync,
-    ...(onboarded && { FollowPosition, ReminderKeeper }),
+    ...(onboarded && { FollowPosition, KeepUserFile, ReminderKeeper }),
   };
   return Object.entries(tasks).map(([name, Task]) => (
     <ErrorBoundary fallback={null} key={name}>

@@ -19,3 +19,9 @@ export async function setUserFileAside(): Promise<void> {
     })
   );
 }
+
+/** A phone can simply open the file again. */
+export const prepareAnotherTry = (): Promise<void> => Promise.resolve();
+
+/** A phone never clears an app's documents. */
+export const askToKeepUserFile = (): Promise<unknown> => Promise.resolve();

@@ -27,3 +27,13 @@ export function setUserFileAside(): Promise<void> {
   localStorage.setItem(NAME_KEY, `user-${now().getTime()}.db`);
   return Promise.resolve();
 }
+
+/** A worker that has failed to open its store stays broken until the page is loaded again. */
+export function prepareAnotherTry(): Promise<void> {
+  location.reload();
+  return new Promise(() => undefined);
+}
+
+/** Unless it is asked, a browser that is short of space may clear the file. */
+export const askToKeepUserFile = (): Promise<unknown> =>
+  navigator.storage.persist();

@@ -7,10 +7,14 @@ import {
   type Storage,
 } from "@devotional/storage";
 import { atom } from "jotai";
+import { atomWithLazy } from "jotai/utils";
+import { recallSettings } from "@/lib/device/last-settings";
 import { todayAtom, utcOffsetAtom } from "./moment";
 
 export const storageAtom = atom<Storage | null>(null);
-export const settingsAtom = atom<Settings>(DEFAULT_SETTINGS);
+export const settingsAtom = atomWithLazy<Settings>(
+  () => recallSettings() ?? DEFAULT_SETTINGS
+);
 export const logsAtom = atom<Completion[]>([]);
 
 export const streakAtom = atom(

@@ -1,0 +1,104 @@
+import { expect, type Page } from "@playwright/test";
+import { button, onboard, todaysPassage } from "./support/steps";
+import { test } from "./support/test";
+
+const UNREADABLE = "Your saved data would not open";
+const DAMAGE = "This is no database.";
+
+/** A page of the app's origin on which the app does not run. */
+const leaveApp = (page: Page) => page.goto("/sqlite/worker.mjs");
+
+/** Overwrites the start of each stored database if asked, and lists how each starts. */
+async function storedFiles(page: Page, overwrite?: string) {
+  let starts: string[] = [];
+  // The closed page's worker holds the files for a moment longer.
+  await expect(async () => {
+    starts = await page.evaluate(async (text) => {
+      // expo-sqlite puts a header of its own before each file.
+      const position = 4096;
+      const root = await navigator.storage.getDirectory();
+      const found: string[] = [];
+      for await (const handle of (
+        await root.getDirectoryHandle("expo-sqlite")
+      ).values()) {
+        if (text && (await handle.getFile()).size > position) {
+          const file = await handle.createWritable({ keepExistingData: true });
+          await file.write({ type: "write", position, data: text });
+          await file.close();
+        }
+        const file = await handle.getFile();
+        found.push(await file.slice(position, position + 20).text());
+      }
+      return found;
+    }, overwrite);
+  }).toPass();
+  return starts;
+}
+
+test("a damaged database is explained and kept, and can be set aside", async ({
+  page,
+}) => {
+  await onboard(page);
+  await leaveApp(page);
+  await storedFiles(page, DAMAGE);
+
+  await page.goto("/");
+  await expect(page.getByText(UNREADABLE)).toBeVisible();
+  const reloaded = page.waitForEvent("load");
+  await button(page, "Try again").click();
+  await reloaded;
+  await button(page, /^Set it aside/).click();
+  await button(page, "Set aside").click();
+  await expect(page.getByText("Works offline")).toBeVisible();
+
+  await onboard(page);
+  await leaveApp(page);
+  expect(await storedFiles(page)).toContain(DAMAGE);
+});
+
+test("Today shows without the library, and a devotion opens once it is back", async ({
+  page,
+  context,
+}) => {
+  const library = /library\.[^/]*db$/;
+  await context.route(library, (route) => route.fulfill({ body: "cut short" }));
+  await onboard(page);
+  await button(page, /^Morning,/).click();
+  await expect(page.getByText(/^Could not open/)).toBeVisible();
+
+  await context.unroute(library);
+  await button(page, "Try again").click();
+  await expect(button(page, "Mark complete")).toBeVisible();
+});
+
+test("the database overrules the browser's copy of the settings", async ({
+  page,
+}) => {
+  await onboard(page, { city: "London" });
+  await leaveApp(page);
+  await page.evaluate(() =>
+    localStorage.setItem("last-settings", '{"onboarded":true,"theme":"dark"}')
+  );
+  await page.goto("/");
+  await expect(button(page, /^Morning,/)).toBeVisible();
+  await expect(page.locator("html")).toHaveClass("light");
+  await expect(page.getByText("Times are shown for Ṭihrán")).toBeHidden();
+});
+
+test("before the database opens, Today has its passage in the chosen theme and no streak", async ({
+  page,
+  context,
+}) => {
+  await onboard(page);
+  const passage = await todaysPassage(page).textContent();
+  await button(page, "Settings").click();
+  await page.getByRole("radio", { name: "Dark" }).click();
+  await expect(page.locator("html")).toHaveClass("dark");
+
+  await context.route(/wa-sqlite.*wasm$/, () => undefined);
+  await page.goto("/");
+  await expect(todaysPassage(page)).toHaveText(String(passage));
+  await expect(page.locator("html")).toHaveClass("dark");
+  await expect(page.getByLabel(/^Streak/)).toBeHidden();
+  await expect(button(page, /^Morning,/)).toBeHidden();
+});
