@@ -75,6 +75,11 @@ describe.skipIf(!hasFullSources)(
       ).toEqual([]);
     });
 
+    it("gives ids that can be typed", () => {
+      const ids = full.books.flatMap((book) => book.sections).map((s) => s.id);
+      expect(ids.filter((id) => /[^a-z0-9._-]/.test(id))).toEqual([]);
+    });
+
     it("gives every section a title, a citation and some text", () => {
       const lacking = full.books
         .flatMap((book) => book.sections)

@@ -3,8 +3,8 @@ import type { HeadRole, PrintedSection, Role } from "./facts";
 import type { Line } from "./lines";
 
 const HEAD_ROLES: Role[] = ["part", "group", "number", "title", "subtitle"];
-/** "– 12 –" and "- Chapter IV -" dress their numbers. */
-const NUMBER_DRESS = /^[–\-\s]+(?:Chapter\s+)?|[–\-\s]+$/g;
+/** "– 12 –" and "- Chapter IV -" dress their numbers, some with an unseen word joiner. */
+const NUMBER_DRESS = /^[–\-\s]+(?:Chapter\s+)?|[–\-\s\u2060]+$/g;
 
 export type Cue = Omit<Line, "element">;
 
