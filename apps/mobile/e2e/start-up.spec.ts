@@ -92,7 +92,7 @@ test("before the database opens, Today has its passage in the chosen theme and n
   await onboard(page);
   const passage = await todaysPassage(page).textContent();
   await button(page, "Settings").click();
-  await page.getByRole("radio", { name: "Dark" }).click();
+  await page.getByRole("combobox", { name: "Theme" }).selectOption("dark");
   await expect(page.locator("html")).toHaveClass("dark");
 
   await context.route(/wa-sqlite.*wasm$/, () => undefined);

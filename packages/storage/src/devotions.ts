@@ -1,7 +1,6 @@
 import { eq, sql } from "drizzle-orm";
 import { devotionLog } from "./schema";
 import type { Storage } from "./storage";
-import type { Occasion } from "./vocabulary";
 
 export type DevotionLog = typeof devotionLog.$inferSelect;
 export type DevotionDay = Omit<DevotionLog, "id" | "completedAt">;
@@ -26,21 +25,22 @@ export async function completeDevotion(
   return inserted.length > 0 ? "completed" : "already-completed";
 }
 
-/** Every log, as one JSON value: the bridge to SQLite is slow for each row. */
+/** Every log, read as one list a column: the bridge to SQLite is slow for each row. */
 export async function listDevotionDays(
   storage: Storage
 ): Promise<DevotionDay[]> {
   const { localDate, occasion, utcOffsetMinutes } = devotionLog;
-  const [json] = await storage.read((db) =>
-    db.get<[string]>(
-      sql`select json_group_array(json_array(${localDate}, ${occasion}, ${utcOffsetMinutes})) from ${devotionLog}`
+  const [dates, mornings, offsets] = await storage.read((db) =>
+    db.get<[string, string, string]>(
+      sql`select json_group_array(${localDate}), json_group_array(${occasion} = 'morning'), json_group_array(${utcOffsetMinutes}) from ${devotionLog}`
     )
   );
-  const rows: [string, Occasion, number][] = JSON.parse(json);
-  return rows.map((row) => ({
-    localDate: row[0],
-    occasion: row[1],
-    utcOffsetMinutes: row[2],
+  const isMorning: number[] = JSON.parse(mornings);
+  const offset: number[] = JSON.parse(offsets);
+  return (JSON.parse(dates) as string[]).map((date, row) => ({
+    localDate: date,
+    occasion: isMorning[row] ? "morning" : "evening",
+    utcOffsetMinutes: offset[row] ?? 0,
   }));
 }
 

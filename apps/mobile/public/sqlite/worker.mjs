@@ -43,6 +43,8 @@ async function open() {
 }
 
 const opening = open();
+// A failure is reported in the answer to each query.
+opening.catch(() => undefined);
 
 addEventListener("message", async ({ data: { id, sql, params } }) => {
   try {
