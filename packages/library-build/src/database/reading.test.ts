@@ -5,6 +5,7 @@ import {
   readEdition,
   readSection,
   sectionIdOf,
+  shortTitleOf,
 } from "@devotional/library";
 import { describe, expect, it } from "vitest";
 import { loadCorpus } from "../sources/load-corpus";
@@ -32,6 +33,12 @@ describe("reading the starter edition", () => {
     expect((await readSection(starter, "gleanings.166")).next).toBeNull();
   });
 
+  it("gives a book the short name of its citations", async () => {
+    expect(shortTitleOf(await readSection(starter, "gleanings.5"))).toBe(
+      "Gleanings"
+    );
+  });
+
   it("says what it lacks", async () => {
     expect(await readSection(starter, "gleanings.18")).toBeNull();
     expect(await readContents(starter, "iqan")).toBeNull();
@@ -54,6 +61,7 @@ describe.skipIf(!hasFullSources)("reading the full edition", () => {
     }
     for (const message of (await readContents(db, "messages")).sections) {
       expect(message.part).toBe(message.id.slice(9, 13));
+      expect(message.openingWords).toBeNull();
     }
   }, 120_000);
 });

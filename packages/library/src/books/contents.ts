@@ -6,7 +6,7 @@ export interface ContentsEntry {
   author: string;
   firstParagraphId: string;
   id: string;
-  /** Given for every prayer, and wherever the title is only a number. */
+  /** Given for every prayer, and wherever a number is all there is to go by. */
   openingWords: string | null;
   /** A part of a book, a category of prayers or a year of messages. */
   part: string | null;
@@ -49,7 +49,8 @@ export async function readContents(
         sections: sections.map((section) => ({
           ...section,
           openingWords:
-            bookId === PRAYER_BOOK || NUMBERED.test(section.title)
+            bookId === PRAYER_BOOK ||
+            (!section.subtitle && NUMBERED.test(section.title))
               ? openingWordsOf(section.openingWords)
               : null,
         })),

@@ -87,3 +87,7 @@ export const citationOf = (
   { kind }: Paragraph
 ): string =>
   kind === "text" || kind === "verse" ? `${author}, ${citation}` : citation;
+
+/** The book's name as its citations give it: "Gleanings", or "Message of 4 January 2026". */
+export const shortTitleOf = ({ citation }: Pick<Section, "citation">): string =>
+  citation.split(",", 1).join("");

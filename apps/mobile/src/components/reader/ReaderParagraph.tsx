@@ -69,15 +69,12 @@ export const ReaderParagraph = memo(function Row({
   ];
   return (
     <View
-      className={cn(
-        "min-h-12 py-2 pr-8 pl-6",
-        isPointedOut && "bg-action-wash"
-      )}
+      className="min-h-12 py-2 pr-8 pl-6"
       testID={`paragraph-${id}`}
       {...(isPointedOut && { "aria-current": "location" })}
     >
       {isPointedOut ? (
-        <View className="absolute inset-y-0 left-0 w-1 bg-action" />
+        <View className="absolute inset-y-3 left-2 w-1 rounded-full bg-action" />
       ) : null}
       {/* Not a control: the text is read as text, and the dots do the same job. */}
       <Pressable

@@ -10,7 +10,9 @@ export function SectionHeader({ section }: { section: Section }) {
   const { part, title, subtitle } = section;
   return (
     <View className="gap-1 px-6 pt-3 pb-2">
-      {part ? <Text variant="label">{part}</Text> : null}
+      {part && !title.startsWith(part) ? (
+        <Text variant="label">{part}</Text>
+      ) : null}
       <Text level={2} variant="title">
         {title}
       </Text>
@@ -53,12 +55,17 @@ export function SectionFooter({
   section,
   onTurn,
 }: { section: Section } & Pick<StepProps, "onTurn">) {
+  const last = section.paragraphs.at(-1);
+  const isSigned =
+    last?.kind === "attribution" && last.text.includes(section.author);
   return (
     <View className="gap-6 px-6 pt-3 pb-6">
       <View>
-        <Text className="font-medium" tone="ink" variant="caption">
-          {section.author}
-        </Text>
+        {isSigned ? null : (
+          <Text className="font-medium" tone="ink" variant="caption">
+            {section.author}
+          </Text>
+        )}
         <Text variant="caption">{section.citation}</Text>
       </View>
       <View className="flex-row flex-wrap gap-3">
