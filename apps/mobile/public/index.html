@@ -33,6 +33,12 @@
     #root {
       display: flex;
     }
+    /* A covered screen keeps its size. Without one, its list measures every row
+       as empty, draws them all and loses its place. */
+    #root div[aria-hidden="true"][style*="display: none"] {
+      display: flex !important;
+      visibility: hidden;
+    }
     </style>
   </head>
   <body>
