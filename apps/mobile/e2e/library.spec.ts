@@ -3,8 +3,6 @@ import { button, onboard, openTab, todaysPassage } from "./support/steps";
 import { test } from "./support/test";
 
 const NOTE = `<b>Bold</b> "double" 'single' 100% _ \\`;
-/** Longer than the Reader waits for scrolling to rest. */
-const REST_MS = 700;
 
 const field = (page: Page) =>
   page.getByRole("searchbox", { name: "Search the library" });
@@ -23,20 +21,16 @@ async function search(page: Page, typed: string) {
 }
 
 /** The list recycles its rows, so their order on screen is not the document's. */
-async function topHits(page: Page) {
-  await hits(page).first().waitFor();
-  return await hits(page).evaluateAll((rows) =>
+async function topHits(page: Page, count = 3) {
+  await hits(page)
+    .nth(count - 1)
+    .waitFor();
+  const all = await hits(page).evaluateAll((rows) =>
     rows
       .sort((a, b) => a.getBoundingClientRect().y - b.getBoundingClientRect().y)
-      .slice(0, 3)
       .map((row) => row.textContent)
   );
-}
-
-async function scrollOn(page: Page, distance: number) {
-  await page.mouse.move(200, 400);
-  await page.mouse.wheel(0, distance);
-  await page.waitForTimeout(REST_MS);
+  return all.slice(0, count);
 }
 
 test.beforeEach(async ({ page }) => {
@@ -69,7 +63,10 @@ test("a long-press highlight shows in the Reader and the filter after a reload",
   await filter(page, "Books");
   await button(page, "The Hidden Words").click();
   await button(page, /^Arabic 1\D/).click();
-  await paragraph(page, "hidden-words.arabic-1.1").click({ delay: 800 });
+  await paragraph(page, "hidden-words.arabic-1.1").hover();
+  await page.mouse.down();
+  await sheet(page).waitFor();
+  await page.mouse.up();
   await button(page, "Highlight yellow").click();
   await expect(page.getByTestId("highlight-yellow")).toBeVisible();
 
@@ -130,7 +127,9 @@ test("a remembered line, typed key by key, finds Arabic Hidden Word 1 first", as
       .getByText(/first counsel$/i)
       .first()
   ).toBeVisible();
-  expect((await topHits(page))[0]).toMatch(/^The Hidden Words · Arabic 1\D/);
+  await expect
+    .poll(async () => (await topHits(page, 1))[0])
+    .toMatch(/^The Hidden Words · Arabic 1\D/);
   await expect(field(page)).toBeFocused();
 });
 
@@ -158,8 +157,11 @@ test("a note survives closing the sheet, is shown as typed, and asks before it g
   await sheet(page).waitFor();
   await page.keyboard.press("Escape");
   await expect(sheet(page)).toHaveCount(0);
+  // The next section's marks are read only after the draft is written.
+  await button(page, /^Next section/).click();
+  await button(page, "Previous section: V").waitFor();
 
-  await page.reload();
+  await page.goto("/read?paragraphId=gleanings.5.1");
   await button(page, /not yet saved/).click();
   await expect(page.getByRole("textbox", { name: "Your note" })).toHaveValue(
     NOTE
@@ -196,43 +198,6 @@ test("the backdrop closes the sheet, and a bookmark leads back to its paragraph"
     "data-testid",
     "paragraph-gleanings.5.2"
   );
-});
-
-test("a visit keeps the saved place until the user reads on", async ({
-  page,
-}) => {
-  const resume = async () => {
-    await page.goto("/library/gleanings");
-    return button(page, /^Continue reading/);
-  };
-  await button(page, /^Gleanings/).click();
-  await page.getByText("II", { exact: true }).click();
-  await button(page, "Next section: III").click();
-  await button(page, "Previous section: II").waitFor();
-  await button(page, "Back").click();
-  await expect(button(page, /^Continue reading/)).toHaveText(
-    "Continue readingIII"
-  );
-  await expect(await resume()).toHaveText("Continue readingIII");
-
-  await page.goto("/read?paragraphId=gleanings.14.8");
-  await expect(pointedOut(page)).toBeInViewport();
-  await scrollOn(page, -900);
-  await expect(await resume()).toHaveText("Continue readingIII");
-
-  await page.goto("/read?paragraphId=gleanings.14.8");
-  await expect(pointedOut(page)).toBeInViewport();
-  await page.waitForTimeout(REST_MS);
-  await scrollOn(page, 900);
-  const reached = await page.evaluate(() =>
-    document
-      .elementFromPoint(100, 110)
-      ?.closest("[data-testid^=paragraph-]")
-      ?.getAttribute("data-testid")
-  );
-  await (await resume()).getByText("XIV").click();
-  await expect(page.getByTestId(String(reached))).toBeInViewport();
-  await expect(paragraph(page, "gleanings.14.8")).not.toBeInViewport();
 });
 
 test("the day's citation opens the Reader at its paragraph", async ({

@@ -20,8 +20,13 @@ export type StackParams = {
   Qiblih: undefined;
   ObligatoryPrayers: undefined;
   Book: { bookId: string };
-  /** `isReading` is unset on a visit to a cited place or a search result. */
-  Reader: { paragraphId: string; search?: string; isReading?: boolean };
+  /** `isReading` is unset on a visit to a cited place or a search result. `place` is where reading has got to. */
+  Reader: {
+    paragraphId: string;
+    search?: string;
+    isReading?: boolean;
+    place?: string;
+  };
   Day: { date: CivilDate };
   Print: { year: number };
   Course: { courseId: string };

@@ -1,4 +1,4 @@
-import { sectionIdOf } from "@devotional/library";
+import { sectionIdOf, shortTitleOf } from "@devotional/library";
 import { View } from "react-native";
 import { NotInEdition } from "@/components/library/NotInEdition";
 import { SectionView } from "@/components/reader/SectionView";
@@ -17,6 +17,7 @@ export function ReaderScreen({ route, navigation }: ScreenProps<"Reader">) {
     paragraphId = "",
     search = "",
     isReading = false,
+    place,
   } = route.params ?? {};
   const section = useSection(sectionIdOf(paragraphId));
   const marks = useSectionMarks(sectionIdOf(paragraphId));
@@ -44,14 +45,17 @@ export function ReaderScreen({ route, navigation }: ScreenProps<"Reader">) {
         isReading={isReading}
         key={paragraphId}
         marks={marks.data}
+        onPlace={(id) => navigation.setParams({ place: id })}
         onTurn={(id) =>
           navigation.setParams({
             paragraphId: id,
             search: undefined,
+            place: undefined,
             isReading: true,
           })
         }
         paragraphId={paragraphId}
+        place={place}
         search={search}
         section={section.data}
       />
@@ -64,7 +68,7 @@ export function ReaderScreen({ route, navigation }: ScreenProps<"Reader">) {
     <Page>
       <TopBar
         actions={<TextSizeControl />}
-        title={section.data?.bookTitle ?? "Reader"}
+        title={section.data ? shortTitleOf(section.data) : "Reader"}
       />
       <View className="w-full max-w-page flex-1 self-center">{body()}</View>
     </Page>

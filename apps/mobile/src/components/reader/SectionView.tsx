@@ -7,7 +7,7 @@ import {
 import { matchDepth, parseQuery } from "@devotional/library/search";
 import type { ParagraphMarks } from "@devotional/storage";
 import { FlashList } from "@shopify/flash-list";
-import { useCallback, useMemo } from "react";
+import { useCallback, useMemo, useState } from "react";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useMarksSheet } from "@/components/marks/useMarksSheet";
 import { ReaderParagraph } from "./ReaderParagraph";
@@ -17,8 +17,11 @@ import { usePlaceKeeping } from "./usePlaceKeeping";
 interface Props {
   isReading: boolean;
   marks: Record<string, ParagraphMarks>;
+  onPlace: (paragraphId: string) => void;
   onTurn: (paragraphId: string) => void;
   paragraphId: string;
+  /** Where reading has got to. A reloaded page opens there instead. */
+  place?: string;
   search: string;
   section: Section;
 }
@@ -27,12 +30,16 @@ const idOf = ({ id }: SectionParagraph) => id;
 
 export function SectionView({
   section,
-  paragraphId,
-  search,
-  isReading,
   marks,
   onTurn,
+  onPlace,
+  place,
+  ...opening
 }: Props) {
+  const [resumedAt] = useState(place);
+  const { paragraphId, search, isReading } = resumedAt
+    ? { paragraphId: resumedAt, search: "", isReading: true }
+    : opening;
   const { paragraphs } = section;
   const { bottom } = useSafeAreaInsets();
   const { open, sheet } = useMarksSheet();
@@ -45,7 +52,7 @@ export function SectionView({
     const depth = found ? matchDepth(paragraphs[index]?.text ?? "", found) : 0;
     return { query: found, landing: { index, depth, isReading } };
   }, [search, paragraphs, paragraphId, isReading]);
-  const placeKeeping = usePlaceKeeping(section, landing);
+  const placeKeeping = usePlaceKeeping({ section, landing, onPlace });
 
   const onMark = useCallback(
     (paragraph: SectionParagraph, view?: "note") =>

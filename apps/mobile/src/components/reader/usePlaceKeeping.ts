@@ -8,6 +8,7 @@ import type { FlashListRef } from "@shopify/flash-list";
 import { useEffect, useRef } from "react";
 import type { NativeScrollEvent, NativeSyntheticEvent } from "react-native";
 import { useSaveReadingPosition } from "@/hooks/useReadingPosition";
+import { useLineHolding } from "./useLineHolding";
 
 /** FlashList goes on correcting its opening offset for 100 ms after it loads. */
 const SETTLE_MS = 150;
@@ -23,7 +24,7 @@ export interface Landing {
 
 /** A save that waits for the scrolling to rest. */
 interface Resting {
-  keep: () => void;
+  keep: () => string | null;
   timer: ReturnType<typeof setTimeout>;
 }
 
@@ -38,9 +39,18 @@ function landingOf(list: List, { index, depth }: Landing) {
 }
 
 /** Props for the Reader's list, which bring the match into view and save the place as it scrolls. */
-export function usePlaceKeeping(section: Section, landing: Landing) {
+export function usePlaceKeeping({
+  section,
+  landing,
+  onPlace,
+}: {
+  section: Section;
+  landing: Landing;
+  onPlace: (paragraphId: string) => void;
+}) {
   const { bookId, paragraphs } = section;
   const ref = useRef<List>(null);
+  const holding = useLineHolding(ref);
   const save = useSaveReadingPosition(bookId);
   const savedIndex = useRef(landing.isReading ? landing.index : null);
   const resting = useRef<Resting | null>(null);
@@ -62,10 +72,12 @@ export function usePlaceKeeping(section: Section, landing: Landing) {
     []
   );
 
+  /** Gives the paragraph that it saved, if the place has moved. */
   const keepPlace = (list: List, viewport: Viewport) => {
     resting.current = null;
     const index = placeInView({
-      viewport,
+      // The text may have reflowed since the scroll.
+      viewport: { ...viewport, top: holding.topOfLine() ?? viewport.top },
       bottoms: paragraphs.map((_, i) => {
         const layout = list.getLayout(i);
         return layout ? layout.y + layout.height : 0;
@@ -75,15 +87,18 @@ export function usePlaceKeeping(section: Section, landing: Landing) {
     });
     const paragraph =
       index !== null && index !== savedIndex.current && paragraphs[index];
-    if (paragraph) {
-      savedIndex.current = index;
-      save(paragraph.id);
+    if (!paragraph) {
+      return null;
     }
+    savedIndex.current = index;
+    save(paragraph.id);
+    return paragraph.id;
   };
 
   return {
     ref,
     initialScrollIndex: landing.index > 0 ? landing.index : undefined,
+    onCommitLayoutEffect: holding.realign,
     onLoad: () => {
       setTimeout(() => {
         const { isDeep, top = 0 } = ref.current
@@ -100,7 +115,7 @@ export function usePlaceKeeping(section: Section, landing: Landing) {
     },
     onScroll: ({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) => {
       const list = ref.current;
-      if (list) {
+      if (list && !holding.isHolding()) {
         clearTimeout(resting.current?.timer);
         const { contentOffset, contentSize, layoutMeasurement } = nativeEvent;
         const viewport = {
@@ -111,7 +126,14 @@ export function usePlaceKeeping(section: Section, landing: Landing) {
             contentSize.height - 1,
         };
         const keep = () => keepPlace(list, viewport);
-        resting.current = { keep, timer: setTimeout(keep, REST_MS) };
+        const timer = setTimeout(() => {
+          const place = keep();
+          if (place) {
+            onPlace(place);
+          }
+        }, REST_MS);
+        resting.current = { keep, timer };
+        holding.follow(viewport.top);
       }
     },
   };

@@ -1,0 +1,132 @@
+import { expect, type Page } from "@playwright/test";
+import { button, onboard, openTab } from "./support/steps";
+import { test } from "./support/test";
+
+const PLACE_IN_ADDRESS = /place=/;
+const continueReading = (page: Page) => button(page, /^Continue reading/);
+const pointedOut = (page: Page) => page.locator("[aria-current=location]");
+
+/** Runs the timers by which the list settles and the Reader saves its place. */
+const settle = (page: Page) => page.clock.runFor(1000);
+
+/** The start of the paragraph or row just under the bar, and how far down it that is. */
+const topLine = (page: Page) =>
+  page.evaluate(() => {
+    const Y = 110;
+    const row = document
+      .elementFromPoint(100, Y)
+      ?.closest("[data-testid^=paragraph-], [role=button]");
+    const { top = 0, height = 0 } = row?.getBoundingClientRect() ?? {};
+    return { text: row?.textContent?.slice(0, 60), depth: (Y - top) / height };
+  });
+
+/** Scrolls the list in view, and waits until the app has heard of it. */
+async function scrollBy(page: Page, distance: number) {
+  await settle(page);
+  await page.evaluate(async (top) => {
+    let list = document.elementFromPoint(100, 400);
+    while (list && getComputedStyle(list).overflowY !== "auto") {
+      list = list.parentElement;
+    }
+    await new Promise((heard) => {
+      list?.addEventListener("scroll", heard, { once: true });
+      list?.scrollBy({ top });
+    });
+  }, distance);
+  await settle(page);
+}
+
+/** Scrolls until the top line is well inside a row, where a few points either way do not matter. */
+async function scrollIntoRow(page: Page, distance: number) {
+  await scrollBy(page, distance);
+  await expect
+    .poll(
+      async () => {
+        await scrollBy(page, 40);
+        return Math.abs((await topLine(page)).depth - 0.5);
+      },
+      { intervals: [0] }
+    )
+    .toBeLessThan(0.25);
+  return await topLine(page);
+}
+
+async function openGleanings(page: Page) {
+  await openTab(page, "Library");
+  await button(page, /^Gleanings/).click();
+}
+
+test.beforeEach(({ page }) => onboard(page, { at: "2027-01-06T07:00:00Z" }));
+
+test("a visit keeps the saved place until the user reads on", async ({
+  page,
+}) => {
+  await openGleanings(page);
+  await page.getByText("II", { exact: true }).click();
+  await button(page, "Next section: III").click();
+  await button(page, "Previous section: II").waitFor();
+  await button(page, "Back").click();
+  await expect(continueReading(page)).toHaveText("Continue readingIII");
+
+  await page.goto("/read?paragraphId=gleanings.14.8");
+  await expect(pointedOut(page)).toBeInViewport();
+  await scrollBy(page, -900);
+  await button(page, "Back").click();
+  await openGleanings(page);
+  await expect(continueReading(page)).toHaveText("Continue readingIII");
+
+  await page.goto("/read?paragraphId=gleanings.14.8");
+  await expect(pointedOut(page)).toBeInViewport();
+  const { text } = await scrollIntoRow(page, 900);
+  await button(page, "Back").click();
+  await openGleanings(page);
+  await continueReading(page).getByText("XIV").click();
+  await expect.poll(() => topLine(page)).toMatchObject({ text });
+});
+
+test("the place holds through new text sizes, a turned screen and a reload", async ({
+  page,
+}) => {
+  await page.goto("/read?paragraphId=gleanings.14.1&isReading=true");
+  await button(page, "Mark paragraph 1").waitFor();
+  const { text, depth } = await scrollIntoRow(page, 4000);
+  const paragraph = page.getByText(String(text));
+  const expectHeldAfter = async (change: () => Promise<void>) => {
+    const before = await paragraph.boundingBox();
+    await change();
+    await expect
+      .poll(async () => (await paragraph.boundingBox())?.height)
+      .not.toBe(before?.height);
+    await settle(page);
+    await expect
+      .poll(() => topLine(page))
+      .toEqual({ text, depth: expect.closeTo(depth, 0.4) });
+  };
+
+  for (const name of ["Larger text", "Larger text", "Smaller text"]) {
+    await expectHeldAfter(() => button(page, name).click());
+  }
+  await expectHeldAfter(() =>
+    page.setViewportSize({ width: 560, height: 390 })
+  );
+
+  await expect(page).toHaveURL(PLACE_IN_ADDRESS);
+  await page.reload();
+  await expect.poll(() => topLine(page)).toMatchObject({ text });
+});
+
+test("contents are where they were left, after going back from the Reader", async ({
+  page,
+}) => {
+  await openGleanings(page);
+  await page.getByText("II", { exact: true }).click();
+  await button(page, "Back").click();
+  await continueReading(page).waitFor();
+  const left = await scrollIntoRow(page, 6000);
+  await page.mouse.click(100, 110);
+  await button(page, "Mark paragraph 1").waitFor();
+  await settle(page);
+  await button(page, "Back").click();
+  await settle(page);
+  await expect.poll(() => topLine(page)).toEqual(left);
+});
