@@ -72,6 +72,16 @@ test("acceptance 5: five Intercalary Days, with no Feast, sit before Loftiness",
   await expect(button(page, /^Sharaf 7, .*today$/)).toBeVisible();
 });
 
+test("the Fast, chosen from the list far below, brings its grid into view", async ({
+  page,
+}) => {
+  await openCalendar(page);
+  await button(page, /^The Fast/).evaluate((row) => row.scrollIntoView());
+  await expect(button(page, "Next month")).not.toBeInViewport();
+  await button(page, /^The Fast/).click();
+  await expect(heading(page, /Loftiness/)).toBeInViewport();
+});
+
 test.describe("in Chicago", () => {
   test.use({ timezoneId: "America/Chicago" });
 

@@ -47,3 +47,16 @@ export async function smallTargets(page: Page): Promise<string[]> {
     .filter(({ width, height }) => Math.round(Math.min(width, height)) < TARGET)
     .map(({ name, width, height }) => `${name} is ${width} by ${height}`);
 }
+
+/** Focus can scroll a box that the user cannot scroll back. */
+export const slippedBoxes = (page: Page): Promise<string[]> =>
+  page.evaluate(() =>
+    [...document.querySelectorAll("div")]
+      .filter(
+        (box) =>
+          box.scrollTop > 0 && getComputedStyle(box).overflowY === "hidden"
+      )
+      .map(
+        (box) => `the box around ${box.textContent?.slice(0, 40)} has slipped`
+      )
+  );

@@ -3,7 +3,7 @@ import { button, openTab } from "../support/steps";
 
 /** In the Fast and on the eve of Naw-Rúz, when Today has most to say. */
 const CROWDED_DAY = "2027-03-20T07:00:00Z";
-const STEP_MS = 60_000;
+const STEP_MS = 45_000;
 const OWN_WORDS = "A walk by the river before anyone else was up. ".repeat(8);
 
 type Look = (where: string) => Promise<void>;
@@ -40,9 +40,6 @@ const today: Leg = async (page, look) => {
   await look("devotion");
   await button(page, "Mark complete").click();
   await page.getByText(/^Completed at/).waitFor();
-  await page
-    .getByText("Morning devotion complete")
-    .waitFor({ state: "hidden" });
   await look("finished devotion");
   await button(page, "Back to Today").click();
 };
@@ -55,7 +52,14 @@ const settings: Leg = async (page, look) => {
     .first()
     .click();
   await arriveAt(page, "Settings");
-  await look("Settings");
+  const download = page.waitForEvent("download");
+  await button(page, /^Make a backup/).click();
+  const backup = await (await download).path();
+  const chooser = page.waitForEvent("filechooser");
+  await button(page, /^Restore from a backup/).click();
+  await (await chooser).setFiles(backup);
+  await button(page, "Restore").waitFor();
+  await look("Settings, with a backup to restore");
   await button(page, /^About/).click();
   await arriveAt(page, "Credits");
   await look("About");
@@ -154,41 +158,35 @@ const library: Leg = async (page, look) => {
   await look("search");
 };
 
-/** Visits every screen as a newcomer would, and collects what `inspect` finds on each. */
+const LEGS = [
+  onboarding,
+  today,
+  settings,
+  qiblih,
+  calendar,
+  study,
+  journal,
+  library,
+];
+
+/** Visits every screen as a newcomer would, and fails for each on which `inspect` finds something. */
 export async function tour(page: Page, inspect: () => Promise<string[]>) {
-  const found: string[] = [];
   const look: Look = async (where) => {
     await page.getByRole("heading").first().waitFor();
     await expect(
       page.getByRole("progressbar", { name: "Loading", exact: true })
     ).toHaveCount(0);
     await page.evaluate(() => document.fonts.ready);
-    // A list measures its rows after it first draws them, so only a fault that stays counts.
-    let faults: string[] = [];
-    await expect(async () => {
-      faults = await inspect();
-      expect(faults).toEqual([]);
-    })
-      .toPass({ timeout: 5000 })
-      .catch(async () => {
-        faults = await inspect();
-      });
-    found.push(...faults.map((fault) => `${where}: ${fault}`));
+    // Lists settle and toasts pass, so only a fault that stays counts.
+    await expect
+      .configure({ soft: true })
+      .poll(inspect, { message: where, timeout: STEP_MS })
+      .toEqual([]);
   };
   page.setDefaultTimeout(STEP_MS);
   await page.emulateMedia({ reducedMotion: "reduce" });
   await page.clock.install({ time: new Date(CROWDED_DAY) });
-  for (const leg of [
-    onboarding,
-    today,
-    settings,
-    qiblih,
-    calendar,
-    study,
-    journal,
-    library,
-  ]) {
+  for (const leg of LEGS) {
     await leg(page, look);
   }
-  return found;
 }

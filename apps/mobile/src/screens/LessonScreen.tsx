@@ -22,7 +22,7 @@ export function LessonScreen({ route: { params } }: ScreenProps<"Lesson">) {
   return (
     <Screen
       actions={hasScripture ? <TextSizeControl /> : null}
-      className="gap-6 px-6 pt-4 pb-10"
+      className="gap-6 px-6 pt-4"
       // A link may change the lesson in place; the new one starts at its top.
       key={lessonId}
       title={

@@ -111,8 +111,8 @@ describe("the times of a day", () => {
   it("follow the clock under Tromsø's midnight sun", () => {
     const place = { lat: 69.6489, lon: 18.9551, zone: "Europe/Oslo" };
     expect(linesOf("2027-06-23", place)).toEqual([
-      "Day begins 18:00 No sunrise/sunset",
-      "Day ends 18:00 No sunrise/sunset",
+      "Day begins 18:00 No sunrise/sunset, Tuesday 22 June",
+      "Day ends 18:00 No sunrise/sunset, Wednesday 23 June",
     ]);
   });
 
@@ -125,8 +125,8 @@ describe("the times of a day", () => {
     expect(
       linesOf("2027-03-02", { lat: 89.5, lon: 0, zone: "UTC" }).slice(1)
     ).toEqual([
-      "Fast begins 06:00 No sunrise/sunset",
-      "Fast ends 18:00 No sunrise/sunset",
+      "Fast begins 06:00 No sunrise/sunset, Tuesday 2 March",
+      "Fast ends 18:00 No sunrise/sunset, Tuesday 2 March",
     ]);
   });
 });

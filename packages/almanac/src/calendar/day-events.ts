@@ -11,10 +11,18 @@ export interface DayEvent {
   title: string;
 }
 
-const byTheClock = (title: string, time: string): DayEvent => ({
+const byTheClock = ({
   title,
   time,
-  caption: NO_SUN,
+  date,
+}: {
+  title: string;
+  time: string;
+  date: CivilDate;
+}): DayEvent => ({
+  title,
+  time,
+  caption: `${NO_SUN}, ${formatWithoutYear(date)}`,
   byClock: true,
 });
 
@@ -24,7 +32,7 @@ function sunsetOf(
 ): DayEvent {
   const { sunset } = sunClocks(day);
   if (!sunset) {
-    return byTheClock(title, CLOCK_DAY.ends);
+    return byTheClock({ title, time: CLOCK_DAY.ends, date: day.date });
   }
   // The clock's own date, since a summer sunset can fall after midnight.
   const caption = `Sunset, ${formatWithoutYear(sunset.date)}`;
@@ -47,7 +55,7 @@ export function eventsOf({
   const { begins, ends, byClock } = fastTimes({ date, place });
   const fasting = (title: string, sun: string, time: string) =>
     byClock
-      ? byTheClock(title, time)
+      ? byTheClock({ title, time, date })
       : { title, time, byClock, caption: `${sun}, ${formatWithoutYear(date)}` };
   return [
     dayBegins,

@@ -80,7 +80,7 @@ export function EntryEditor({ initial, saved }: Props) {
           title="Entry"
         />
         <View
-          className="w-full max-w-page flex-1 gap-2 self-center px-4 pt-1"
+          className="w-full max-w-page flex-1 gap-2 self-center px-4 pt-3"
           style={{ paddingBottom: bottom }}
         >
           <EntryHeading

@@ -28,7 +28,7 @@ export function ContentsList({ book }: { book: Contents }) {
       data={sections}
       keyExtractor={({ id }) => id}
       ListHeaderComponent={
-        <View className="gap-3 pt-1 pb-3">
+        <View className="gap-3 pt-4 pb-3">
           <View className="gap-0.5">
             <Text level={2} variant="title">
               {book.title}

@@ -79,7 +79,7 @@ export function PlaceChooser({ locatesAtOnce, onChosen }: Props) {
           <Banner
             accent="dawn"
             icon={Info}
-            message="Choose your city below instead. It works just as well."
+            message="Choose your place below instead. It works just as well."
             title={FAILURES[data.tag]}
           />
         </View>

@@ -10,7 +10,7 @@ import { formatCoordinates, NO_PLACE } from "@/lib/place";
 const MODES = [
   { value: "none", label: "Not set" },
   { value: "device", label: "This device" },
-  { value: "manual", label: "A chosen place" },
+  { value: "manual", label: "Chosen place" },
 ] as const;
 
 export function PlaceSettings() {

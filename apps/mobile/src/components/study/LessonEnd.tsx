@@ -21,7 +21,7 @@ export function LessonEnd({ course, lesson }: Props) {
   if (!lesson.isComplete) {
     // The room beneath is where the way on appears, in sight without scrolling.
     return (
-      <View className="pb-16">
+      <View className="min-h-44">
         <Button
           className="min-h-14 rounded-card"
           label="Mark complete"

@@ -1,5 +1,5 @@
 import { createRoot } from "react-dom/client";
-import { Modal, View } from "react-native";
+import { Modal, ScrollView, View } from "react-native";
 import { Button } from "./button";
 import { Card } from "./card";
 import type { Question } from "./question";
@@ -23,7 +23,10 @@ export const confirm = ({
         onRequestClose={() => answer(false)}
         transparent
       >
-        <View className="flex-1 items-center justify-center bg-scrim p-6">
+        <ScrollView
+          className="bg-scrim"
+          contentContainerClassName="grow items-center justify-center p-6"
+        >
           <Card className="w-full max-w-90 p-5">
             <Text level={1} variant="heading">
               {title}
@@ -42,7 +45,7 @@ export const confirm = ({
               />
             </View>
           </Card>
-        </View>
+        </ScrollView>
       </Modal>
     );
   });

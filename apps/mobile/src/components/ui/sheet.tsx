@@ -69,7 +69,8 @@ export function Sheet({ isOpen, title, onClose, children }: Props) {
         />
         <AboveKeyboard>
           <View
-            className="w-full max-w-page flex-1 self-center"
+            // A browser would scroll the library's hidden overflow to reach a focused control.
+            className="web:*:overflow-clip! w-full max-w-page flex-1 self-center"
             style={[styles.passThrough, { marginTop: top + 16 }]}
           >
             <BottomSheet

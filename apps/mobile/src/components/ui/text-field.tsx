@@ -27,7 +27,7 @@ export function TextField({ label, icon, error, className, ...rest }: Props) {
           aria-label={label}
           className={cn(
             // A line height would push iOS's single-line text off centre.
-            "min-h-12 web:text-ellipsis rounded-control border bg-surface px-3 py-2.5 font-regular text-[1rem] text-ink web:outline-action",
+            "min-h-12 web:resize-none web:text-ellipsis rounded-control border bg-surface px-3 py-2.5 font-regular text-[1rem] text-ink web:outline-action",
             error ? "border-danger" : "border-edge",
             icon && "pl-11",
             className

@@ -26,6 +26,7 @@ export function TimeRow({ value, onChange, ...row }: FieldRowProps<string>) {
   return (
     <View>
       <Row
+        aria-expanded={Platform.OS === "ios" ? isOpen : undefined}
         onPress={() =>
           Platform.OS === "android"
             ? DateTimePickerAndroid.open(picker)

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { FullWindowOverlay } from "react-native-screens";
 import { Toaster as Sonner } from "sonner-native";
 import { useUniwind } from "uniwind";
+import { scaledTextSize } from "@/lib/device/appearance";
 import { useColor } from "@/lib/theme/colors";
 
 /** Clear of the top bar, so that a toast never covers "Close" or "Back". */
@@ -37,6 +38,8 @@ export function Toaster() {
           color: useColor("ink"),
           fontFamily: "Inter_500Medium",
           fontWeight: "normal",
+          fontSize: scaledTextSize(14),
+          lineHeight: scaledTextSize(20),
         },
       }}
     />
