@@ -1,3 +1,2 @@
-export { BrokenReferenceError, parseReference } from "./reference";
 export { resolveReference, textOf } from "./resolve";
-export { countWords, splitSentences } from "./sentences";
+export { countWords } from "./sentences";

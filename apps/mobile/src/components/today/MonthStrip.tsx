@@ -12,14 +12,14 @@ import { logsAtom } from "@/lib/store/user-data";
 const BEADS: Record<PracticeDay["state"], string> = {
   open: "bg-hairline",
   kept: "border border-dawn",
-  full: "bg-dusk",
+  full: "bg-moon",
 };
 
 const Bead = ({ state }: Pick<PracticeDay, "state">) => (
   <View
     className={`h-6 w-2.5 justify-end overflow-hidden rounded-full ${BEADS[state]}`}
   >
-    {state !== "open" && <View className="h-1/2 bg-dawn" />}
+    {state !== "open" && <View className="h-1/2 bg-sun" />}
   </View>
 );
 

@@ -16,7 +16,7 @@ export function slug(text: string) {
     .replace(OUTER_HYPHENS, "");
 }
 
-export function unbracketed(text: string) {
+function unbracketed(text: string) {
   return text.replace(BRACKETS, "");
 }
 
