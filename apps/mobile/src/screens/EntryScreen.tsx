@@ -3,7 +3,8 @@ import { useIsFocused } from "@react-navigation/native";
 import { type ReactNode, useEffect, useState } from "react";
 import { EntryEditor } from "@/components/journal/EntryEditor";
 import { JournalGate } from "@/components/journal/JournalGate";
-import { ErrorState, Loading } from "@/components/ui/query-state";
+import { ReadFailure } from "@/components/journal/ReadFailure";
+import { Loading } from "@/components/ui/query-state";
 import { Screen } from "@/components/ui/screen";
 import { useOpenedEntry } from "@/hooks/journal-queries";
 import { useToday } from "@/hooks/useMoment";
@@ -21,7 +22,7 @@ function OpenedEntry({ id, isAnswer }: { id: string; isAnswer: boolean }) {
   if (!opened.data) {
     return frame(
       opened.isError ? (
-        <ErrorState onRetry={() => opened.refetch()} what="this entry" />
+        <ReadFailure query={opened} what="this entry" />
       ) : (
         <Loading />
       )

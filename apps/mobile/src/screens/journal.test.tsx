@@ -199,7 +199,9 @@ it("names damage that start-up did not meet, and offers a way to restore", async
     .bytes()
     .fill(255, (page - 1) * size, page * size);
   phone.userFile = createTestDriver(globalThis.sqlite, damaged);
-  await launch({ link: "settings" });
+  await launch({ link: "journal" });
+  expect(await screen.findByText(/device is damaged/)).toBeOnTheScreen();
+  await followLink("settings");
   await press(/Make a backup/);
   expect(
     await screen.findByText(

@@ -8,13 +8,14 @@ import { View } from "react-native";
 import { EmptyState } from "@/components/ui/empty-state";
 import { IconButton } from "@/components/ui/icon-button";
 import { Page } from "@/components/ui/page";
-import { ErrorState, Loading } from "@/components/ui/query-state";
+import { Loading } from "@/components/ui/query-state";
 import { TabTopBar } from "@/components/ui/top-bar";
 import { useDrafts, useEntries } from "@/hooks/journal-queries";
 import { useExportJournal } from "@/hooks/useExportJournal";
 import { useTitleOnScroll } from "@/hooks/useTitleOnScroll";
 import { EntryCard } from "./EntryCard";
 import { JournalHeader } from "./JournalHeader";
+import { ReadFailure } from "./ReadFailure";
 
 const PADDING = { paddingHorizontal: 16, paddingTop: 4, paddingBottom: 12 };
 // New entries and new results arrive at the top, and should be seen there.
@@ -98,12 +99,7 @@ export function EntryList() {
           keyExtractor={({ id }) => id}
           ListEmptyComponent={whenEmpty()}
           ListFooterComponent={
-            failed && (
-              <ErrorState
-                onRetry={() => failed.refetch()}
-                what="your entries"
-              />
-            )
+            failed && <ReadFailure query={failed} what="your entries" />
           }
           ListHeaderComponent={
             <JournalHeader
