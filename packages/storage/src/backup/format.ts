@@ -108,6 +108,7 @@ export const backupSchema = z.object({
     })
   ),
   drafts: z.array(draft),
+  noteDrafts: z.array(z.object({ paragraphId: key, body: text })).default([]),
 });
 
 export type Backup = z.output<typeof backupSchema>;

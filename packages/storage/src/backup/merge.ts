@@ -1,5 +1,6 @@
 import type { Settings } from "../settings";
 import type { Backup, Records } from "./format";
+import { mergeNoteDrafts } from "./merge-note-drafts";
 import {
   mergeDrafts,
   mergeEntries,
@@ -67,6 +68,7 @@ export function mergeRecords({
     entries,
     drafts: mergeDrafts([ours, theirs], entries),
     marks: withOwnIds(marks, newId),
+    noteDrafts: mergeNoteDrafts({ ours, theirs, mergedMarks: marks }),
     devotions: unite({
       rows: [...ours.devotions, ...theirs.devotions],
       keyOf: (log) => [log.localDate, log.occasion],

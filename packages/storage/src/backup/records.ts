@@ -5,6 +5,7 @@ import {
   devotionLog,
   journalDraft,
   journalEntry,
+  noteDraft,
   readingPosition,
 } from "../schema";
 import { selectSettings } from "../settings";
@@ -33,6 +34,7 @@ export const selectRecords = async (db: Database): Promise<Records> => ({
     .from(journalEntry)
     .orderBy(journalEntry.localDate, journalEntry.createdAt, journalEntry.id),
   drafts: await db.select().from(journalDraft).orderBy(journalDraft.id),
+  noteDrafts: await db.select().from(noteDraft).orderBy(noteDraft.paragraphId),
 });
 
 /** The text of a backup file. */

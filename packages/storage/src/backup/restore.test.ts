@@ -99,6 +99,13 @@ describe("marks and positions", () => {
     });
   });
 
+  it("bring an unsaved note, unless it has been saved since", async () => {
+    const noteDrafts = [{ paragraphId: "gleanings.5.2", body: "Half" }];
+    expect((await merged({}, { noteDrafts })).noteDrafts).toEqual(noteDrafts);
+    const saved = note("Half, and the rest", LATER);
+    expect((await merged(saved, { noteDrafts })).noteDrafts).toEqual([]);
+  });
+
   it("join two notes on one paragraph, and take the newer colour", async () => {
     const { marks } = await merged(
       { marks: [aMark(), aMark({ kind: "note", noteText: "Ours" })] },
@@ -230,6 +237,7 @@ describe("the preview", () => {
         drafts: 0,
         devotions: 1,
         marks: 1,
+        noteDrafts: 0,
         positions: 0,
         lessons: 0,
       },

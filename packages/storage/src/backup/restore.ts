@@ -12,7 +12,6 @@ import { type Settings, selectSettings, updateSettings } from "../settings";
 import type { Database, Storage } from "../storage";
 import type { Backup, Records } from "./format";
 import { mergeRecords, settingsFrom } from "./merge";
-import { withLinesOf } from "./merge-texts";
 import { selectRecords } from "./records";
 
 /** How many of each kind a restore adds or brings up to date. */
@@ -36,6 +35,7 @@ async function plan(db: Database, backup: Backup, newId: () => string) {
     lessons: changed(ours.lessons, merged.lessons),
     entries: changed(ours.entries, merged.entries),
     drafts: changed(ours.drafts, merged.drafts),
+    noteDrafts: changed(ours.noteDrafts, merged.noteDrafts),
   };
   return { merged, changes, settings: await selectSettings(db) };
 }
@@ -58,28 +58,11 @@ export async function previewRestore(
       drafts: changes.drafts.length,
       devotions: changes.devotions.length,
       marks: changes.marks.length,
+      noteDrafts: changes.noteDrafts.length,
       positions: changes.positions.length,
       lessons: changes.lessons.length,
     },
   };
-}
-
-/** Saving a note's draft replaces the note, so the draft gains what the note does. */
-async function extendNoteDrafts(db: Database, marks: Records["marks"]) {
-  const notes = new Map(
-    marks
-      .filter(({ kind }) => kind === "note")
-      .map((note) => [note.paragraphId, note.noteText])
-  );
-  const drafts = await db.select().from(noteDraft);
-  await putRows(
-    db,
-    noteDraft,
-    drafts.map(({ paragraphId, body }) => ({
-      paragraphId,
-      body: withLinesOf(body, notes.get(paragraphId) ?? ""),
-    }))
-  );
 }
 
 /** Merges a backup in one transaction, and gives the settings as they then stand. */
@@ -100,7 +83,7 @@ export const restoreBackup = (
     const { merged, changes, settings } = await plan(db, backup, storage.newId);
     await putRows(db, devotionLog, changes.devotions);
     await putRows(db, annotation, changes.marks);
-    await extendNoteDrafts(db, changes.marks);
+    await putRows(db, noteDraft, changes.noteDrafts);
     await putRows(db, readingPosition, changes.positions);
     await putRows(db, courseProgress, changes.lessons);
     await putEntries(db, changes.entries);

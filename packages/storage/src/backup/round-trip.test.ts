@@ -83,13 +83,14 @@ const userData = record({
   ),
   entries: rows({ ...writing, createdAt: instant }),
   drafts: rows(writing),
+  noteDrafts: rows({ paragraphId: id, body }, (draft) => draft.paragraphId),
 });
 
-const textsOf = ({ entries, drafts, marks }) => [
+const textsOf = ({ entries, drafts, marks, noteDrafts }) => [
   ...[...entries, ...drafts].map((text) => text.body),
   // Two notes are joined line by line.
-  ...marks.flatMap((mark) =>
-    mark.noteText.split("\n").map((line) => line.trim())
+  ...[...marks, ...noteDrafts].flatMap((note) =>
+    (note.noteText ?? note.body).split("\n").map((line) => line.trim())
   ),
 ];
 

@@ -17,6 +17,7 @@ const NAMES: [Kind, one: string, many: string][] = [
   ["drafts", "draft", "drafts"],
   ["devotions", "completed devotion", "completed devotions"],
   ["marks", "highlight, note or bookmark", "highlights, notes and bookmarks"],
+  ["noteDrafts", "unsaved note", "unsaved notes"],
   ["positions", "place in a book", "places in books"],
   ["lessons", "completed lesson", "completed lessons"],
 ];
