@@ -1,12 +1,12 @@
 import { readDailyQuestion } from "@devotional/library";
-import { listEntries } from "@devotional/storage/journal";
+import { listEntries, prepareSearch } from "@devotional/storage/journal";
 import {
   keepPreviousData,
   useInfiniteQuery,
   useQuery,
 } from "@tanstack/react-query";
 import { useAtomValue } from "jotai";
-import { useId } from "react";
+import { useEffect, useId } from "react";
 import { content } from "@/lib/db/content";
 import { JOURNAL_KEY, journalWriterAtom, LISTS_KEY } from "@/lib/store/journal";
 import { useStorage } from "./useStorage";
@@ -21,7 +21,7 @@ export const useDailyQuestion = (dayIndex: number) =>
 
 export function useEntries(query: string) {
   const storage = useStorage();
-  return useInfiniteQuery({
+  const entries = useInfiniteQuery({
     queryKey: [...LISTS_KEY, "entries", query],
     queryFn: ({ pageParam }) =>
       listEntries(storage, { query, offset: pageParam }),
@@ -30,6 +30,13 @@ export function useEntries(query: string) {
     placeholderData: keepPreviousData,
     gcTime: 0,
   });
+  useEffect(() => {
+    if (entries.isSuccess) {
+      // Only a head start: the search itself reports any failure.
+      prepareSearch(storage).catch(() => undefined);
+    }
+  }, [entries.isSuccess, storage]);
+  return entries;
 }
 
 export function useDrafts() {

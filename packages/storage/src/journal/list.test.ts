@@ -1,9 +1,9 @@
 import initSqlite from "@sqlite.org/sqlite-wasm";
 import fc from "fast-check";
-import { describe, expect, it } from "vitest";
+import { describe, expect, it, vi } from "vitest";
 import { anEntry, openTestStorage, seed } from "../testing";
 import { exportJournal } from "./export";
-import { listEntries } from "./list";
+import { listEntries, prepareSearch } from "./list";
 
 const sqlite = await initSqlite();
 
@@ -16,6 +16,16 @@ const idsFound = async (storage, query) =>
   (await listEntries(storage, { query })).entries.map(({ id }) => id);
 
 describe("search", () => {
+  it("is prepared a little at a time, so that other work can go between", async () => {
+    const storage = await journalOf(
+      Array.from({ length: 600 }, (_, n) => ({ id: `entry-${n}` }))
+    );
+    const read = vi.spyOn(storage, "read");
+    await prepareSearch(storage);
+    // The cache's size, three lots of entries, and a read that finds no more.
+    expect(read).toHaveBeenCalledTimes(5);
+  });
+
   it.each([
     ["Naw‑Rúz at home", "NAW-RUZ"],
     ["reading Bahá’u’lláh", "baha'u'llah"],

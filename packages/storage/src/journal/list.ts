@@ -88,11 +88,23 @@ export async function listEntries(
   };
 }
 
+/** Few enough that a save which is waiting its turn is not held up. */
+const ENTRIES_A_READ = 250;
+
 /** Brings the entries into SQLite's cache, so that the first search is as quick as the rest. */
-export const prepareSearch = (storage: Storage): Promise<void> =>
-  storage.read(async (db) => {
-    await db.run(sql`PRAGMA cache_size = -32000`);
-    await db.run(
-      sql`select sum(length(${journalEntry.searchText})) from ${journalEntry}`
+export async function prepareSearch(storage: Storage): Promise<void> {
+  await storage.read((db) => db.run(sql`PRAGMA cache_size = -32000`));
+  const readAfter = async (rowid: number): Promise<void> => {
+    const [[last] = []] = await storage.read((db) =>
+      db.values<[number | null]>(
+        sql`select max(rowid), sum(length(text)) from (
+          select rowid, ${journalEntry.searchText} as text from ${journalEntry}
+          where rowid > ${rowid} order by rowid limit ${ENTRIES_A_READ})`
+      )
     );
-  });
+    if (last) {
+      await readAfter(last);
+    }
+  };
+  await readAfter(0);
+}

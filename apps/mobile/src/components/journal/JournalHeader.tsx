@@ -1,15 +1,10 @@
-import {
-  excerptOf,
-  prepareSearch,
-  type Writing,
-} from "@devotional/storage/journal";
+import { excerptOf, type Writing } from "@devotional/storage/journal";
 import { useAtomValue } from "jotai";
 import LockOpen from "lucide-react-native/icons/lock-open";
 import { View } from "react-native";
 import { Banner } from "@/components/ui/banner";
 import { LargeTitle } from "@/components/ui/screen";
 import { SearchField } from "@/components/ui/search-field";
-import { useStorage } from "@/hooks/useStorage";
 import { lockAtom } from "@/lib/store/journal-lock";
 import { EntryCard } from "./EntryCard";
 import { QuestionCard } from "./QuestionCard";
@@ -22,7 +17,6 @@ interface Props {
 
 /** All that stands above the entries. A search clears the way for its results. */
 export function JournalHeader({ drafts, query, onSearch }: Props) {
-  const storage = useStorage();
   const { lacksPasscode } = useAtomValue(lockAtom);
   return (
     <View className="gap-3 pb-3">
@@ -35,9 +29,7 @@ export function JournalHeader({ drafts, query, onSearch }: Props) {
           title="Your journal is not locked"
         />
       ) : null}
-      <View onFocus={() => prepareSearch(storage).catch(() => undefined)}>
-        <SearchField label="Search" onChangeText={onSearch} value={query} />
-      </View>
+      <SearchField label="Search" onChangeText={onSearch} value={query} />
       {query.trim() === "" ? (
         <>
           <QuestionCard />
