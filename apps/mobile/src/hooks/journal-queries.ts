@@ -31,10 +31,12 @@ export function useEntries(query: string) {
     gcTime: 0,
   });
   useEffect(() => {
+    const closing = new AbortController();
     if (entries.isSuccess) {
       // Only a head start: the search itself reports any failure.
-      prepareSearch(storage).catch(() => undefined);
+      prepareSearch(storage, closing.signal).catch(() => undefined);
     }
+    return () => closing.abort();
   }, [entries.isSuccess, storage]);
   return entries;
 }

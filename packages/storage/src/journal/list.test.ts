@@ -16,14 +16,21 @@ const idsFound = async (storage, query) =>
   (await listEntries(storage, { query })).entries.map(({ id }) => id);
 
 describe("search", () => {
-  it("is prepared a little at a time, so that other work can go between", async () => {
+  it("is prepared a little at a time, until the journal closes", async () => {
     const storage = await journalOf(
       Array.from({ length: 600 }, (_, n) => ({ id: `entry-${n}` }))
     );
     const read = vi.spyOn(storage, "read");
-    await prepareSearch(storage);
+    await prepareSearch(storage, { aborted: false });
     // The cache's size, three lots of entries, and a read that finds no more.
     expect(read).toHaveBeenCalledTimes(5);
+
+    read.mockClear();
+    const closing = new AbortController();
+    const preparing = prepareSearch(storage, closing.signal);
+    closing.abort();
+    await preparing;
+    expect(read).toHaveBeenCalledTimes(1);
   });
 
   it.each([

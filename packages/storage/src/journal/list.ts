@@ -92,9 +92,15 @@ export async function listEntries(
 const ENTRIES_A_READ = 250;
 
 /** Brings the entries into SQLite's cache, so that the first search is as quick as the rest. */
-export async function prepareSearch(storage: Storage): Promise<void> {
+export async function prepareSearch(
+  storage: Storage,
+  signal: { aborted: boolean }
+): Promise<void> {
   await storage.read((db) => db.run(sql`PRAGMA cache_size = -32000`));
   const readAfter = async (rowid: number): Promise<void> => {
+    if (signal.aborted) {
+      return;
+    }
     const [[last] = []] = await storage.read((db) =>
       db.values<[number | null]>(
         sql`select max(rowid), sum(length(text)) from (
