@@ -143,6 +143,7 @@ for (const reducedMotion of ["no-preference", "reduce"] as const) {
     await expect(dots).toBeFocused();
 
     await use(dots);
+    await expect(button(page, "Highlight green")).toBeInViewport();
     await use(sheet.getByRole("button", { name: "Highlight green" }));
     await expect(page.getByTestId("highlight-green")).toBeVisible();
     await expect(dots).toBeFocused();

@@ -70,6 +70,18 @@ const settings: Leg = async (page, look) => {
 const qiblih: Leg = async (page, look) => {
   await button(page, "Qiblih compass").click();
   await page.getByText("No compass on this device").waitFor();
+  await look("Qiblih without a sensor");
+  await expect
+    .poll(async () => {
+      await page.evaluate(() => {
+        const flat = { alpha: 0, beta: 0, gamma: 0, absolute: true };
+        dispatchEvent(
+          new DeviceOrientationEvent("deviceorientationabsolute", flat)
+        );
+      });
+      return page.getByRole("img", { name: "Compass dial" }).count();
+    })
+    .toBe(1);
   await look("Qiblih");
   await button(page, /^Obligatory Prayers/).click();
   await arriveAt(page, "Obligatory Prayers");
@@ -141,6 +153,9 @@ const library: Leg = async (page, look) => {
   await button(page, "Mark paragraph 1").click();
   await page.getByRole("dialog").waitFor();
   await look("marks sheet");
+  // A second opening finds its marks already read, and so lays out in another order.
+  await button(page, "Close").click();
+  await button(page, "Mark paragraph 1").click();
   await button(page, "Add note").click();
   await page.getByRole("textbox", { name: "Your note" }).fill(OWN_WORDS);
   await button(page, "Discard").waitFor();

@@ -62,13 +62,15 @@ export function AboutScreen() {
             title="The Writings"
           >
             <Row {...EDITIONS[name]} />
-            <Row
-              caption="An AI model chose the daily readings and wrote the histories, lessons and questions. None of this has had institutional review."
-              title="Selections and notes"
-            />
           </Group>
         )}
       </QueryState>
+      <Group title="This app’s own words">
+        <Row
+          caption="An AI model chose the daily readings and wrote the histories, lessons and questions. None of this has had institutional review."
+          title="Selections and notes"
+        />
+      </Group>
       <Group title="Privacy">
         <Row
           caption="There is no account, tracking or advertising, and the app makes no network connection. Your journal, marks and place are kept on this device and out of cloud backups."

@@ -4,6 +4,7 @@ import { View } from "react-native";
 import { IconButton } from "@/components/ui/icon-button";
 import { Text } from "@/components/ui/text";
 import { useHasLargeText } from "@/hooks/useHasLargeText";
+import { useSpokenChange } from "@/hooks/useSpokenChange";
 import { cn } from "@/lib/theme/cn";
 
 interface Props {
@@ -16,6 +17,7 @@ interface Props {
 
 export function Stepper({ title, caption, unit, canStep, onStep }: Props) {
   const hasLargeText = useHasLargeText();
+  useSpokenChange(`${title}, ${caption}`);
   const words = (className: string) => (
     <View aria-live="polite" className={className}>
       <Text

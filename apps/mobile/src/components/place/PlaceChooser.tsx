@@ -9,6 +9,7 @@ import { CARD } from "@/components/ui/card";
 import { Row } from "@/components/ui/row";
 import { Segmented } from "@/components/ui/segmented";
 import { useSaveSettings } from "@/hooks/useSettings";
+import { useSpokenChange } from "@/hooks/useSpokenChange";
 import { locate } from "@/lib/locate";
 import type { PlaceSettings } from "@/lib/place";
 import { CitySearch } from "./CitySearch";
@@ -39,6 +40,8 @@ export function PlaceChooser({ locatesAtOnce, onChosen }: Props) {
     mutationFn: () => locate({ ask: true }),
     onSuccess: ({ tag }) => tag !== "found" && setWay("city"),
   });
+  const failure = data && data.tag !== "found" ? FAILURES[data.tag] : undefined;
+  useSpokenChange(failure);
 
   const choose = async (place: PlaceSettings) => {
     // Drops a fix that is still on its way, which would overrule this choice.
@@ -74,13 +77,13 @@ export function PlaceChooser({ locatesAtOnce, onChosen }: Props) {
         onPress={() => mutate()}
         title="Use my location"
       />
-      {data && data.tag !== "found" ? (
+      {failure ? (
         <View aria-live="polite" role="alert">
           <Banner
             accent="dawn"
             icon={Info}
             message="Choose your place below instead. It works just as well."
-            title={FAILURES[data.tag]}
+            title={failure}
           />
         </View>
       ) : null}

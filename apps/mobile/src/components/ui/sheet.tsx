@@ -3,6 +3,7 @@ import X from "lucide-react-native/icons/x";
 import type { ReactNode } from "react";
 import { Modal, StyleSheet, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { ReduceMotion } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useReducedMotion } from "@/hooks/useReducedMotion";
 import { useColor } from "@/lib/theme/colors";
@@ -15,6 +16,8 @@ const styles = StyleSheet.create({
   passThrough: { pointerEvents: "box-none" },
 });
 const RISE = { duration: 240 };
+// The library's own unanimated opening can leave the sheet below the screen.
+const APPEAR = { duration: 1 };
 
 function Surface() {
   return (
@@ -77,13 +80,13 @@ export function Sheet({ isOpen, title, onClose, children }: Props) {
               accessibilityLabel={null}
               accessibilityRole={null}
               accessible={false}
-              animateOnMount={!isStill}
-              animationConfigs={RISE}
+              animationConfigs={isStill ? APPEAR : RISE}
               backgroundComponent={Surface}
               enableOverDrag={false}
               enablePanDownToClose
               handleComponent={Handle}
               onClose={onClose}
+              overrideReduceMotion={ReduceMotion.Never}
             >
               <BottomSheetScrollView keyboardShouldPersistTaps="handled">
                 <View

@@ -1,6 +1,7 @@
 import type { LucideIcon } from "lucide-react-native";
 import type { Ref } from "react";
 import { TextInput, type TextInputProps, View } from "react-native";
+import { useSpokenChange } from "@/hooks/useSpokenChange";
 import { cn } from "@/lib/theme/cn";
 import { useColor } from "@/lib/theme/colors";
 import { Icon } from "./icon";
@@ -15,6 +16,7 @@ interface Props extends TextInputProps {
 }
 
 export function TextField({ label, icon, error, className, ...rest }: Props) {
+  useSpokenChange(error);
   return (
     <View className="gap-1.5">
       {icon ? null : (
