@@ -1,6 +1,6 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import { AccessibilityInfo } from "react-native";
-import { launch, press } from "@/test/launch";
+import { launch, press, wait } from "@/test/launch";
 
 const spoken = () =>
   AccessibilityInfo.announceForAccessibility.mock.calls.flat();
@@ -11,6 +11,18 @@ describe("VoiceOver", () => {
     expect(spoken()).toEqual([]);
     await press("Next month");
     expect(spoken()).toEqual([expect.stringMatching(/^Sulṭán.*19 Jan/)]);
+  });
+
+  it("hears once that an entry is too long, however much more is typed", async () => {
+    await launch({ link: "entry" });
+    for (const length of [20_001, 20_002]) {
+      fireEvent.changeText(
+        screen.getByLabelText("Your reflection"),
+        "a".repeat(length)
+      );
+      await wait();
+    }
+    expect(spoken()).toEqual([expect.stringMatching(/^over the limit/)]);
   });
 
   it("hears a field's error", async () => {

@@ -6,6 +6,7 @@ import { Text } from "@/components/ui/text";
 import { useMakeBackup } from "@/hooks/useMakeBackup";
 import { useRestore } from "@/hooks/useRestore";
 import { useSettings } from "@/hooks/useSettings";
+import { useSpokenChange } from "@/hooks/useSpokenChange";
 import { zoneAtom } from "@/lib/store/moment";
 import { RestoreReview } from "./RestoreReview";
 import { SetAsideRow } from "./SetAsideRow";
@@ -18,6 +19,9 @@ export function BackupSection() {
   const isBusy = making.isPending || restore.isBusy;
   const dateOf = (instant: string) =>
     formatCivil(clockIn({ instant: new Date(instant), zone }).date);
+  useSpokenChange(
+    restore.pending ? "The backup is ready to restore." : restore.problem
+  );
 
   return (
     <Group

@@ -1,8 +1,10 @@
 import { lengthOf, MAX_ENTRY_LENGTH } from "@devotional/storage/journal";
 import { ScrollView } from "react-native";
 import { Text } from "@/components/ui/text";
+import { useSpokenChange } from "@/hooks/useSpokenChange";
 
 const COUNT_FROM = MAX_ENTRY_LENGTH * 0.9;
+const LEADING_COUNT = /^[\d,]+ /;
 const formatCount = (count: number) => count.toLocaleString("en-GB");
 
 interface Props {
@@ -26,6 +28,8 @@ function warningFor({ body, error, isDraftStored }: Props) {
 export function EntryStatus(props: Props) {
   const warning = warningFor(props);
   const length = lengthOf(props.body);
+  // Without the running count, which would be spoken again at every key.
+  useSpokenChange(warning?.replace(LEADING_COUNT, ""));
   if (warning) {
     return (
       <ScrollView className="max-h-full flex-1" tabIndex={0}>
