@@ -49,7 +49,10 @@ export function emitSample({ t: timestamp, accel, mag, gyro }) {
     Gyroscope.emit(event(gyro, 1, isIos ? 0.1 : 0));
     const { x, y, z } = event(gyro, DEGREES);
     const [alpha, beta, gamma] = isIos ? [z, y, x] : [x, y, z];
-    DeviceMotion.emit({ rotationRate: { alpha, beta, gamma, timestamp } });
+    DeviceMotion.emit({
+      orientation: 0,
+      rotationRate: { alpha, beta, gamma, timestamp },
+    });
   }
   Accelerometer.emit(event(accel, (isIos ? -1 : 1) / G));
 }

@@ -49,6 +49,10 @@ export const swingNorth = (
   north: rotate(north, scale(up, radians)),
 });
 
+/** The same attitude in the axes of a page that is turned on its device by these degrees. */
+export const onScreen = (attitude: Attitude, screenAngle: number) =>
+  rotateAttitude(attitude, [0, 0, toRadians(screenAngle)]);
+
 /** How far north must swing, in radians, to lie along the field. */
 export const swingTowards = ({ up, north }: Attitude, field: Vector3) =>
   Math.atan2(dot(cross(up, north), field), dot(north, field));

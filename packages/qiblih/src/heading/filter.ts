@@ -1,8 +1,8 @@
 import { toBearing } from "../angles";
 import { type EarthField, isTooWeak } from "../earth-field";
-import { attitudeFrom, pointing } from "./attitude";
+import { attitudeFrom, onScreen, pointing } from "./attitude";
 import type { Doubt, Reading } from "./reading";
-import type { Step, Tracked, Tracker } from "./tracker";
+import type { Step, Tracker } from "./tracker";
 import { direction, GRAVITY, length, type Vector3 } from "./vector";
 import { trackWithGyroscope } from "./with-gyroscope";
 import { trackWithoutGyroscope } from "./without-gyroscope";
@@ -12,6 +12,8 @@ export interface SensorSample {
   accel: Vector3;
   gyro?: Vector3;
   mag: Vector3;
+  /** Degrees by which the device is turned anticlockwise under an upright page. */
+  screenAngle?: number;
   t: number;
 }
 
@@ -21,15 +23,17 @@ const LONGEST_GAP_SECONDS = 0.5;
 const LONGEST_BLIND_SECONDS = 2;
 /** All must have been well for this long before a heading is trusted. */
 const SETTLING_SECONDS = 0.5;
+/** An iPhone gives zeros until its field is calibrated, which may take a moment at any opening. */
+const WAKING_SECONDS = 1;
 /** Past what the sensors can measure, a value is a glitch. */
 const RANGE = { accel: 4 * GRAVITY, mag: 10_000, gyro: 35 };
-
-const NO_READING: Reading = { heading: null, doubt: "no-reading" };
 
 const pointsSomewhere = (vector: Vector3, range: number) =>
   length(vector) < range && direction(vector) ? vector : null;
 
-const checked = ({ accel, mag, gyro }: SensorSample) => ({
+type Sensed = Pick<Step, "accel" | "mag" | "gyro">;
+
+const checked = ({ accel, mag, gyro }: SensorSample): Sensed => ({
   accel: pointsSomewhere(accel, RANGE.accel),
   mag: pointsSomewhere(mag, RANGE.mag),
   gyro: gyro && length(gyro) < RANGE.gyro ? gyro : null,
@@ -47,7 +51,7 @@ interface Run {
 }
 
 function startRun(
-  { accel, mag, gyro }: Pick<Step, "accel" | "mag" | "gyro">,
+  { accel, mag, gyro }: Sensed,
   { t, expected }: { t: number; expected: EarthField }
 ): Run | null {
   const up = accel && direction(accel);
@@ -77,6 +81,17 @@ function continues(run: Run, { t, hasGyro }: { t: number; hasGyro: boolean }) {
   );
 }
 
+function advance(
+  run: Run,
+  { t, accel, mag, gyro }: Sensed & { t: number }
+): Step {
+  const step = { accel, mag, gyro, dt: t - run.last, age: t - run.began };
+  run.last = t;
+  run.gyroAt = gyro ? t : run.gyroAt;
+  run.sensedAt = accel && mag ? t : run.sensedAt;
+  return step;
+}
+
 function doubtOf(
   run: Run,
   { definite, expected }: { definite: boolean; expected: EarthField }
@@ -99,38 +114,42 @@ function doubtOf(
 /** Fuses a phone's sensors into a true heading, and says why when it cannot be trusted. */
 export function createHeadingReader(expected: EarthField) {
   let run: Run | null = null;
-  let reading = NO_READING;
+  let openedAt: number | undefined;
+  let reading: Reading = { heading: null, doubt: "settling" };
 
-  function report(current: Run, { attitude, disturbed }: Tracked): Reading {
+  function report(current: Run, step: Step, screenAngle = 0): Reading {
+    const { attitude, disturbed } = current.track(step);
     current.disturbedAt = disturbed ? current.last : current.disturbedAt;
-    const { heading, definite } = pointing(attitude);
+    const { heading, definite } = pointing(onScreen(attitude, screenAngle));
     return {
       heading: toBearing(heading + expected.declination),
       doubt: doubtOf(current, { definite, expected }),
     };
   }
 
+  function nothingAt(t: number): Reading {
+    const isWaking = t - (openedAt ?? t) < WAKING_SECONDS;
+    return { heading: null, doubt: isWaking ? "settling" : "no-reading" };
+  }
+
   return (sample: SensorSample): Reading => {
-    const { t } = sample;
+    const { t, screenAngle } = sample;
     if (!Number.isFinite(t)) {
       return { ...reading, doubt: reading.doubt ?? "settling" };
     }
+    openedAt ??= t;
     const sensed = checked(sample);
     if (run && continues(run, { t, hasGyro: sensed.gyro !== null })) {
       // A repeated or slightly late sample adds nothing.
       if (t > run.last) {
-        const step = { ...sensed, dt: t - run.last, age: t - run.began };
-        run.last = t;
-        run.gyroAt = sensed.gyro ? t : run.gyroAt;
-        run.sensedAt = sensed.accel && sensed.mag ? t : run.sensedAt;
-        reading = report(run, run.track(step));
+        reading = report(run, advance(run, { ...sensed, t }), screenAngle);
       }
       return reading;
     }
     run = startRun(sensed, { t, expected });
     reading = run
-      ? report(run, run.track({ ...sensed, dt: 1e-3, age: 0 }))
-      : NO_READING;
+      ? report(run, { ...sensed, dt: 1e-3, age: 0 }, screenAngle)
+      : nothingAt(t);
     return reading;
   };
 }

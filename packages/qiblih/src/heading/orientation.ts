@@ -2,6 +2,7 @@ import { toBearing, toRadians } from "../angles";
 import { type EarthField, isTooWeak } from "../earth-field";
 import {
   type Attitude,
+  onScreen,
   pointing,
   rotateAttitude,
   swingNorth,
@@ -50,11 +51,7 @@ export function readOrientation(
   field: EarthField
 ): Reading {
   const { north, screenAngle } = orientation;
-  const onPage = rotateAttitude(attitudeOf(orientation), [
-    0,
-    0,
-    toRadians(screenAngle),
-  ]);
+  const onPage = onScreen(attitudeOf(orientation), screenAngle);
   const { heading, definite } = pointing(onPage);
   const isUnusable =
     "accuracy" in north && (north.accuracy < 0 || north.compassHeading < 0);

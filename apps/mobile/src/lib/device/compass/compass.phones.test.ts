@@ -1,7 +1,8 @@
 import type { SensorSample } from "@devotional/qiblih";
-import { Platform } from "react-native";
+import { Dimensions, Platform } from "react-native";
 import {
   Accelerometer,
+  DeviceMotion,
   emitSample,
   listenerCount,
   Magnetometer,
@@ -13,6 +14,14 @@ jest.mock("expo-sensors", () => require("@/test/sensors"));
 
 const field = { declination: 0, inclination: 63.43, intensity: 44.72 };
 const FLAT = { accel: [0, 0, 9.81], mag: [0, 20, -40] };
+
+const resize = (width, height) =>
+  Dimensions.set({
+    screen: { width, height, scale: 2, fontScale: 1 },
+    window: { width, height, scale: 2, fontScale: 1 },
+  });
+
+beforeEach(() => resize(390, 844));
 
 function watch() {
   jest.useFakeTimers();
@@ -48,6 +57,34 @@ it.each([
     doubt: null,
   });
   expect(listenerCount()).toBe(0);
+});
+
+it.each([
+  ["a tablet turned anticlockwise", [1280, 800], 90, 90],
+  ["a wide tablet held upright", [800, 1280], -90, 270],
+  ["a tablet upside down", [800, 1280], 180, 180],
+  ["a phone's split screen, turned", [844, 390], 90, 90],
+])(
+  "follows the top of the page on %s",
+  (_device, size, orientation, heading) => {
+    const { heard, stop } = watch();
+    expect(listenerCount()).toBe(3);
+    resize(...size);
+    DeviceMotion.emit({ orientation });
+    emitSample({ ...FLAT, t: 0 });
+    stop();
+    // An iPhone reports how it is held, but its page never turns.
+    expect(heard.at(-1).heading).toBeCloseTo(
+      Platform.OS === "ios" ? 0 : heading
+    );
+    expect(listenerCount()).toBe(0);
+  }
+);
+
+it("asks for an interval that lets every sample of a 50 Hz sensor through", () => {
+  const ask = jest.spyOn(Magnetometer, "setUpdateInterval");
+  watch().stop();
+  expect(ask.mock.lastCall[0]).toBeLessThan(19);
 });
 
 it("gives the unbiased rate of turn in rad/s about x, y and z, and drops what has gone stale", () => {

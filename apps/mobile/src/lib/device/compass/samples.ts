@@ -12,8 +12,10 @@ import {
   Magnetometer,
 } from "expo-sensors";
 import { Platform } from "react-native";
+import { listenToScreenAngle } from "./screen-angle";
 
-const INTERVAL_MS = 20;
+/** Android passes a sample only if more than this has gone by, so 20 would halve a 50 Hz sensor. */
+const INTERVAL_MS = 16;
 /** Slower phones deliver five samples a second; anything older is from a sensor that stopped. */
 const STALE_SECONDS = 0.5;
 const MISSING: Vector3 = [0, 0, 0];
@@ -58,6 +60,7 @@ export function listenToSamples(
   const upward = Platform.OS === "ios" ? -GRAVITY : GRAVITY;
   let field: Timed | undefined;
   let rate: Timed | undefined;
+  let screenAngle = 0;
 
   Accelerometer.setUpdateInterval(INTERVAL_MS);
   Magnetometer.setUpdateInterval(INTERVAL_MS);
@@ -68,13 +71,17 @@ export function listenToSamples(
     listenToTurning((latest) => {
       rate = latest;
     }),
+    listenToScreenAngle((latest) => {
+      screenAngle = latest;
+    }),
     // The accelerometer sets the pace, since many magnetometers are slower.
     Accelerometer.addListener((event) => {
       const { t, vector: accel } = timed(event, upward);
       const fresh = (last?: Timed) =>
         last && t - last.t < STALE_SECONDS ? last.vector : undefined;
       if (field) {
-        onSample({ t, accel, mag: fresh(field) ?? MISSING, gyro: fresh(rate) });
+        const mag = fresh(field) ?? MISSING;
+        onSample({ t, accel, mag, gyro: fresh(rate), screenAngle });
       }
     }),
   ];
