@@ -62,7 +62,8 @@ export const Globe = memo(function GreatCircleGlobe({ lat, lon }: Coordinates) {
             N
           </Text>
         ) : null}
-        <Text x={to.x} y={to.y - 14}>
+        {/* On the side away from the line. */}
+        <Text x={to.x} y={to.y + (from.y < to.y ? 23 : -14)}>
           Bahjí
         </Text>
       </G>

@@ -1,6 +1,7 @@
 import type { EarthField, SunCheck } from "@devotional/qiblih";
 import Check from "lucide-react-native/icons/check";
 import Compass from "lucide-react-native/icons/compass";
+import FigureOfEight from "lucide-react-native/icons/infinity";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import { useWindowDimensions, View } from "react-native";
 import { Button } from "@/components/ui/button";
@@ -57,6 +58,11 @@ export function LiveCompass({ bearing, field, sun }: Props) {
           size={size}
           sunAzimuth={sun.kind === "up" ? sun.azimuth : null}
         />
+        {state.kind === "doubt" && state.doubt === "no-reading" ? (
+          <View className="absolute inset-0 items-center justify-center">
+            <Icon icon={FigureOfEight} size={size / 3} tone="dawn" />
+          </View>
+        ) : null}
       </DrawingFrame>
       <View className="items-center gap-0.5">
         <View className="max-w-full flex-row items-center gap-2" {...spoken}>

@@ -19,14 +19,18 @@ function Figures({
   distanceKm: number;
 }) {
   const { km, miles } = formatDistance(distanceKm);
+  const point = compassPointOf(bearing);
   return (
-    <View className="flex-row flex-wrap items-center gap-x-4 px-4 py-3">
-      <Text variant="figure">{wholeBearing(bearing)}°</Text>
+    <View className="flex-row flex-wrap items-center gap-x-6 gap-y-2 px-4 py-3">
+      <View>
+        <Text variant="figure">{wholeBearing(bearing)}°</Text>
+        <Text variant="caption">from true north</Text>
+      </View>
       <View className="grow basis-36">
-        <Text variant="caption">
-          from true north, {compassPointOf(bearing)}
+        <Text variant="strong">
+          {point.charAt(0).toUpperCase() + point.slice(1)}
         </Text>
-        <Text variant="strong">{miles ?? km} to Bahjí</Text>
+        <Text>{miles ?? km} to Bahjí</Text>
         {miles ? <Text variant="caption">{km}</Text> : null}
       </View>
     </View>

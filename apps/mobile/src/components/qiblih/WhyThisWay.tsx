@@ -24,12 +24,10 @@ export function WhyThisWay({
         >
           <Drawings.Globe lat={place.lat} lon={place.lon} />
         </DrawingFrame>
-        <Text variant="strong">
-          The shortest way sets out {compassPointOf(bearing)}
-        </Text>
+        <Text variant="strong">The way sets out {compassPointOf(bearing)}</Text>
         <Text variant="caption">
-          It is the line of a thread pulled tight across a globe. A flat map
-          bends that line, so the direction can be a surprise.
+          It is the shortest, the line of a thread pulled tight across a globe.
+          A flat map bends that line, so the direction can be a surprise.
         </Text>
       </View>
     </Group>

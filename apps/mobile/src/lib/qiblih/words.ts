@@ -18,7 +18,7 @@ export const DOUBTS: Record<Doubt, Advice> = {
       "The needle cannot be trusted here. Move away from metal, chargers and any magnetic case, then wave the phone in a figure of eight.",
   },
   "no-reading": {
-    title: "The compass needs calibrating",
+    title: "Calibration needed",
     message:
       "Wave the phone slowly in a figure of eight, away from metal and magnets.",
   },
