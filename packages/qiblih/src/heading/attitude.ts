@@ -1,9 +1,10 @@
-import { toBearing, toDegrees, toRadians } from "../angles";
+import { toBearing, toDegrees, toRadians, turnBetween } from "../angles";
 import {
   across,
   cross,
   direction,
   dot,
+  length,
   rotate,
   scale,
   type Vector3,
@@ -20,6 +21,8 @@ const TOP_EDGE_UNTIL = Math.sin(toRadians(60));
 const BACK_FROM = Math.sin(toRadians(75));
 /** A pointer within about 15° of the vertical swings wildly at the least wobble. */
 const LEAST_REACH = 0.25;
+/** If the top edge and the back part by more degrees than this, a heading between them is neither's. */
+const WIDEST_SPLIT = 45;
 
 /** Null when the field is missing or vertical, and so shows no north. */
 export function attitudeFrom({
@@ -64,10 +67,17 @@ export function pointing({ up, north }: Attitude) {
   const progress = (raised - TOP_EDGE_UNTIL) / (BACK_FROM - TOP_EDGE_UNTIL);
   const back = Math.min(1, Math.max(0, progress));
   const pointer: Vector3 = [0, 1 - back, -back];
-  const eastward = dot(pointer, cross(north, up));
-  const northward = dot(pointer, north);
+  const east = cross(north, up);
+  const headingOf = (way: Vector3) =>
+    toBearing(toDegrees(Math.atan2(dot(way, east), dot(way, north))));
+  const isSplit =
+    back > 0 &&
+    back < 1 &&
+    Math.abs(
+      turnBetween({ from: headingOf([0, 1, 0]), to: headingOf([0, 0, -1]) })
+    ) > WIDEST_SPLIT;
   return {
-    heading: toBearing(toDegrees(Math.atan2(eastward, northward))),
-    definite: Math.hypot(eastward, northward) >= LEAST_REACH,
+    heading: headingOf(pointer),
+    definite: !isSplit && length(across(pointer, up)) >= LEAST_REACH,
   };
 }

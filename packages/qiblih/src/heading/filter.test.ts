@@ -19,6 +19,8 @@ const LONDON = { declination: 1.2, inclination: 66.5, intensity: 49.1 };
 const CAPE_TOWN = { declination: -26.9, inclination: -64.5, intensity: 25 };
 const AUCKLAND = { declination: 20.3, inclination: -62.8, intensity: 53.9 };
 const SINGAPORE = { declination: 0.2, inclination: -12.5, intensity: 42.3 };
+const ANCHORAGE = { declination: 13.9, inclination: 74.2, intensity: 55 };
+const TROMSO = { declination: 11, inclination: 78.4, intensity: 53.9 };
 const SEEDED = { seed: 19, numRuns: 60 };
 const NOTHING = [0, 0, 0];
 const BROKEN = [Number.NaN, 1, Number.POSITIVE_INFINITY];
@@ -113,6 +115,43 @@ describe.each([
     const pose = () => ({ heading: 0, pitch: -85 });
     expect(run({ gyroscope, pose, seconds: 2 })(1).doubts).toEqual(["steep"]);
   });
+
+  it("is doubted between the top edge and the back when they point different ways", () => {
+    const held = (roll) =>
+      run({
+        gyroscope,
+        pose: () => ({ heading: 0, pitch: 66, roll }),
+        seconds: 2,
+      })(1).doubts;
+    expect(held(10)).toEqual([null]);
+    expect(held(80)).toEqual(["steep"]);
+  });
+
+  it("is doubted while the field's strength changes, even within bounds", () => {
+    const pulsing = (samples) =>
+      samples.map((sample) => ({
+        ...sample,
+        mag: sample.mag.map((part) => part * (sample.t % 2 < 1 ? 0.8 : 1.2)),
+      }));
+    expect(
+      run({ gyroscope, pose: still, seconds: 6 }, pulsing)(2).doubts
+    ).toEqual(["interference"]);
+  });
+
+  it.each([LONDON, CAPE_TOWN, SINGAPORE, ANCHORAGE, TROMSO])(
+    "is trusted within 3 s of a magnet's removal at a dip of $inclination°",
+    (field) => {
+      const span = run({
+        field,
+        gyroscope,
+        pose: looking,
+        disturbance: magnet(0, 5),
+        seconds: 10,
+      });
+      expect(span(8).doubts).toEqual([null]);
+      expect(span(8).worst).toBeLessThan(gyroscope ? 4 : 20);
+    }
+  );
 
   it("is doubted beside a magnet, and right within 3 s of leaving it", () => {
     const span = run({
@@ -218,6 +257,20 @@ describe("the gyroscope", () => {
     const span = run({ pose: still, disturbance: swung, seconds: 10 });
     expect(span(5.2, 6).doubts).toEqual(["interference"]);
     expect(span(9).worst).toBeLessThan(2);
+  });
+
+  it("does not vouch for a north that it took from a doubtful field", () => {
+    // Bent 30° sideways and 10° in dip: not quite enough for a warning of its own.
+    const bent = { ...LONDON, declination: 31.2, inclination: 56.5 };
+    const found = simulate({
+      field: bent,
+      noise: 0.2,
+      pose: still,
+      seconds: 10,
+    });
+    const span = run({ pose: still, seconds: 10 }, () => found);
+    expect(span(0, 2.9).doubts).toEqual(["settling"]);
+    expect(span(3).doubts).toEqual(["interference"]);
   });
 
   it.each([undefined, BROKEN])("may drop out and return", (gyro) => {

@@ -23,6 +23,8 @@ const LONGEST_GAP_SECONDS = 0.5;
 const LONGEST_BLIND_SECONDS = 2;
 /** All must have been well for this long before a heading is trusted. */
 const SETTLING_SECONDS = 0.5;
+/** A good field shows north sooner than this, so the user is then told to move. */
+const PATIENCE_SECONDS = 3;
 /** An iPhone gives zeros until its field is calibrated, which may take a moment at any opening. */
 const WAKING_SECONDS = 1;
 /** Past what the sensors can measure, a value is a glitch. */
@@ -94,7 +96,11 @@ function advance(
 
 function doubtOf(
   run: Run,
-  { definite, expected }: { definite: boolean; expected: EarthField }
+  {
+    definite,
+    unsure,
+    expected,
+  }: { definite: boolean; unsure: boolean; expected: EarthField }
 ): Doubt | null {
   if (isTooWeak(expected)) {
     return "weak-field";
@@ -108,6 +114,11 @@ function doubtOf(
   if (run.sensedAt < run.last || run.last - run.began < SETTLING_SECONDS) {
     return "settling";
   }
+  if (unsure) {
+    return run.last - run.began < PATIENCE_SECONDS
+      ? "settling"
+      : "interference";
+  }
   return definite ? null : "steep";
 }
 
@@ -118,12 +129,12 @@ export function createHeadingReader(expected: EarthField) {
   let reading: Reading = { heading: null, doubt: "settling" };
 
   function report(current: Run, step: Step, screenAngle = 0): Reading {
-    const { attitude, disturbed } = current.track(step);
+    const { attitude, disturbed, unsure } = current.track(step);
     current.disturbedAt = disturbed ? current.last : current.disturbedAt;
     const { heading, definite } = pointing(onScreen(attitude, screenAngle));
     return {
       heading: toBearing(heading + expected.declination),
-      doubt: doubtOf(current, { definite, expected }),
+      doubt: doubtOf(current, { definite, unsure, expected }),
     };
   }
 

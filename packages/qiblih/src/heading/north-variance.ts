@@ -1,11 +1,11 @@
 import { toRadians } from "../angles";
 
 /** How far a turning gyroscope wanders: radians per √s. */
-const DRIFT = toRadians(1);
+const DRIFT = toRadians(0.6);
 /** What the system's own calibration leaves, in radians a second. More is learnt, only more slowly. */
 const USUAL_BIAS = toRadians(0.15);
 /** A reading that is further than this from what the gyroscope expects counts for less. */
-const OUTLIER = toRadians(45);
+const OUTLIER = toRadians(30);
 /** Warmth moves the bias a little: radians a second, per √s. */
 const BIAS_WALK = toRadians(0.005);
 /** At rest there is no turning to misjudge, so only a tenth of the drift remains. */
@@ -21,6 +21,8 @@ export function createNorthVariance() {
   let shared = 0;
 
   return {
+    /** The standard deviation of north, in radians. */
+    deviation: () => Math.sqrt(north),
     /** `unseen` is the turn, in radians, that may have been missed between two samples. */
     move({ dt, unseen }: { dt: number; unseen: number }) {
       north += dt * (2 * shared + dt * bias + DRIFT ** 2) + unseen ** 2;

@@ -16,6 +16,8 @@ export interface Tracked {
   attitude: Attitude;
   /** The field is unlike the Earth's, or swings when the phone does not. */
   disturbed: boolean;
+  /** Too little good field has been seen, or too long ago, to be sure of north. */
+  unsure: boolean;
 }
 
 export type Tracker = (step: Step) => Tracked;

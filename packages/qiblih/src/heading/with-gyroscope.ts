@@ -23,18 +23,20 @@ import {
 } from "./vector";
 
 /** Short, so that a gyroscope's bias cannot tip the horizon. */
-const TILT_SECONDS = 0.25;
+const TILT_SECONDS = 0.15;
 /** A turn flings the phone outwards by the square of its rate, which feels like tilt. */
 const BRISK_TURN = toRadians(60);
 /** The stray field to expect, as a share of the Earth's. */
-const STRAY = { least: 0.005, perMismatch: 0.1 };
+const STRAY = { least: 0.006, perMismatch: 0.085 };
 /** A steep power: past a mismatch of 1 the field is all but ignored. */
 const CUT_OFF = 16;
 /** How much of a change in rate may hide between two samples; it matters at 5 Hz. */
 const UNSEEN_SHARE = 0.1;
 /** A field that swings this far while the phone does not is disturbed, however right it looks. */
-const WIDEST_DISAGREEMENT = toRadians(15);
+const WIDEST_DISAGREEMENT = toRadians(20);
 const DISAGREEMENT_SECONDS = 0.3;
+/** North is vouched for while twice its deviation is within 15°. */
+const WIDEST_DEVIATION = toRadians(7.5);
 /** A field this good that keeps contradicting the gyroscope wins outright. */
 const GOOD_MATCH = 0.3;
 const CONCEDE_AFTER_SECONDS = 1.5;
@@ -125,6 +127,7 @@ export function trackWithGyroscope(start: {
       attitude,
       disturbed:
         mismatch >= DISTURBED || Math.abs(disagreement) > WIDEST_DISAGREEMENT,
+      unsure: variance.deviation() > WIDEST_DEVIATION,
     };
   };
 }

@@ -31,6 +31,7 @@ export function trackWithoutGyroscope(start: {
     return {
       attitude,
       disturbed: mismatchOf({ mag: field, up, dt: step.dt }) >= DISTURBED,
+      unsure: false,
     };
   };
 }
