@@ -22,7 +22,7 @@ import { content } from "@/lib/db/content";
 import { tryWrite } from "@/lib/notify";
 import { useStorage } from "./useStorage";
 
-const PAGE = 100;
+const PAGE = 30;
 const LISTS_KEY = ["marks", "list"];
 const sectionKey = (sectionId: string) => ["marks", "section", sectionId];
 

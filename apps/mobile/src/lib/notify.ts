@@ -3,7 +3,8 @@ import { AccessibilityInfo } from "react-native";
 import { toast } from "sonner-native";
 
 export function notify(message: string): void {
-  toast.success(message);
+  // After the next paint: a toast is slow to draw, and would hold up what it confirms.
+  requestAnimationFrame(() => setTimeout(() => toast.success(message)));
   AccessibilityInfo.announceForAccessibility(message);
 }
 
