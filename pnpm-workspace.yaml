@@ -4,8 +4,10 @@ packages:
   - bench
 
 nodeLinker: hoisted
-verifyDepsBeforeRun: install
-shellEmulator: true
 onlyBuiltDependencies:
   - "@shopify/react-native-skia"
   - esbuild
+patchedDependencies:
+  '@shopify/flash-list@2.0.2': patches/@shopify__flash-list@2.0.2.patch
+shellEmulator: true
+verifyDepsBeforeRun: install

@@ -130,3 +130,33 @@ test("contents are where they were left, after going back from the Reader", asyn
   await settle(page);
   await expect.poll(() => topLine(page)).toEqual(left);
 });
+
+test("paragraphs neither overlap nor part, wherever a section is opened", async ({
+  page,
+}) => {
+  const misfits = () =>
+    page.locator("[data-testid^=paragraph-]").evaluateAll((rows) => {
+      const shown = rows
+        .map((row) => row.getBoundingClientRect())
+        .filter(({ top, bottom }) => bottom > 0 && top < innerHeight)
+        .sort((a, b) => a.top - b.top);
+      return shown
+        .map(({ top }, i) => top - (shown[i - 1]?.bottom ?? top))
+        .filter((gap) => Math.abs(gap) > 2);
+    });
+  await button(page, /^Morning,/).waitFor();
+  for (const ordinal of [4, 5, 6, 8, 9]) {
+    const id = `gleanings.14.${ordinal}`;
+    await page.evaluate((address) => {
+      history.pushState(null, "", address);
+      dispatchEvent(new PopStateEvent("popstate"));
+    }, `/read?paragraphId=${id}`);
+    await expect(pointedOut(page)).toHaveAttribute(
+      "data-testid",
+      `paragraph-${id}`
+    );
+    await settle(page);
+    await expect(pointedOut(page)).toBeInViewport();
+    await expect.poll(misfits).toEqual([]);
+  }
+});
