@@ -22,7 +22,6 @@ const config: ExpoConfig = {
   web: {
     bundler: "metro",
     output: "single",
-    favicon: "./assets/images/icon.png",
   },
   ios: {
     bundleIdentifier: APP_ID,

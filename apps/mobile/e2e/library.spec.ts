@@ -43,16 +43,20 @@ test("offline, a search for naw-ruz opens the Reader at the match", async ({
   page,
   context,
 }) => {
-  // A browser fetches each face on first use; a phone has them bundled.
-  await page.evaluate(() =>
-    Promise.all([...document.fonts].map((font) => font.load()))
-  );
+  // Playwright's own events leave out the browser's requests, such as for an icon.
+  const requested: string[] = [];
+  const devTools = await context.newCDPSession(page);
+  await devTools.send("Network.enable");
+  devTools.on("Network.requestWillBeSent", ({ request }) => {
+    requested.push(request.url);
+  });
   await context.setOffline(true);
   await search(page, "naw-ruz");
   await hits(page).first().click();
   const match = pointedOut(page).getByTestId("match").first();
   await expect(match).toHaveText(/Naw.Rúz/);
   await expect(match).toBeInViewport();
+  expect(requested.filter((url) => !url.startsWith("data:"))).toEqual([]);
 });
 
 test("a long-press highlight shows in the Reader and the filter after a reload", async ({

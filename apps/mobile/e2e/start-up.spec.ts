@@ -3,10 +3,19 @@ import { button, onboard, todaysPassage } from "./support/steps";
 import { test } from "./support/test";
 
 const UNREADABLE = "Your saved data would not open";
+const USER_SQLITE = /wa-sqlite.*wasm$/;
 const DAMAGE = "This is no database.";
 
 /** A page of the app's origin on which the app does not run. */
-const leaveApp = (page: Page) => page.goto("/sqlite/worker.mjs");
+async function leaveApp(page: Page) {
+  await page.route("/blank", (route) =>
+    route.fulfill({
+      contentType: "text/html",
+      body: '<link rel="icon" href="data:,">',
+    })
+  );
+  await page.goto("/blank");
+}
 
 /** Overwrites the start of each stored database if asked, and lists how each starts. */
 async function storedFiles(page: Page, overwrite?: string) {
@@ -95,10 +104,40 @@ test("before the database opens, Today has its passage in the chosen theme and n
   await page.getByRole("combobox", { name: "Theme" }).selectOption("dark");
   await expect(page.locator("html")).toHaveClass("dark");
 
-  await context.route(/wa-sqlite.*wasm$/, () => undefined);
+  await context.route(USER_SQLITE, () => undefined);
   await page.goto("/");
   await expect(todaysPassage(page)).toHaveText(String(passage));
   await expect(page.locator("html")).toHaveClass("dark");
   await expect(page.getByLabel(/^Streak/)).toBeHidden();
   await expect(button(page, /^Morning,/)).toBeHidden();
+  await button(page, "Settings").click();
+  await expect(page.getByRole("progressbar")).toBeVisible();
+});
+
+test("a dropped connection is not taken for damage", async ({
+  page,
+  context,
+  faults,
+}) => {
+  await onboard(page);
+  await context.route(USER_SQLITE, (route) => route.abort());
+  await page.goto("/");
+  await expect(page.getByText("The app could not start")).toBeVisible();
+  await expect(button(page, /Set it aside/)).toBeHidden();
+
+  await context.unroute(USER_SQLITE);
+  await button(page, "Try again").click();
+  await expect(button(page, /^Morning,/)).toBeVisible();
+  // SQLite logs the download that was made to fail.
+  faults.length = 0;
+});
+
+test("a reload in onboarding starts from its first step", async ({ page }) => {
+  await page.goto("/");
+  await button(page, "Continue").click();
+  await expect(page).toHaveURL(/welcome\/place/);
+  await page.reload();
+  await button(page, "Continue").click();
+  await button(page, "Back").click();
+  await expect(button(page, "Continue")).toBeVisible();
 });

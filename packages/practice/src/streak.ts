@@ -11,8 +11,14 @@ interface Offsets {
 
 function offsetsByDay(logs: Completion[]): Map<number, Offsets> {
   const days = new Map<number, Offsets>();
+  let date: CivilDate | undefined;
+  let day = 0;
   for (const { localDate, utcOffsetMinutes: offset } of logs) {
-    const day = dayNumber(localDate);
+    // A day's two logs are usually neighbours, and years of them are read at start-up.
+    if (localDate !== date) {
+      date = localDate;
+      day = dayNumber(date);
+    }
     const known = days.get(day);
     if (known) {
       known.east = Math.max(known.east, offset);

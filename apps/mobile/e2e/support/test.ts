@@ -13,7 +13,7 @@ export const test = base.extend<{ faults: string[] }>({
       });
       context.on("console", (message) => {
         if (message.type() === "error") {
-          faults.push(`Logged: ${message.text()}`);
+          faults.push(`Logged: ${message.text()} (${message.location().url})`);
         }
       });
       context.on("weberror", (error) =>

@@ -1,7 +1,7 @@
 import { NewerDatabaseError } from "@devotional/storage";
 import { useStore } from "jotai";
 import { useCallback, useEffect, useState } from "react";
-import { openUserDatabase } from "@/lib/db/user-database";
+import { NotStartedError, openUserDatabase } from "@/lib/db/user-database";
 import {
   claimUserFile,
   prepareAnotherTry,
@@ -9,8 +9,19 @@ import {
 } from "@/lib/device/user-file";
 import { loadUserDataAtom } from "@/lib/store/user-data";
 
-export type StartUpProblem = "open-elsewhere" | "newer-data" | "unreadable";
+export type StartUpProblem =
+  | "open-elsewhere"
+  | "not-started"
+  | "newer-data"
+  | "unreadable";
 type Phase = "opening" | "open" | StartUpProblem;
+
+function problemOf(error: unknown): StartUpProblem {
+  if (error instanceof NotStartedError) {
+    return "not-started";
+  }
+  return error instanceof NewerDatabaseError ? "newer-data" : "unreadable";
+}
 
 /** Opens the user database, and says how far that has come. */
 export function useStartUp() {
@@ -29,9 +40,7 @@ export function useStartUp() {
         setPhase("open");
       } catch (error) {
         console.warn("The user database did not open", error);
-        setPhase(
-          error instanceof NewerDatabaseError ? "newer-data" : "unreadable"
-        );
+        setPhase(problemOf(error));
       }
     },
     [store]

@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { ErrorBoundary, type FallbackProps } from "react-error-boundary";
 import { OnceOpen } from "@/components/start-up/OnceOpen";
 import { Page, PageScroll } from "@/components/ui/page";
-import { ErrorState } from "@/components/ui/query-state";
+import { ErrorState, Loading } from "@/components/ui/query-state";
 import { TopBar } from "@/components/ui/top-bar";
 
 function Crashed({ resetErrorBoundary }: FallbackProps) {
@@ -18,6 +18,14 @@ function Crashed({ resetErrorBoundary }: FallbackProps) {
   );
 }
 
+const Opening = () => (
+  <Page>
+    <PageScroll className="pt-14">
+      <Loading />
+    </PageScroll>
+  </Page>
+);
+
 /** These show without the user database, and hold back the parts that need it. */
 const SHOWN_AT_ONCE = new Set(["Tabs", "Today"]);
 
@@ -26,7 +34,11 @@ export function ScreenBoundary({ children }: { children: ReactNode }) {
   const { name } = useRoute();
   return (
     <ErrorBoundary FallbackComponent={Crashed}>
-      {SHOWN_AT_ONCE.has(name) ? children : <OnceOpen>{children}</OnceOpen>}
+      {SHOWN_AT_ONCE.has(name) ? (
+        children
+      ) : (
+        <OnceOpen meanwhile={<Opening />}>{children}</OnceOpen>
+      )}
     </ErrorBoundary>
   );
 }

@@ -1,10 +1,18 @@
-import type { LinkingOptions } from "@react-navigation/native";
+import {
+  getStateFromPath,
+  type LinkingOptions,
+} from "@react-navigation/native";
 import type { StackParams } from "@/lib/routes";
+
+const LATER_WELCOME_STEP = /^\/?welcome\/.*/;
 
 const isTrue = (text: string) => text === "true";
 
 export const linking: LinkingOptions<StackParams> = {
   prefixes: ["devotional://"],
+  // A later step opened by itself would have nothing to go back to.
+  getStateFromPath: (path, options) =>
+    getStateFromPath(path.replace(LATER_WELCOME_STEP, "/welcome"), options),
   config: {
     // The tabs lie under every linked screen, so "Back" always leads somewhere.
     initialRouteName: "Tabs",

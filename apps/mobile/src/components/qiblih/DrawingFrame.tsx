@@ -16,6 +16,8 @@ export function DrawingFrame({ label, size, children }: Props) {
       fallback={
         <Text className="text-center" variant="caption">
           The drawing could not be loaded.
+          {process.env.EXPO_OS === "web" &&
+            " Reload the page once you are online."}
         </Text>
       }
     >

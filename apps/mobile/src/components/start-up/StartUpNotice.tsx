@@ -12,6 +12,11 @@ const NOTICES = {
     title: "The app is open in another tab",
     message: "Close that tab, and this one will open by itself.",
   },
+  "not-started": {
+    icon: CircleAlert,
+    title: "The app could not start",
+    message: `Your saved data is untouched. Check ${process.env.EXPO_OS === "web" ? "your connection" : "that this device has free space"} and try again.`,
+  },
   "newer-data": {
     icon: CircleAlert,
     title: "This app needs updating",
@@ -47,18 +52,18 @@ export function StartUpNotice({ problem, onStart }: Props) {
     <Page>
       <PageScroll>
         <EmptyState {...NOTICES[problem]} level={1}>
+          {(problem === "not-started" || problem === "unreadable") && (
+            <Button
+              label="Try again"
+              onPress={() => onStart({ afresh: false })}
+            />
+          )}
           {problem === "unreadable" && (
-            <>
-              <Button
-                label="Try again"
-                onPress={() => onStart({ afresh: false })}
-              />
-              <Button
-                label="Set it aside and restore"
-                onPress={startAfresh}
-                variant="plain"
-              />
-            </>
+            <Button
+              label="Set it aside and restore"
+              onPress={startAfresh}
+              variant="plain"
+            />
           )}
         </EmptyState>
       </PageScroll>

@@ -19,6 +19,9 @@ const driverFor = (database: SQLiteDatabase): SqlDriver => ({
   },
 });
 
+/** SQLite itself did not start, which says nothing about the file. */
+export class NotStartedError extends Error {}
+
 const connect = async () =>
   openDatabaseAsync(await claimUserFile(), {
     finalizeUnusedStatementsBeforeClosing: false,
@@ -38,7 +41,9 @@ export async function openUserDatabase<Value>(
 ): Promise<Value> {
   const connecting = earlyConnection ?? connect();
   earlyConnection = undefined;
-  const database = await connecting;
+  const database = await connecting.catch((cause: unknown) => {
+    throw new NotStartedError(String(cause), { cause });
+  });
   try {
     return await firstRead(
       await openStorage({ driver: driverFor(database), now, newId: randomUUID })
