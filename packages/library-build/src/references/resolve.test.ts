@@ -61,6 +61,13 @@ describe("resolveReference", () => {
     expect(resolveReference(numbered, reference).citation).toBe(citation);
   });
 
+  it("does not cite a section's only number as a paragraph", () => {
+    const afterLeadIn = corpusOf("full", [null, "48"]);
+    expect(resolveReference(afterLeadIn, "gleanings.1.2").citation).toBe(
+      "Gardening, I"
+    );
+  });
+
   it.each(["tablets.1.2", "gleanings.18", "gleanings.18.1:2"])(
     "passes over %s in the starter, and only there",
     (reference) => {

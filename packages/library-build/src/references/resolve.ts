@@ -29,12 +29,18 @@ function isBeyondStarter(corpus: Corpus, reference: Reference): boolean {
   );
 }
 
+const numbersOf = (paragraphs: CorpusParagraph[]) =>
+  paragraphs.flatMap(({ printedNumber }) => printedNumber ?? []);
+
 /** Only the publisher's own paragraph numbers are cited: ours may differ from any printed book. */
 function cite(section: CorpusSection, paragraphs: CorpusParagraph[]): string {
-  const numbers = paragraphs.flatMap(
-    ({ printedNumber }) => printedNumber ?? []
-  );
-  if (numbers.length === 0 || paragraphs.length === section.paragraphs.length) {
+  const numbers = numbersOf(paragraphs);
+  if (
+    numbers.length === 0 ||
+    paragraphs.length === section.paragraphs.length ||
+    // A lone number, such as a Hidden Word's, adds nothing to its section's.
+    numbersOf(section.paragraphs).length === 1
+  ) {
     return section.citation;
   }
   const ends = new Set([numbers[0], numbers.at(-1)]);
