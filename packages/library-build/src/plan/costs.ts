@@ -16,10 +16,11 @@ import type { Theme } from "./tags";
 export const BROKEN_RULE = 10_000;
 
 const COST = {
-  borrowedInSeason: 400,
+  /** Outweighs the many returns of a seasonal prayer, so that it still comes first. */
+  borrowedInSeason: 650,
   unrelatedPair: 20,
   noEcho: 14,
-  noCommonTheme: 10,
+  noCommonTheme: 30,
   mainThemeNotShared: 6,
   offMonthTheme: 20,
   offMonthName: 8,
@@ -27,11 +28,18 @@ const COST = {
   passageLeaning: 3,
   eachAppearance: 9,
   closeReturn: 80,
+  sameCompanion: 20,
   notOfTheHour: 12,
   eachHundredWordsOverLong: 4,
 };
 const COMFORTABLE_WORDS = 600;
 const COMFORTABLE_GAP = 75;
+
+const shareCompanion = (one: Slot, other: Slot) =>
+  one.companions.some(
+    ({ chosen }) =>
+      chosen && other.companions.some((slot) => slot.chosen === chosen)
+  );
 
 /** What it costs to put `selection` in `slot` when `rival` shows the same text. */
 export function repeatCost(
@@ -55,6 +63,7 @@ export function repeatCost(
   const closeness = Math.max(0, 1 - gap / COMFORTABLE_GAP);
   return (
     (slot.role === rival.role ? COST.eachAppearance : 0) +
+    (shareCompanion(slot, rival) ? COST.sameCompanion : 0) +
     COST.closeReturn * closeness ** 2
   );
 }

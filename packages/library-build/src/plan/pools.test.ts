@@ -79,6 +79,9 @@ describe("resolving the pools", () => {
     ["gleanings.147.2 reading unity", "it is for the evening alone"],
     ["gleanings.147.2:2 passage unity evening", "a passage is shown all day"],
     ["gleanings.22.3:4 quote unity", "it opens in the middle of an argument"],
+    ["gleanings.114.15:4-8 reading love", "in the middle of an argument"],
+    ["prayers-meditations.56.4 reading mercy", "in the middle of an argument"],
+    ["gleanings.79.1 reading eternity", "it answers a letter"],
   ])("refuses %j for its wording", (text, fault) => {
     expect(() => resolve(text)).toThrow(fault);
   });
@@ -88,6 +91,16 @@ describe("resolving the pools", () => {
 
     expect(() => resolvePools(loadCorpus("full"), pool)).toThrow(
       /4.13: it is labelled as one of a series.*\n.*6.26: it is labelled/
+    );
+  });
+
+  it.runIf(hasFullSources)("refuses a text for the eve of a Holy Day", () => {
+    const pool = parse(
+      "[reading revelation evening birth-of-the-bab]\ndays-remembrance.40.5\ndays-remembrance.42.2"
+    );
+
+    expect(() => resolvePools(loadCorpus("full"), pool)).toThrow(
+      /40.5: it is for the eve of.*\n.*42.2: it is for the eve of/
     );
   });
 

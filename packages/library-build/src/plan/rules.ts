@@ -46,7 +46,7 @@ export const MONTH_THEMES: Theme[][] = [
   ["virtue", "nobility"], // Perfection
   ["names", "praise"], // Names
   ["power", "steadfastness"], // Might
-  ["trust", "tests"], // Will
+  ["trust", "obedience", "tests"], // Will
   ["knowledge"], // Knowledge
   ["power", "protection"], // Power
   ["speech", "word"], // Speech

@@ -19,7 +19,8 @@ export const THEMES = [
   "virtue", // character, purity, deeds, growth
   "names", // God's names, and His signs in creation
   "power", // God's might and sovereignty; strength from Him
-  "trust", // His will; reliance, contentment, obedience
+  "trust", // His will; reliance and contentment
+  "obedience", // His laws and commandments
   "knowledge", // knowing God; wisdom and learning
   "search", // the seeker; asking, reflecting, seeing for oneself
   "speech", // teaching the Cause; a truthful and kindly tongue
@@ -27,7 +28,7 @@ export const THEMES = [
   "detachment", // from the world, wealth and self; humility
   "unity", // fellowship, kindness, peace, one human family
   "service", // to the Cause and to others; generosity
-  "justice", // fairness, law, trustworthiness
+  "justice", // fairness, trustworthiness
   "steadfastness", // firmness, faithfulness, courage, the Covenant
   "tests", // hardship, patience, comfort
   "protection", // refuge, help and healing

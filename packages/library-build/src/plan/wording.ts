@@ -8,7 +8,11 @@ const LEANINGS: [sign: RegExp, fault: string][] = [
     "it opens in the middle of an argument",
   ],
   [
-    /\bthou (?:hast asked|didst write) (?:Me|of|about|concerning|regarding)\b/i,
+    /^(?:[^\s.!?]+ ){1,3}(?:however|moreover|then|therefore)\b/,
+    "it opens in the middle of an argument",
+  ],
+  [
+    /^As (?:for|to)\b|\bthou (?:hast asked|didst write) (?:Me|of|about|concerning|regarding)\b/i,
     "it answers a letter",
   ],
   [
@@ -25,6 +29,9 @@ const HOURS: Record<Occasion, RegExp> = {
     /\b(?:this (?:blessed night|evening)|(?:seeketh|choose) to sleep|broken my fast|break it now)\b/i,
 };
 
+/** A Holy Day's night comes before its date, whose evening devotion is a day late for it. */
+const HOLY_NIGHT = /\bThis is th(?:e|at) (?:\w+ )?night\b/;
+
 /** The weaknesses that a text's own words betray. The rest take reading. */
 export function faultOfWording(
   text: string,
@@ -33,6 +40,9 @@ export function faultOfWording(
   const leaning = LEANINGS.find(([sign]) => sign.test(text));
   if (leaning) {
     return leaning[1];
+  }
+  if (HOLY_NIGHT.test(text)) {
+    return "it is for the eve of a Holy Day, and devotions follow the civil date";
   }
   const hour = OCCASIONS.find((occasion) => HOURS[occasion].test(text));
   if (hour && occasions.some((occasion) => occasion !== hour)) {

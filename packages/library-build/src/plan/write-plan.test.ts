@@ -60,6 +60,17 @@ for (const edition of ["starter", "full"] as const) {
         }
       );
 
+      it.runIf(edition === "full")(
+        "never brings a whole devotion back within the year",
+        async () => {
+          const devotions = (await yearOf(db, 184))
+            .flatMap(({ morning, evening }) => [morning, evening])
+            .map((devotion) => JSON.stringify(devotion));
+
+          expect(new Set(devotions).size).toBe(devotions.length);
+        }
+      );
+
       it("gives a Birthday the same texts wherever it falls", async () => {
         const on = (dayIndex: number, holyDayId: string | null) =>
           readDayPlan(db, { dayIndex, holyDayId });
