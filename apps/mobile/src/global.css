@@ -60,6 +60,9 @@
       --color-mark-blue: #d3e5fa;
       --color-mark-rose: #f8d7e0;
       --color-scrim: #141a2b73;
+      --color-toast: #1f2840;
+      --color-toast-danger: #8c1d18;
+      --color-on-toast: #ffffff;
     }
 
     @variant dark {
@@ -86,6 +89,9 @@
       --color-mark-blue: #1b3859;
       --color-mark-rose: #52253a;
       --color-scrim: #000000a6;
+      --color-toast: #323e5c;
+      --color-toast-danger: #6e2622;
+      --color-on-toast: #ece9e2;
     }
   }
 }

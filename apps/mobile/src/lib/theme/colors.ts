@@ -18,7 +18,10 @@ export type ColorToken =
   | "good"
   | "danger"
   | "on-fill"
-  | "scrim";
+  | "scrim"
+  | "toast"
+  | "toast-danger"
+  | "on-toast";
 
 /** The colour itself, for a canvas. */
 export const useCanvasColor = (token: ColorToken): string =>

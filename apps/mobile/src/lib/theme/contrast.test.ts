@@ -15,6 +15,7 @@ const PAIRS = [
   ...pairs(["ink", "ink-soft", ...ACCENTS], [...GROUNDS, ...WASHES], 4.5),
   ...pairs(["good", "danger"], GROUNDS, 4.5),
   ...pairs(["on-fill"], [...ACCENTS, "danger"], 4.5),
+  ...pairs(["on-toast"], ["toast", "toast-danger"], 4.5),
   ...pairs(["ink"], MARKS, 4.5),
   ...pairs(["edge"], GROUNDS, 3),
 ];
