@@ -32,4 +32,5 @@ export {
   TEHRAN,
 } from "./sun";
 export { sunPosition } from "./sun-position";
+export { formatTime, type HourCycle } from "./time-of-day";
 export { type Clock, clockIn, fixedZone, instantAt, isKnownZone } from "./zone";

@@ -1,7 +1,7 @@
-import { useAtom } from "jotai";
+import { useAtom, useSetAtom } from "jotai";
 import { useEffect } from "react";
-import { readMoment } from "@/lib/device/clock";
-import { momentAtom } from "@/lib/store/moment";
+import { readHourCycle, readMoment } from "@/lib/device/clock";
+import { hourCycleAtom, momentAtom } from "@/lib/store/moment";
 import { useForeground } from "./useForeground";
 
 const MINUTE_MS = 60_000;
@@ -9,7 +9,11 @@ const MINUTE_MS = 60_000;
 /** Ticks on the minute, which is where midnight and every shown time fall. */
 export function useTickingClock(): void {
   const [moment, setMoment] = useAtom(momentAtom);
-  useForeground(() => setMoment(readMoment()));
+  const setHourCycle = useSetAtom(hourCycleAtom);
+  useForeground(() => {
+    setMoment(readMoment());
+    setHourCycle(readHourCycle());
+  });
   useEffect(() => {
     const timer = setTimeout(
       () => setMoment(readMoment()),

@@ -14,6 +14,7 @@ import { PlaceBanner } from "@/components/place/PlaceBanner";
 import { Button } from "@/components/ui/button";
 import { Screen } from "@/components/ui/screen";
 import { usePlace } from "@/hooks/usePlace";
+import { useHourCycle } from "@/hooks/useTimeFormat";
 import { printHtml } from "@/lib/device/print";
 import { notifyFailure } from "@/lib/notify";
 import type { ScreenProps } from "@/lib/routes";
@@ -25,14 +26,16 @@ interface Props {
 
 function PrintYear({ year, onChangeYear }: Props) {
   const place = usePlace();
+  const hourCycle = useHourCycle();
   const sheet = useMemo(
     () =>
       yearSheet({
         year,
+        hourCycle,
         place: place ?? TEHRAN,
         placeName: place?.name ?? "Ṭihrán",
       }),
-    [year, place]
+    [year, hourCycle, place]
   );
   const printing = useMutation({
     mutationFn: () => printHtml(sheetHtml(sheet)),

@@ -15,13 +15,16 @@ import { IconButton } from "@/components/ui/icon-button";
 import { TabScreen } from "@/components/ui/screen";
 import { useMoment } from "@/hooks/useMoment";
 import { usePlace } from "@/hooks/usePlace";
+import { useHourCycle } from "@/hooks/useTimeFormat";
 
 export function TodayScreen() {
   const navigation = useNavigation();
   const moment = useMoment();
   const place = usePlace();
+  const hourCycle = useHourCycle();
   const { date } = moment;
-  const day = { date, place, nightfall: nightfallAt({ moment, place }) };
+  const nightfall = nightfallAt({ moment, place });
+  const day = { date, place, nightfall, hourCycle };
   return (
     <TabScreen
       actions={

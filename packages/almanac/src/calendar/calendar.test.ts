@@ -17,7 +17,13 @@ import { yearSheet } from "./year-sheet";
 
 const CHICAGO = { lat: 41.85, lon: -87.65, zone: "America/Chicago" };
 const sheetFor = (changes = {}) =>
-  yearSheet({ year: 183, place: CHICAGO, placeName: "Chicago", ...changes });
+  yearSheet({
+    year: 183,
+    place: CHICAGO,
+    placeName: "Chicago",
+    hourCycle: 24,
+    ...changes,
+  });
 
 describe("the year starting in 2025", () => {
   const months = calendarYear(182);
@@ -144,6 +150,14 @@ describe("the printed year", () => {
     const html = sheetHtml(sheetFor());
     expect(html).toContain("<td>Sat 13 Mar</td><td>06:06</td><td>17:55</td>");
     expect(html).toContain("<td>Sun 14 Mar</td><td>07:04</td><td>18:56</td>");
+  });
+
+  it("gives the Fast's times on a 12-hour clock too", () => {
+    expect(sheetFor({ hourCycle: 12 }).fast.rows[12].slice(1)).toEqual([
+      "Sun 14 Mar",
+      "7:04\u00a0AM",
+      "6:56\u00a0PM",
+    ]);
   });
 
   it("explains the clock rule only where it applies", () => {

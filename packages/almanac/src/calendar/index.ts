@@ -11,8 +11,8 @@ export {
 } from "./months";
 export { sheetHtml } from "./sheet-html";
 export {
-  CLOCK_RULE,
   cautionFor,
+  clockRule,
   formatSpan,
   gregorianYearsOf,
   observancesOf,

@@ -1,6 +1,8 @@
 import { AYYAM_I_HA, fromBadi } from "../badi";
 import { type CivilDate, civilYear } from "../civil-date";
 import { civilParts, monthOf } from "../names";
+import { CLOCK_DAY } from "../sun";
+import { formatTime, type HourCycle } from "../time-of-day";
 import type { CalendarDay } from "./months";
 
 const FIRST_FIXED_YEAR = 172;
@@ -69,5 +71,9 @@ export function cautionFor(year: number): string | null {
 
 export const NO_SUN = "No sunrise/sunset";
 
-export const CLOCK_RULE =
-  "Where the sun does not rise and set, the clock is followed instead: 06:00–18:00. Your National Spiritual Assembly can advise on local practice.";
+export function clockRule(hourCycle: HourCycle): string {
+  const hours = [CLOCK_DAY.begins, CLOCK_DAY.ends]
+    .map((time) => formatTime(time, hourCycle))
+    .join("–");
+  return `Where the sun does not rise and set, the clock is followed instead: ${hours}. Your National Spiritual Assembly can advise on local practice.`;
+}

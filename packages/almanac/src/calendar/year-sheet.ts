@@ -2,10 +2,11 @@ import { fromBadi, MONTH_OF_FASTING } from "../badi";
 import { addDays } from "../civil-date";
 import { formatBadiDay } from "../names";
 import { fastTimes, type Place } from "../sun";
+import { formatTime, type HourCycle } from "../time-of-day";
 import { type CalendarMonth, calendarYear } from "./months";
 import {
-  CLOCK_RULE,
   cautionFor,
+  clockRule,
   formatShort,
   formatSpan,
   NO_SUN,
@@ -30,6 +31,7 @@ export interface YearSheet {
 }
 
 interface SheetRequest {
+  hourCycle: HourCycle;
   place: Place;
   placeName: string;
   year: number;
@@ -71,7 +73,7 @@ const feastTable = (months: CalendarMonth[]): SheetTable => ({
 
 function fastTable(
   months: CalendarMonth[],
-  { place, placeName }: SheetRequest
+  { place, placeName, hourCycle }: SheetRequest
 ): SheetTable {
   const days = daysOf(
     months.filter(({ month }) => month === MONTH_OF_FASTING)
@@ -85,12 +87,14 @@ function fastTable(
     rows: days.map(({ badi, date, begins, ends, byClock }) => [
       formatBadiDay(badi),
       formatShort(date),
-      ...[begins, ends].map((time) => (byClock ? `${time} †` : time)),
+      ...[begins, ends].map(
+        (time) => `${formatTime(time, hourCycle)}${byClock ? " †" : ""}`
+      ),
     ]),
     notes: [
       "Fast times are by the local clock. Sunrise is rounded down and sunset up.",
       ...(days.some((day) => day.byClock)
-        ? [`† ${NO_SUN}. ${CLOCK_RULE}`]
+        ? [`† ${NO_SUN}. ${clockRule(hourCycle)}`]
         : []),
     ],
   };

@@ -1,5 +1,10 @@
 export { createMemoryScheduler } from "./memory-scheduler";
-export type { ReminderContext, ReminderSettings } from "./plan";
+export {
+  FEAST_TIME,
+  HOLY_DAY_TIME,
+  type ReminderContext,
+  type ReminderSettings,
+} from "./plan";
 export { createRebuilder } from "./rebuild";
 export type {
   DailyReminder,

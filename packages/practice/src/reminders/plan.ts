@@ -17,8 +17,8 @@ import type { DailyReminder, DatedReminder, Reminder } from "./reminder";
 
 /** With the two daily reminders this stays under iOS's limit of 64 pending. */
 const MOST_DATED = 60;
-const FEAST_TIME = "18:00";
-const HOLY_DAY_TIME = "09:00";
+export const FEAST_TIME = "18:00";
+export const HOLY_DAY_TIME = "09:00";
 const EVE_TIME = "12:00";
 /** Android may deliver up to an hour late. */
 const LEAST_NOTICE_MS = 3_600_000;

@@ -1,7 +1,7 @@
-import { TEHRAN } from "@devotional/almanac";
+import { formatTime, TEHRAN } from "@devotional/almanac";
 import {
   type CalendarDay,
-  CLOCK_RULE,
+  clockRule,
   eventsOf,
 } from "@devotional/almanac/calendar";
 import { View } from "react-native";
@@ -10,15 +10,17 @@ import { Group } from "@/components/ui/card";
 import { Row } from "@/components/ui/row";
 import { Text } from "@/components/ui/text";
 import { usePlace } from "@/hooks/usePlace";
+import { useHourCycle } from "@/hooks/useTimeFormat";
 
 export function SunTimes({ day }: { day: CalendarDay }) {
   const place = usePlace();
+  const hourCycle = useHourCycle();
   const events = eventsOf({ day, place: place ?? TEHRAN });
   const isPolar = events.some(({ byClock }) => byClock);
   return (
     <>
       <Group
-        note={isPolar ? CLOCK_RULE : undefined}
+        note={isPolar ? clockRule(hourCycle) : undefined}
         title={`Times for ${place?.name ?? "Ṭihrán"}`}
       >
         {events.map(({ title, caption, time }) => (
@@ -29,7 +31,7 @@ export function SunTimes({ day }: { day: CalendarDay }) {
             trailing={
               <View className="items-end">
                 <Text className="tabular-nums" variant="heading">
-                  {time}
+                  {formatTime(time, hourCycle)}
                 </Text>
                 {place ? null : <Text variant="caption">in Ṭihrán</Text>}
               </View>

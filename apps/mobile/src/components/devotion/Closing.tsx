@@ -9,6 +9,7 @@ import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { useCompletion } from "@/hooks/useCompletion";
 import { useMoment } from "@/hooks/useMoment";
+import { useTimeFormat } from "@/hooks/useTimeFormat";
 import { OCCASIONS } from "./occasions";
 
 interface Props {
@@ -21,6 +22,7 @@ interface Props {
 export function Closing({ date, occasion, onCelebrate }: Props) {
   const navigation = useNavigation();
   const clock = useMoment();
+  const showTime = useTimeFormat();
   const { name, accent } = OCCASIONS[occasion];
   const { isDone, isFullDay, completedTime, complete } = useCompletion({
     date,
@@ -36,7 +38,9 @@ export function Closing({ date, occasion, onCelebrate }: Props) {
           <View className="max-w-full flex-row items-center gap-2">
             <Icon icon={Check} tone={accent} />
             <Text className="shrink" tone={accent} variant="strong">
-              {completedTime ? `Completed at ${completedTime}` : "Completed"}
+              {completedTime
+                ? `Completed at ${showTime(completedTime)}`
+                : "Completed"}
             </Text>
           </View>
           {isFullDay ? (

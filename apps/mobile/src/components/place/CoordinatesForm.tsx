@@ -9,6 +9,7 @@ import { Group } from "@/components/ui/card";
 import { Row } from "@/components/ui/row";
 import { Text } from "@/components/ui/text";
 import { TextField } from "@/components/ui/text-field";
+import { useTimeFormat } from "@/hooks/useTimeFormat";
 import { content } from "@/lib/db/content";
 import { readMoment } from "@/lib/device/clock";
 import { type PlaceSettings, settingsFor } from "@/lib/place";
@@ -60,6 +61,7 @@ export function CoordinatesForm({
   onChoose: (place: PlaceSettings) => void;
 }) {
   const [clocks, setClocks] = useState<ClockChoice[]>([]);
+  const showTime = useTimeFormat();
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(schema),
     defaultValues: { point: "" },
@@ -106,7 +108,7 @@ export function CoordinatesForm({
               caption={name}
               key={name}
               onPress={() => onChoose(place)}
-              title={time}
+              title={showTime(time)}
             />
           ))}
         </Group>

@@ -10,12 +10,12 @@ export function ReminderSettings() {
         {
           setting: "remindMorning",
           title: "Every morning",
-          caption: `At ${morningTime}`,
+          time: morningTime,
         },
         {
           setting: "remindEvening",
           title: "Every evening",
-          caption: `At ${eveningTime}`,
+          time: eveningTime,
         },
         HOLY_DAY_SWITCH,
         FEAST_SWITCH,

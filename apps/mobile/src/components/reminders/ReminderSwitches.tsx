@@ -4,6 +4,7 @@ import { Group } from "@/components/ui/card";
 import { Row } from "@/components/ui/row";
 import { SwitchRow } from "@/components/ui/switch-row";
 import { useSaveSettings, useSettings } from "@/hooks/useSettings";
+import { useTimeFormat } from "@/hooks/useTimeFormat";
 import { deviceReminders } from "@/lib/device/reminders";
 import { notifyFailure } from "@/lib/notify";
 import { reminderPermissionAtom } from "@/lib/store/reminders";
@@ -21,6 +22,7 @@ interface Props {
 export function ReminderSwitches({ switches, note }: Props) {
   const settings = useSettings();
   const saveSettings = useSaveSettings();
+  const showTime = useTimeFormat();
   const [permission, setPermission] = useAtom(reminderPermissionAtom);
 
   async function isAllowed(): Promise<boolean> {
@@ -53,7 +55,7 @@ export function ReminderSwitches({ switches, note }: Props) {
     >
       {switches.map((reminder) => (
         <SwitchRow
-          caption={reminder.caption}
+          caption={`At ${showTime(reminder.time)}${reminder.detail ?? ""}`}
           disabled={permission === "denied" || permission === "unavailable"}
           key={reminder.setting}
           onChange={(isOn) => change(reminder, isOn)}

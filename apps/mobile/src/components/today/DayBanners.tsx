@@ -1,14 +1,14 @@
 import {
   addDays,
   fastTimes,
+  formatTime,
   type HolyDay,
   holyDayOn,
   isFastDay,
   TEHRAN,
 } from "@devotional/almanac";
 import { useNavigation } from "@react-navigation/native";
-import Flower from "lucide-react-native/icons/flower";
-import Moon from "lucide-react-native/icons/moon";
+import Star from "lucide-react-native/icons/star";
 import Sunrise from "lucide-react-native/icons/sunrise";
 import { Banner } from "@/components/ui/banner";
 import { type Day, labelTime } from "./day";
@@ -18,7 +18,7 @@ function HolyDayBanner({ holyDay, when }: { holyDay: HolyDay; when: string }) {
   return (
     <Banner
       accent={holyDay.solemn ? undefined : "action"}
-      icon={holyDay.solemn ? Moon : Flower}
+      icon={Star}
       message={when}
       onPress={() => navigation.navigate("Day", { date: holyDay.date })}
       title={holyDay.name}
@@ -40,14 +40,16 @@ function FastBanner(day: Day) {
   const navigation = useNavigation();
   const { date, place } = day;
   const { begins, ends, byClock } = fastTimes({ date, place: place ?? TEHRAN });
+  const from = formatTime(begins, day.hourCycle);
+  const until = labelTime(ends, day);
   return (
     <Banner
       accent="dawn"
       icon={Sunrise}
       message={
         byClock
-          ? `No sunrise/sunset here, so by the clock: ${begins} to ${labelTime(ends, day)}`
-          : `Sunrise ${begins}, sunset ${labelTime(ends, day)}`
+          ? `No sunrise/sunset here, so by the clock: ${from} to ${until}`
+          : `Sunrise ${from}, sunset ${until}`
       }
       onPress={() => navigation.navigate("Day", { date })}
       title="The Fast"

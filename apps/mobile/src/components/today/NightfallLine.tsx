@@ -13,7 +13,7 @@ function describe(day: Day): string {
     return `No sunset today; ${next} is tomorrow`;
   }
   return hasSet
-    ? `${next} has begun, at sunset (${sunset})`
+    ? `${next} has begun, at sunset (${labelTime(sunset, day)})`
     : `${next} from sunset, ${labelTime(sunset, day)}`;
 }
 

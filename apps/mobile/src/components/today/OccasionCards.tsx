@@ -18,6 +18,7 @@ import { Text } from "@/components/ui/text";
 import { Tile } from "@/components/ui/tile";
 import { Touchable } from "@/components/ui/touchable";
 import { useSettings } from "@/hooks/useSettings";
+import { useTimeFormat } from "@/hooks/useTimeFormat";
 import { logsAtom } from "@/lib/store/user-data";
 import { cn } from "@/lib/theme/cn";
 import { WASH } from "@/lib/theme/colors";
@@ -69,6 +70,7 @@ function OccasionCard({ occasion, date, isDone, isNow, ...text }: CardProps) {
 export function OccasionCards({ moment }: { moment: Moment }) {
   const logs = useAtomValue(logsAtom);
   const { morningTime, eveningTime } = useSettings();
+  const showTime = useTimeFormat();
   const { date, time } = moment;
   const lastNight = openLastNight({ logs, clock: moment });
   const current = occasionAt({ time, morningTime, eveningTime });
@@ -90,8 +92,8 @@ export function OccasionCards({ moment }: { moment: Moment }) {
           title="Last night’s Evening"
         />
       ) : null}
-      <OccasionCard caption={morningTime} {...todays("morning")} />
-      <OccasionCard caption={eveningTime} {...todays("evening")} />
+      <OccasionCard caption={showTime(morningTime)} {...todays("morning")} />
+      <OccasionCard caption={showTime(eveningTime)} {...todays("evening")} />
     </>
   );
 }

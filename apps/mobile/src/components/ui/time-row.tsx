@@ -5,6 +5,7 @@ import DateTimePicker, {
 import { useState } from "react";
 import { Platform, View } from "react-native";
 import { useUniwind } from "uniwind";
+import { useTimeFormat } from "@/hooks/useTimeFormat";
 import type { FieldRowProps } from "./field-row";
 import { Row } from "./row";
 import { Text } from "./text";
@@ -16,6 +17,7 @@ const DIAL = { date: "2001-01-01", zone: "+00:00" };
 export function TimeRow({ value, onChange, ...row }: FieldRowProps<string>) {
   const [isOpen, setIsOpen] = useState(false);
   const { theme } = useUniwind();
+  const showTime = useTimeFormat();
   const picker = {
     mode: "time",
     timeZoneName: "UTC",
@@ -34,7 +36,7 @@ export function TimeRow({ value, onChange, ...row }: FieldRowProps<string>) {
         }
         trailing={
           <Text tone="action" variant="strong">
-            {value}
+            {showTime(value)}
           </Text>
         }
         {...row}

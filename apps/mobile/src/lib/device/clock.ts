@@ -1,4 +1,9 @@
-import { clockIn, fixedZone, isKnownZone } from "@devotional/almanac";
+import {
+  clockIn,
+  fixedZone,
+  type HourCycle,
+  isKnownZone,
+} from "@devotional/almanac";
 import type { Moment } from "@devotional/practice";
 import { getCalendars } from "expo-localization";
 
@@ -12,6 +17,10 @@ function deviceZone(instant: Date): string {
   }
   return fixedZone(-instant.getTimezoneOffset());
 }
+
+/** A browser does not say, and gets 24. */
+export const readHourCycle = (): HourCycle =>
+  getCalendars()[0].uses24hourClock === false ? 12 : 24;
 
 export function readMoment(): Moment {
   const instant = now();

@@ -1,0 +1,10 @@
+export type HourCycle = 12 | 24;
+
+/** An "HH:mm" time as that kind of clock shows it: "16:25", or "4:25 PM" on one line. */
+export function formatTime(time: string, hourCycle: HourCycle): string {
+  if (hourCycle === 24) {
+    return time;
+  }
+  const hour = Number(time.slice(0, 2));
+  return `${hour % 12 || 12}${time.slice(2)}\u00a0${hour < 12 ? "AM" : "PM"}`;
+}
