@@ -144,6 +144,16 @@ describe.skipIf(!hasFullSources)(
       ).toBe(156);
     });
 
+    it.each([
+      ["qayyumul-asma-57", "Qayyúmu’l-Asmá’, Chapter XCIV"],
+      ["bayan-10", "Persian Bayán, V, 5"],
+      ["kitab-i-asma-5", "Kitáb-i-Asmá’, XVII, 15"],
+    ])("cites the Báb's %s by its printed place", (key, place) => {
+      expect(full.section(`selections-bab.${key}`).citation).toBe(
+        `Selections from the Writings of the Báb, ${place}`
+      );
+    });
+
     it("means by each starter id the same paragraph as the starter does", () => {
       const letters = (text) => text.toLowerCase().replace(/\P{L}/gu, "");
       for (const section of loadCorpus("starter").books.flatMap(

@@ -14,6 +14,9 @@ const PARTS = [
   { word: "Prayers", key: "prayers", cited: "Prayers and Meditations" },
 ];
 
+/** Where in its book an excerpt comes from, as printed at its end. */
+const PLACE = /(?<=\s)(Chapter [IVXLC]+|[IVX]+, \d+)\.$/;
+
 export const SELECTIONS_OF_THE_BAB: BookFacts = {
   id: "selections-bab",
   title: TITLE,
@@ -26,17 +29,24 @@ export const SELECTIONS_OF_THE_BAB: BookFacts = {
     ["h2", "part"],
   ],
   opens: "div.dd > p:first-child",
-  trailingNote: /(?<=\s)(?:Chapter [IVXLC]+|[IVX]+, \d+)\.$/,
-  name: ({ parts: [heading = ""], titles: [title] }, { inPart }) => {
+  trailingNote: PLACE,
+  name: (
+    { paragraphs, parts: [heading = ""], titles: [title] },
+    { inPart }
+  ) => {
     const part = PARTS.find(({ word }) => heading.includes(word));
     if (!part) {
       throw new Error(`${TITLE} has an unknown part, “${heading}”.`);
     }
+    // Our count of the excerpts would pass for a chapter's number.
+    const place = PLACE.exec(paragraphs.at(-1)?.text ?? "")?.[1];
+    const name =
+      title ?? (place ? `${part.cited}, ${place}` : `${part.cited} ${inPart}`);
     return {
       key: `${part.key}-${inPart}`,
       part: heading,
-      title: title ?? `${part.cited} ${inPart}`,
-      citation: `${TITLE}, ${title ?? `${part.cited} ${inPart}`}`,
+      title: name,
+      citation: `${TITLE}, ${name}`,
     };
   },
 };
