@@ -11,7 +11,7 @@ import { useColor } from "@/lib/theme/colors";
 import { Icon } from "./icon";
 
 /** Clear of the top bar, so that a toast never covers "Close" or "Back". */
-const TOP_BAR_HEIGHT = 56;
+const BELOW_TOP_BAR = 64;
 
 /** The library's own overlay is modal, so each toast would hide the app from VoiceOver. */
 function AboveSheets({ children }: { children: ReactNode }) {
@@ -31,7 +31,7 @@ export function Toaster() {
         success: <Icon icon={CircleCheck} tone="on-toast" />,
         error: <Icon icon={CircleAlert} tone="on-toast" />,
       }}
-      offset={top + TOP_BAR_HEIGHT}
+      offset={top + BELOW_TOP_BAR}
       ToasterOverlayWrapper={Platform.OS === "ios" ? AboveSheets : undefined}
       theme={useUniwind().theme}
       toastOptions={{
