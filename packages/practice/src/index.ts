@@ -1,4 +1,5 @@
 export * from "./day-index";
+export * from "./kept-days";
 export * from "./month-of-practice";
 export * from "./nightfall";
 export * from "./occasion";

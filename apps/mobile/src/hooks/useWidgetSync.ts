@@ -9,7 +9,7 @@ import { useCallback, useEffect, useRef } from "react";
 import { passageOn } from "@/lib/db/passages";
 import { writeWidgets } from "@/lib/device/widget-store/write-widgets";
 import { todayAtom, zoneAtom } from "@/lib/store/moment";
-import { logsAtom } from "@/lib/store/user-data";
+import { keptDaysAtom } from "@/lib/store/user-data";
 import { useForeground } from "./useForeground";
 
 function quoteOn(date: CivilDate): WidgetQuote {
@@ -23,7 +23,7 @@ function quoteOn(date: CivilDate): WidgetQuote {
 
 /** Rewrites the widgets at launch, on each return, and whenever the date or the logs change. */
 export function useWidgetSync(): void {
-  const logs = useAtomValue(logsAtom);
+  const kept = useAtomValue(keptDaysAtom);
   const today = useAtomValue(todayAtom);
   const zone = useAtomValue(zoneAtom);
   const queue = useRef(Promise.resolve());
@@ -33,12 +33,12 @@ export function useWidgetSync(): void {
     queue.current = queue.current
       .then(async () => {
         const quotes = widgetDates(today).map(quoteOn);
-        await writeWidgets(widgetEntries({ logs, quotes, zone }));
+        await writeWidgets(widgetEntries({ kept, quotes, zone }));
       })
       .catch((error: unknown) =>
         console.warn("The widgets were not updated", error)
       );
-  }, [logs, today, zone]);
+  }, [kept, today, zone]);
 
   useEffect(sync, [sync]);
   useForeground(sync);

@@ -1,6 +1,7 @@
 import { addDays, clockIn } from "@devotional/almanac";
 import { array, assert, integer, property } from "fast-check";
 import { describe, expect, it } from "vitest";
+import { keptDaysOf } from "../kept-days";
 import { streakOn } from "../streak";
 import { entryOn, widgetDates, widgetEntries } from "./entries";
 
@@ -12,7 +13,7 @@ const logOn = (localDate, utcOffsetMinutes = 0) => ({
 
 const entriesFrom = (today, { logs = [], zone = "Europe/London" } = {}) =>
   widgetEntries({
-    logs,
+    kept: keptDaysOf(logs),
     zone,
     quotes: widgetDates(today).map((date) => ({
       date,

@@ -6,8 +6,8 @@ import {
   instantAt,
   toBadi,
 } from "@devotional/almanac";
-import type { Completion } from "../occasion";
-import { streakOn } from "../streak";
+import type { KeptDays } from "../kept-days";
+import { countStreak } from "../streak";
 
 const DAYS_AHEAD = 30;
 
@@ -32,26 +32,20 @@ export const widgetDates = (today: CivilDate): CivilDate[] =>
 
 /** An entry for each quote, in date order, with the streak as it will stand if nothing more is completed. */
 export function widgetEntries(input: {
-  logs: Completion[];
+  kept: KeptDays;
   quotes: WidgetQuote[];
   zone: string;
 }): WidgetEntry[] {
-  const { zone } = input;
-  let { logs } = input;
+  const { kept, zone } = input;
   return input.quotes.map((quote) => {
     const { date } = quote;
     const instant = instantAt({ date, time: "00:00", zone });
     const { utcOffsetMinutes } = clockIn({ instant, zone });
-    const { count } = streakOn({ logs, today: date, utcOffsetMinutes });
-    if (count === 0) {
-      // Earlier logs can count no more, so years of them are not read again for each day.
-      logs = logs.filter(({ localDate }) => localDate > date);
-    }
     return {
       ...quote,
       badiDate: formatBadiDay(toBadi(date)),
       startsAt: instant.getTime(),
-      streak: count,
+      streak: countStreak(kept, { today: date, utcOffsetMinutes }),
     };
   });
 }

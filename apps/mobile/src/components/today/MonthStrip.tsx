@@ -6,7 +6,7 @@ import { View } from "react-native";
 import { Card } from "@/components/ui/card";
 import { Text } from "@/components/ui/text";
 import { countDays } from "@/lib/count-days";
-import { logsAtom } from "@/lib/store/user-data";
+import { keptDaysAtom } from "@/lib/store/user-data";
 
 /** A kept day fills half of its bead and a full day all of it, dusk over dawn. */
 const BEADS: Record<PracticeDay["state"], string> = {
@@ -24,10 +24,10 @@ const Bead = ({ state }: Pick<PracticeDay, "state">) => (
 );
 
 export function MonthStrip({ today }: { today: CivilDate }) {
-  const logs = useAtomValue(logsAtom);
+  const keptDays = useAtomValue(keptDaysAtom);
   const { days, totalKept } = useMemo(
-    () => monthOfPractice({ logs, today }),
-    [logs, today]
+    () => monthOfPractice({ kept: keptDays, today }),
+    [keptDays, today]
   );
   const { name, meaning } = monthOf(toBadi(today).month);
   const kept = days.filter(({ state }) => state !== "open");

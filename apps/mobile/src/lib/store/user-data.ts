@@ -1,4 +1,4 @@
-import { type Completion, streakOn } from "@devotional/practice";
+import { type Completion, countStreak, keptDaysOf } from "@devotional/practice";
 import {
   DEFAULT_SETTINGS,
   listDevotionDays,
@@ -16,14 +16,13 @@ export const settingsAtom = atomWithLazy<Settings>(
   () => recallSettings() ?? DEFAULT_SETTINGS
 );
 export const logsAtom = atom<Completion[]>([]);
+export const keptDaysAtom = atom((get) => keptDaysOf(get(logsAtom)));
 
-export const streakAtom = atom(
-  (get) =>
-    streakOn({
-      logs: get(logsAtom),
-      today: get(todayAtom),
-      utcOffsetMinutes: get(utcOffsetAtom),
-    }).count
+export const streakAtom = atom((get) =>
+  countStreak(get(keptDaysAtom), {
+    today: get(todayAtom),
+    utcOffsetMinutes: get(utcOffsetAtom),
+  })
 );
 
 /** Reads what every screen shares: at launch, and again after a restore. */
