@@ -44,6 +44,8 @@ const config: ExpoConfig = {
   plugins: [
     "./plugins/without-push",
     "./plugins/without-cloud-backup",
+    // An app built with Xcode 27 does not launch on iOS 27 without a scene.
+    ["expo-build-properties", { ios: { enableSceneSupport: true } }],
     // Dark in both schemes: someone who chose Dark on a light phone sees no flash.
     [
       "expo-splash-screen",

@@ -74,6 +74,17 @@ async function prebuild(variant) {
   };
 }
 
+const linkedModules = (platform) =>
+  JSON.parse(
+    run(APP, [
+      join(EXPO, "bin/autolinking"),
+      "resolve",
+      "--platform",
+      platform,
+      "--json",
+    ])
+  ).modules;
+
 const release = await prebuild("release");
 const development = await prebuild("development");
 after(() => rmSync(SCRATCH, { recursive: true }));
@@ -135,6 +146,15 @@ describe("the Android release", () => {
       )
     );
   });
+
+  // expo-widgets brings WorkManager 2.7, whose classes clash with the Android widget's 2.8.
+  it("links none of the iOS widget's libraries", () => {
+    const names = linkedModules("android").map((each) => each.packageName);
+    assert.ok(names.includes("expo-sqlite"));
+    for (const name of ["expo-widgets", "@expo/ui"]) {
+      assert.ok(!names.includes(name), name);
+    }
+  });
 });
 
 describe("the Android development build", () => {
@@ -155,6 +175,16 @@ describe("the iOS release", () => {
         "com.apple.security.application-groups",
       ]);
     }
+  });
+
+  it("starts from a scene, as iOS 27 requires", () => {
+    const [scene] =
+      info.UIApplicationSceneManifest.UISceneConfigurations
+        .UIWindowSceneSessionRoleApplication;
+    assert.equal(scene.UISceneDelegateClassName, "EXExpoAppSceneDelegate");
+    assert.ok(
+      !release.read(`${IOS}/AppDelegate.swift`).includes("startReactNative")
+    );
   });
 
   it("does nothing in the background", () => {
@@ -188,17 +218,8 @@ describe("the iOS release", () => {
   });
 
   it("links the module that keeps user data out of iCloud", () => {
-    const { modules } = JSON.parse(
-      run(APP, [
-        join(EXPO, "bin/autolinking"),
-        "resolve",
-        "--platform",
-        "apple",
-        "--json",
-      ])
-    );
     assert.ok(
-      modules.some(({ appDelegateSubscribers }) =>
+      linkedModules("apple").some(({ appDelegateSubscribers }) =>
         appDelegateSubscribers?.includes("BackupExclusionSubscriber")
       )
     );
