@@ -56,11 +56,16 @@ jest.mock("expo-localization", () => ({
 
 // The part of expo-sqlite that the app calls, over real SQLite.
 jest.mock("expo-sqlite", () => ({
-  openDatabaseAsync: async () => {
-    const driver = await require("./phone").phone.userFile;
-    return {
+  openDatabaseAsync: async (_name, { useNewConnection }) => {
+    const { userFile, connections } = require("./phone").phone;
+    // Android would share the open one, and destroy it once its first holder is collected.
+    if (connections.size > 0 && !useNewConnection) {
+      throw new Error("java.lang.NullPointerException");
+    }
+    const driver = await userFile;
+    const connection = {
       execAsync: driver.exec,
-      closeAsync: () => Promise.resolve(),
+      closeAsync: async () => connections.delete(connection),
       prepareAsync: async (sql) => ({
         executeForRawResultAsync: async (params) => {
           const rows = await driver.run(sql, params);
@@ -69,6 +74,8 @@ jest.mock("expo-sqlite", () => ({
         finalizeAsync: () => Promise.resolve(),
       }),
     };
+    connections.add(connection);
+    return connection;
   },
 }));
 jest.mock("@/lib/device/content/open-content", () => require("./library"));

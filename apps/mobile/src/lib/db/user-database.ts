@@ -24,6 +24,9 @@ export class NotStartedError extends Error {}
 
 const connect = async () =>
   openDatabaseAsync(await claimUserFile(), {
+    // Android can mount the app twice in one run, and destroys a shared
+    // connection as soon as its first holder is collected.
+    useNewConnection: true,
     finalizeUnusedStatementsBeforeClosing: false,
   });
 
