@@ -14,6 +14,9 @@ import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { cn } from "@/lib/theme/cn";
 
+/** With no line height on a phone: iOS would give it to the whole paragraph. */
+const NUMBER = "font-regular text-[0.875rem] text-ink-soft web:leading-none";
+
 interface Props {
   isPointedOut: boolean;
   marks: ParagraphMarks | undefined;
@@ -89,7 +92,7 @@ export const ReaderParagraph = memo(function Row({
           {...(kind === "heading" && { role: "heading", "aria-level": 3 })}
         >
           {printedNumber ? (
-            <Text variant="caption">{`${printedNumber}\u2002`}</Text>
+            <Span className={NUMBER}>{`${printedNumber}\u2002`}</Span>
           ) : null}
           {colour ? (
             <Span

@@ -1,0 +1,19 @@
+import { render, screen } from "@testing-library/react-native";
+import { ReaderParagraph } from "./ReaderParagraph";
+
+const SETS_LINE_HEIGHT =
+  /(^| )(leading-|text-(label|caption|body|heading|title|figure))/;
+
+it("leaves the line height to the paragraph, since iOS takes it from the first span", () => {
+  render(
+    <ReaderParagraph
+      marks={{ colour: "green" }}
+      paragraph={{ kind: "text", printedNumber: "12", text: "A garden." }}
+    />
+  );
+  for (const span of ["12", "A garden."]) {
+    expect(screen.getByText(span).props.className).not.toMatch(
+      SETS_LINE_HEIGHT
+    );
+  }
+});
