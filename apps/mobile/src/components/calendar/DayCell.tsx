@@ -35,7 +35,8 @@ export function DayCell({ day, isToday, onPress }: Props) {
     ...(isToday ? ["today"] : []),
   ];
   return (
-    <View className={cn("p-0.5", hasLargeText ? "w-[33.3%]" : "w-1/5")}>
+    // On some screens, rounding makes five exact fifths too wide for a row.
+    <View className={cn("p-0.5", hasLargeText ? "w-[33.3%]" : "w-[19.99%]")}>
       <Touchable
         aria-label={name.join(", ")}
         className={cn(
