@@ -87,6 +87,14 @@ describe.skipIf(!hasFullSources)(
       expect(lacking).toEqual([]);
     });
 
+    it("closes every bracket in a section's title, subtitle and citation", () => {
+      const unclosed = full.books
+        .flatMap((book) => book.sections)
+        .flatMap((s) => [s.title, s.subtitle ?? "", s.citation])
+        .filter((name) => /[[\]()]/.test(name.replace(/\[.*?\]|\(.*?\)/g, "")));
+      expect(unclosed).toEqual([]);
+    });
+
     it("makes each of the 225 prayers a section with its own author", () => {
       const { sections } = full.book("prayers");
       expect(countBy(sections, "author")).toEqual({

@@ -5,7 +5,7 @@ const DROPPED_IN_KEYS = /[\p{M}‘’]/gu;
 const KEY_GAPS = /[^a-z0-9]+/g;
 const OUTER_HYPHENS = /^-|-$/g;
 const LAST_COMMA = /,$/;
-const BRACKETS = /^[[(]|[\])]$/g;
+const WHOLLY_BRACKETED = /^(?:\[[^\]]*\]|\([^)]*\))$/;
 
 export function slug(text: string) {
   return text
@@ -17,7 +17,7 @@ export function slug(text: string) {
 }
 
 function unbracketed(text: string) {
-  return text.replace(BRACKETS, "");
+  return WHOLLY_BRACKETED.test(text) ? text.slice(1, -1) : text;
 }
 
 /** The printed head as it stands: first title on top, the other lines beneath. */
