@@ -39,6 +39,9 @@ describe.for(["starter", "full"])("searching the %s edition", (edition) => {
     ["God’s will", "gods will"],
     ["loving-kindness and", "lovingkindness and"],
     ["naw-ruz", "nawruz", "Naw\u2011Rúz"],
+    ["splendour", "splendor"],
+    ["well-favoured", "well-favored"],
+    ["recognise", "recognize"],
   ])("gives the same hits however %s is typed", async ([first, ...others]) => {
     const hits = await ids(first);
     expect(hits.length).toBeGreaterThan(0);
@@ -52,7 +55,9 @@ describe.for(["starter", "full"])("searching the %s edition", (edition) => {
     ["nawruz", /Naw.Rúz/i],
     ["abdul baha", /Abdu’l.Bahá/i],
     ["ridvan", /Ri[ḍd]ván/i],
-  ])("marks the accented word for %s", async ([typed, word]) => {
+    ["recognise", /recognize/i],
+    ["honor", /honou?r/i],
+  ])("marks the word as printed for %s", async ([typed, word]) => {
     const { hits } = await search(typed);
     if (edition === "starter" && typed === "abdul baha") {
       // The starter's three books never name Him.

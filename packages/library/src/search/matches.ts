@@ -15,14 +15,14 @@ const fits = (word: string | undefined, wanted: string, isPrefix: boolean) =>
 
 /** The last token of the term if it begins at `from`, spelt in parts or as one word. */
 function endOf(tokens: Token[], from: number, term: Term): number | null {
-  const { parts, isPrefix } = term;
-  const last = parts.length - 1;
-  if (
-    parts.every((part, i) =>
-      fits(tokens[from + i]?.word, part, isPrefix && i === last)
+  const { parts, spelling, isPrefix } = term;
+  const found = [parts, spelling].find((words) =>
+    words?.every((word, i) =>
+      fits(tokens[from + i]?.word, word, isPrefix && i === words.length - 1)
     )
-  ) {
-    return from + last;
+  );
+  if (found) {
+    return from + found.length - 1;
   }
   const wanted = parts.join("");
   let joined = "";

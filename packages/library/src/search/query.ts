@@ -1,4 +1,5 @@
 import { foldedWords } from "../fold";
+import { otherSpelling } from "./other-spelling";
 import { COMPOUND } from "./tokens";
 
 /** One typed word, folded. It has several parts if it was hyphenated or possessive. */
@@ -6,7 +7,7 @@ export interface Term {
   /** The last word may be unfinished. */
   isPrefix: boolean;
   parts: string[];
-  /** How the index divides these letters, where that is not as typed. */
+  /** How else the books divide or spell it. */
   spelling?: string[];
 }
 
@@ -31,11 +32,15 @@ export function parseQuery(typed: string): Query | QueryProblem {
     return "too-short";
   }
   return {
-    terms: words.map((parts, position) => ({
-      parts,
-      // A single letter would match much of the library, slowly.
-      isPrefix: position === words.length - 1 && parts.at(-1)?.length !== 1,
-    })),
+    terms: words.map((parts, position) => {
+      const spelling = parts.map(otherSpelling);
+      return {
+        parts,
+        // A single letter would match much of the library, slowly.
+        isPrefix: position === words.length - 1 && parts.at(-1)?.length !== 1,
+        ...(spelling.join("") !== parts.join("") && { spelling }),
+      };
+    }),
   };
 }
 

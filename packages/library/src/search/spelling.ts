@@ -45,19 +45,14 @@ export async function respell(
   const respelt: Term[] = [];
   let from = 0;
   while (from < terms.length) {
-    const readings = readingsAt(terms, from).map(({ count, ...term }) => {
+    const [divided] = readingsAt(terms, from).flatMap(({ count, ...term }) => {
       const indexed = known.get(term.parts.join(""));
-      const differs = indexed && indexed !== term.parts.join(" ");
-      return {
-        count,
-        term: differs ? { ...term, spelling: indexed.split(" ") } : term,
-      };
+      return indexed && indexed !== term.parts.join(" ")
+        ? { count, term: { ...term, spelling: indexed.split(" ") } }
+        : [];
     });
-    const chosen = readings.filter(
-      ({ count, term }) => count === 1 || "spelling" in term
-    );
-    respelt.push(...chosen.slice(0, 1).map(({ term }) => term));
-    from += chosen[0]?.count ?? 1;
+    respelt.push(...(divided ? [divided.term] : terms.slice(from, from + 1)));
+    from += divided?.count ?? 1;
   }
   return { terms: respelt };
 }
