@@ -7,6 +7,7 @@ import {
 } from "@devotional/library/search";
 import fc from "fast-check";
 import { beforeAll, describe, expect, it } from "vitest";
+import { ABDUL_BAHA, BAHAULLAH } from "../sources/authors";
 import { loadCorpus } from "../sources/load-corpus";
 import { buildContent, hasFullSources } from "../test/build-content";
 import { writeSearchIndex } from "./write-search-index";
@@ -141,6 +142,14 @@ describe.for(["starter", "full"])("searching the %s edition", (edition) => {
   inFull("finds a Tablet or a book by its title", async () => {
     expect(await ids("paris talks")).toContain("paris-talks.1.1");
     expect((await ids("fire tablet"))[0]).toBe("prayers.special-tablets-2.1");
+  });
+
+  inFull("tells two Tablets of one title apart by their authors", async () => {
+    const { hits } = await search("tablet of visitation");
+    expect(hits.slice(0, 2).map((hit) => hit.author)).toEqual([
+      BAHAULLAH,
+      ABDUL_BAHA,
+    ]);
   });
 
   test("stops at 200 different paragraphs, and says so only then", async () => {

@@ -5,7 +5,7 @@ import { pairsOf, type Query, withoutLoneLetter } from "./query";
 import { respell } from "./spelling";
 
 export interface Hit {
-  /** Null for titles and editors' notes, which are not the author's words. */
+  /** Null for an editor's note, and for a book's title, which names its author. */
   author: string | null;
   bookTitle: string;
   paragraphId: string;
@@ -89,8 +89,10 @@ class Findings {
 const readHits = (db: ContentDatabase, rows: number[]) =>
   db.all<Hit>(
     `select p.id as paragraphId, b.title as bookTitle, s.title as sectionTitle,
-       iif(p.kind in ('text', 'verse') and hit.value / ${STANDING_STRIDE}
-         not in (${STANDING.bookTitle}, ${STANDING.sectionTitle}), s.author, null) as author,
+       case hit.value / ${STANDING_STRIDE}
+         when ${STANDING.bookTitle} then null
+         when ${STANDING.sectionTitle} then s.author
+         else iif(p.kind in ('text', 'verse'), s.author, null) end as author,
        case hit.value / ${STANDING_STRIDE}
          when ${STANDING.bookTitle} then b.title || ' · ' || b.author
          when ${STANDING.sectionTitle} then concat_ws(' · ', s.title, s.subtitle)
