@@ -3,6 +3,7 @@ export type Edition = "starter" | "full";
 export type ParagraphKind =
   | "text"
   | "heading"
+  | "divider"
   | "rubric"
   | "verse"
   | "attribution"

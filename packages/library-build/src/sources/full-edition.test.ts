@@ -95,6 +95,14 @@ describe.skipIf(!hasFullSources)(
       expect(unclosed).toEqual([]);
     });
 
+    it("takes a row of asterisks for a divider", () => {
+      const kinds = full.books
+        .flatMap((book) => book.sections.flatMap((s) => s.paragraphs))
+        .filter(({ text }) => /^[*\s]+$/.test(text))
+        .map(({ kind }) => kind);
+      expect(new Set(kinds)).toEqual(new Set(["divider"]));
+    });
+
     it("makes each of the 225 prayers a section with its own author", () => {
       const { sections } = full.book("prayers");
       expect(countBy(sections, "author")).toEqual({

@@ -83,7 +83,7 @@ function kindOf(text: string, index: number): ParagraphKind {
   if (WHOLLY_BRACKETED.test(text)) {
     return "note";
   }
-  return RULE.test(text) ? "heading" : "text";
+  return RULE.test(text) ? "divider" : "text";
 }
 
 function draftSection(message: Message): SectionDraft {

@@ -1,21 +1,15 @@
 import type { SectionParagraph } from "@devotional/library";
-import { markMatches, type Query } from "@devotional/library/search";
+import type { Query } from "@devotional/library/search";
 import type { ParagraphMarks } from "@devotional/storage";
 import BookmarkCheck from "lucide-react-native/icons/bookmark-check";
 import EllipsisVertical from "lucide-react-native/icons/ellipsis-vertical";
 import PenLine from "lucide-react-native/icons/pen-line";
 import { memo } from "react";
-import { Pressable, Text as Span, View } from "react-native";
-import { MatchedText } from "@/components/library/MatchedText";
-import { COLOURS } from "@/components/marks/colours";
-import { ScriptureText } from "@/components/scripture/ScriptureText";
+import { Pressable, View } from "react-native";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
-import { cn } from "@/lib/theme/cn";
-
-/** With no line height on a phone: iOS would give it to the whole paragraph. */
-const NUMBER = "font-regular text-[0.875rem] text-ink-soft web:leading-none";
+import { ParagraphText } from "./ParagraphText";
 
 interface Props {
   isPointedOut: boolean;
@@ -62,8 +56,6 @@ export const ReaderParagraph = memo(function Row({
   query,
   onMark,
 }: Props) {
-  const { id, kind, text, printedNumber } = paragraph;
-  const words = query ? <MatchedText runs={markMatches(text, query)} /> : text;
   const noteText = draft ?? note;
   const name = [
     `Mark paragraph ${ordinal}`,
@@ -73,7 +65,7 @@ export const ReaderParagraph = memo(function Row({
   return (
     <View
       className="min-h-12 py-2 pr-8 pl-6"
-      testID={`paragraph-${id}`}
+      testID={`paragraph-${paragraph.id}`}
       {...(isPointedOut && { "aria-current": "location" })}
     >
       {isPointedOut ? (
@@ -82,29 +74,11 @@ export const ReaderParagraph = memo(function Row({
       {/* Not a control: the text is read as text, and the dots do the same job. */}
       <Pressable
         accessible={false}
-        className="cursor-auto"
+        className="cursor-auto gap-2.5"
         onLongPress={() => onMark(paragraph)}
         tabIndex={-1}
       >
-        <ScriptureText
-          className={cn(kind === "heading" && "pt-2")}
-          kind={kind}
-          {...(kind === "heading" && { role: "heading", "aria-level": 3 })}
-        >
-          {printedNumber ? (
-            <Span className={NUMBER}>{`${printedNumber}\u2002`}</Span>
-          ) : null}
-          {colour ? (
-            <Span
-              className={cn("text-ink", COLOURS[colour].className)}
-              testID={`highlight-${colour}`}
-            >
-              {words}
-            </Span>
-          ) : (
-            words
-          )}
-        </ScriptureText>
+        <ParagraphText colour={colour} paragraph={paragraph} query={query} />
       </Pressable>
       <Touchable
         aria-label={name.filter(Boolean).join(", ")}

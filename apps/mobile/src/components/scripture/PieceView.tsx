@@ -1,6 +1,7 @@
 import type { Piece } from "@devotional/library";
 import { View } from "react-native";
 import { Citation } from "./Citation";
+import { linesOf } from "./lines";
 import { ScriptureText } from "./ScriptureText";
 
 interface Props {
@@ -11,13 +12,19 @@ interface Props {
 export function PieceView({ piece, isQuote }: Props) {
   return (
     <View className="gap-4">
-      {piece.paragraphs.map(({ id, kind, text }) => (
-        <ScriptureText
-          key={id}
-          kind={isQuote && kind === "text" ? "quote" : kind}
-        >
-          {text}
-        </ScriptureText>
+      {piece.paragraphs.map((paragraph) => (
+        <View className="gap-2.5" key={paragraph.id}>
+          {linesOf(paragraph).map(({ start, text }) => (
+            <ScriptureText
+              key={start}
+              kind={
+                isQuote && paragraph.kind === "text" ? "quote" : paragraph.kind
+              }
+            >
+              {text}
+            </ScriptureText>
+          ))}
+        </View>
       ))}
       <Citation piece={piece} />
     </View>

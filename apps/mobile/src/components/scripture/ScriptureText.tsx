@@ -13,7 +13,7 @@ const SETTINGS: Record<
 > = {
   quote: { className: "font-scripture", scale: 1.22, leading: 1.5 },
   text: { className: "font-scripture", scale: GENTIUM, leading: 1.55 },
-  verse: { className: "pl-4 font-scripture", scale: GENTIUM, leading: 1.55 },
+  verse: { className: "pl-4 font-scripture", scale: GENTIUM, leading: 1.35 },
   rubric: {
     className: "font-rubric text-ink-soft",
     scale: GENTIUM,
@@ -25,6 +25,11 @@ const SETTINGS: Record<
     leading: 1.5,
   },
   heading: { className: "font-semibold", scale: 1, leading: 1.35 },
+  divider: {
+    className: "text-center font-scripture text-ink-soft",
+    scale: GENTIUM,
+    leading: 1.55,
+  },
   note: { className: "font-regular text-ink-soft", scale: 0.85, leading: 1.55 },
 };
 
