@@ -1,5 +1,5 @@
 import { expect, type Page } from "@playwright/test";
-import { button, onboard, openTab } from "./support/steps";
+import { button, onboard, openTab, resumeAt } from "./support/steps";
 import { test } from "./support/test";
 
 const JANUARY = "2027-01-06T15:00:00Z";
@@ -93,6 +93,20 @@ test.describe("in Chicago", () => {
     await button(page, /, today$/).click();
     await expect(timeRow(page, "Fast begins")).toContainText(/07:1[01]/);
     await expect(timeRow(page, "Fast ends")).toContainText(/18:5[12]/);
+  });
+
+  test("after sunset, the Calendar names the day that has begun", async ({
+    page,
+  }) => {
+    const newDay = page
+      .getByText("1 Bahá has begun, at sunset (19:03)")
+      .filter({ visible: true });
+    await openCalendar(page, { at: "2027-03-20T23:30:00Z", city: "Chicago" });
+    await page.goto("/calendar");
+    await expect(page.getByText("Today is 19 ‘Alá’ 183")).toBeVisible();
+    await expect(newDay).toBeHidden();
+    await resumeAt(page, "2027-03-21T01:30:00Z");
+    await expect(newDay).toBeVisible();
   });
 
   test("the Fast jumps an hour on 14 March 2027, on screen and in print", async ({

@@ -2,9 +2,10 @@ import { type BadiMonth, formatBadi, toBadi } from "@devotional/almanac";
 import { useNavigation } from "@react-navigation/native";
 import Compass from "lucide-react-native/icons/compass";
 import Printer from "lucide-react-native/icons/printer";
-import { useCallback, useRef, useState } from "react";
-import { type ScrollView, View } from "react-native";
+import { useCallback, useState } from "react";
+import { View } from "react-native";
 import { MonthCard } from "@/components/calendar/MonthCard";
+import { NewDayLine } from "@/components/calendar/NewDayLine";
 import { YearLists } from "@/components/calendar/YearLists";
 import { YearStepper } from "@/components/calendar/YearStepper";
 import { Button } from "@/components/ui/button";
@@ -12,7 +13,7 @@ import { IconButton } from "@/components/ui/icon-button";
 import { TabScreen } from "@/components/ui/screen";
 import { useHasLargeText } from "@/hooks/useHasLargeText";
 import { useToday } from "@/hooks/useMoment";
-import { useReducedMotion } from "@/hooks/useReducedMotion";
+import { useScroller } from "@/hooks/useScroller";
 import { cn } from "@/lib/theme/cn";
 
 export function CalendarScreen() {
@@ -22,14 +23,13 @@ export function CalendarScreen() {
   const [chosen, setChosen] = useState<BadiMonth | null>(null);
   const { year, month } = chosen ?? toBadi(today);
   const hasLargeText = useHasLargeText();
-  const isStill = useReducedMotion();
-  const scroll = useRef<ScrollView>(null);
+  const { scrollRef, scrollTo } = useScroller();
   const revealMonth = useCallback(
     (shown: BadiMonth) => {
       setChosen(shown);
-      scroll.current?.scrollTo({ y: 0, animated: !isStill });
+      scrollTo(0);
     },
-    [isStill]
+    [scrollTo]
   );
 
   return (
@@ -48,10 +48,11 @@ export function CalendarScreen() {
           />
         </>
       }
-      scrollRef={scroll}
+      scrollRef={scrollRef}
       subtitle={`Today is ${formatBadi(toBadi(today))}`}
       title="Calendar"
     >
+      <NewDayLine />
       <View
         className={cn("gap-3", !hasLargeText && "flex-row items-center pl-1.5")}
       >

@@ -1,5 +1,4 @@
 import { formatBadi, formatCivil, toBadi } from "@devotional/almanac";
-import { nightfallAt } from "@devotional/practice";
 import { useNavigation } from "@react-navigation/native";
 import Compass from "lucide-react-native/icons/compass";
 import Settings from "lucide-react-native/icons/settings";
@@ -11,20 +10,16 @@ import { NightfallLine } from "@/components/today/NightfallLine";
 import { OccasionCards } from "@/components/today/OccasionCards";
 import { PassageCard } from "@/components/today/PassageCard";
 import { StreakChip } from "@/components/today/StreakChip";
+import { useDay } from "@/components/today/useDay";
 import { IconButton } from "@/components/ui/icon-button";
 import { TabScreen } from "@/components/ui/screen";
 import { useMoment } from "@/hooks/useMoment";
-import { usePlace } from "@/hooks/usePlace";
-import { useHourCycle } from "@/hooks/useTimeFormat";
 
 export function TodayScreen() {
   const navigation = useNavigation();
   const moment = useMoment();
-  const place = usePlace();
-  const hourCycle = useHourCycle();
-  const { date } = moment;
-  const nightfall = nightfallAt({ moment, place });
-  const day = { date, place, nightfall, hourCycle };
+  const day = useDay();
+  const { date, place } = day;
   return (
     <TabScreen
       actions={

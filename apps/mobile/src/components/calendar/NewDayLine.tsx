@@ -1,0 +1,8 @@
+import { NightfallLine } from "@/components/today/NightfallLine";
+import { useDay } from "@/components/today/useDay";
+
+/** The grid keeps to the civil date, so after sunset this names the day that has begun. */
+export function NewDayLine() {
+  const day = useDay();
+  return day.nightfall.hasSet ? <NightfallLine {...day} /> : null;
+}
