@@ -7,17 +7,19 @@ import { PlaceSettings } from "@/components/settings/PlaceSettings";
 import { Group } from "@/components/ui/card";
 import { Row } from "@/components/ui/row";
 import { Screen } from "@/components/ui/screen";
+import { useScroller } from "@/hooks/useScroller";
 import type { ScreenProps } from "@/lib/routes";
 
 export function SettingsScreen({ navigation }: ScreenProps<"Settings">) {
+  const { scrollRef, scrollTo } = useScroller();
   return (
-    <Screen title="Settings">
+    <Screen scrollRef={scrollRef} title="Settings">
       <PlaceSettings />
       <DevotionTimes title="Devotions" />
       <ReminderSettings />
       <AppearanceSettings />
       <JournalLockSection />
-      <BackupSection />
+      <BackupSection scrollTo={scrollTo} />
       <Group title="This app">
         <Row
           caption="Texts, privacy and credits"

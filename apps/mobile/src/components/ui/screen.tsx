@@ -10,12 +10,19 @@ import { TabTopBar, TopBar, type TopBarProps } from "./top-bar";
 interface Props extends Omit<TopBarProps, "edgeOpacity" | "titleOpacity"> {
   children: ReactNode;
   className?: string;
+  scrollRef?: RefObject<ScrollView | null>;
   /** Where the page's own large title ends. The bar's title appears once that has scrolled away. */
   titleEnd?: number;
 }
 
 /** A scrolling screen above the tabs. For a list, compose Page and TopBar. */
-export function Screen({ children, className, titleEnd, ...bar }: Props) {
+export function Screen({
+  children,
+  className,
+  scrollRef,
+  titleEnd,
+  ...bar
+}: Props) {
   const { onScroll, edgeOpacity, titleOpacity } = useTitleOnScroll(titleEnd);
   const { bottom } = useSafeAreaInsets();
   return (
@@ -29,6 +36,7 @@ export function Screen({ children, className, titleEnd, ...bar }: Props) {
         bottomInset={bottom}
         className={className}
         onScroll={onScroll}
+        ref={scrollRef}
       >
         {children}
       </PageScroll>
@@ -54,7 +62,6 @@ export function LargeTitle({ title, subtitle }: TitleProps) {
 
 interface TabProps extends Omit<Props, "leading" | "className" | "titleEnd"> {
   barTitle?: string;
-  scrollRef?: RefObject<ScrollView | null>;
 }
 
 /** A scrolling tab. For a list, compose Page, TabTopBar and LargeTitle. */
