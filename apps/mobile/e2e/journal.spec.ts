@@ -32,7 +32,10 @@ async function downloadBy(page: Page, name: string | RegExp) {
 
 async function chooseBackup(page: Page, text: string, name = "backup.json") {
   const chooser = page.waitForEvent("filechooser");
-  await button(page, /^Restore from a backup/).click();
+  const row = button(page, /^Restore from a backup/);
+  // At the foot of the screen, where what replaces it has least room.
+  await row.evaluate((element) => element.scrollIntoView({ block: "end" }));
+  await row.click();
   await (await chooser).setFiles({
     name,
     mimeType: "text/plain",
@@ -78,7 +81,7 @@ test("a draft outlasts going back and a reload, until it is discarded", async ({
   await button(page, "Answer").click();
   await editor(page).pressSequentially("Half a thought");
   await button(page, "Back").click();
-  await button(page, /Draft Half a thought/).click();
+  await button(page, /Draft .+\? Half a thought/).click();
   await page.reload();
   await expect(editor(page)).toHaveValue("Half a thought");
   await expect(page.getByRole("switch")).toBeChecked();
@@ -87,6 +90,31 @@ test("a draft outlasts going back and a reload, until it is discarded", async ({
   await button(page, "Discard").click();
   await openTab(page, "Journal");
   await expect(page.getByText("Write your first reflection")).toBeVisible();
+});
+
+test("an answer left as a draft is found, exported and continued", async ({
+  page,
+}) => {
+  await openJournal(page);
+  await button(page, "Answer").click();
+  await editor(page).fill("A heron at Riḍván");
+  await button(page, "Back").click();
+  await search(page, "river");
+  await expect(page.getByText("No entries found")).toBeVisible();
+  await search(page, "ridvan heron");
+  await expect(cards(page)).toHaveText([/Draft.*A heron/]);
+  await expect(page.getByText("No entries found")).toBeHidden();
+  await search(page, "");
+  expect(await downloadBy(page, "Export")).toMatch(
+    /\(Draft\)\n\nQuestion: .+\n\nA heron at Riḍván/
+  );
+
+  await button(page, "Continue").click();
+  await expect(editor(page)).toHaveValue("A heron at Riḍván");
+  await button(page, "Save").click();
+  await expect(cards(page)).toHaveText([/2027(?!Draft).+\?A heron/]);
+  await button(page, "Continue").click();
+  await expect(editor(page)).toHaveValue("A heron at Riḍván");
 });
 
 test("blank and overlong texts are explained, and nothing is cut", async ({
@@ -160,6 +188,7 @@ test("any text is found, exported and carried exactly to a new device, once", as
   await chooseBackup(page, mailed);
   await expect(page.getByText("2 journal entries")).toBeVisible();
   await expect(page.getByText("1 completed devotion")).toBeVisible();
+  await expect(button(page, "Restore")).toBeInViewport({ ratio: 1 });
   await button(page, "Restore").click();
   await expect(button(page, /Leeds/)).toBeVisible();
   await chooseBackup(page, backup);

@@ -39,7 +39,7 @@ describe("a file that cannot be restored", async () => {
     ["is empty", ""],
     [
       "is the journal’s text export",
-      await exportJournal(device, async () => ""),
+      await exportJournal(device, { drafts: [], questionOf: async () => "" }),
     ],
     ["is not a backup from this app", "%PDF-1.7"],
     ["is not a backup from this app", '{"version": 1}'],

@@ -1,7 +1,7 @@
 import { formatBadi, formatCivil, toBadi } from "@devotional/almanac";
 import { journalEntry } from "../schema";
 import type { Storage } from "../storage";
-import { entryColumns } from "./entry";
+import { entryColumns, type Writing } from "./entry";
 
 export const EXPORT_TITLE = "Devotional Journal: entries by date";
 
@@ -10,16 +10,24 @@ function headingOf(date: string): string {
   return `${heading}\n${"=".repeat(heading.length)}`;
 }
 
-/** Every saved entry as plain text, oldest first, each under its date and question. */
+interface Sources {
+  drafts: Writing[];
+  questionOf: (dayIndex: number) => Promise<string>;
+}
+
+/** Every entry and draft as plain text, oldest first, each under its date and question. */
 export async function exportJournal(
   storage: Storage,
-  questionOf: (dayIndex: number) => Promise<string>
+  { drafts, questionOf }: Sources
 ): Promise<string> {
-  const entries = await storage.read((db) =>
+  const saved = await storage.read((db) =>
     db
       .select(entryColumns)
       .from(journalEntry)
       .orderBy(journalEntry.localDate, journalEntry.createdAt, journalEntry.id)
+  );
+  const entries = [...saved, ...drafts].sort(
+    (a, b) => Date.parse(a.localDate) - Date.parse(b.localDate)
   );
   const linked = new Set(
     entries.flatMap((entry) => entry.questionDayIndex ?? [])
@@ -29,11 +37,13 @@ export async function exportJournal(
       [...linked].map(async (day) => [day, await questionOf(day)] as const)
     )
   );
-  const blocks = entries.map(({ localDate, questionDayIndex, body }, at) => {
+  const blocks = entries.map((entry, at) => {
+    const { localDate, questionDayIndex, body } = entry;
     const isSameDay = entries[at - 1]?.localDate === localDate;
     const question = questions.get(questionDayIndex);
     return [
       isSameDay ? "* * *" : `\n${headingOf(localDate)}`,
+      ...(drafts.includes(entry) ? ["(Draft)"] : []),
       ...(question ? [`Question: ${question}`] : []),
       body,
     ].join("\n\n");

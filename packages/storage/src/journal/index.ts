@@ -3,9 +3,9 @@ export { lengthOf, problemWith, type Writing } from "./entry";
 export { exportJournal } from "./export";
 export {
   type EntrySummary,
-  excerptOf,
   listEntries,
   prepareSearch,
+  searchDrafts,
 } from "./list";
 export {
   createJournalWriter,

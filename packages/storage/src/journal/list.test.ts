@@ -3,7 +3,7 @@ import fc from "fast-check";
 import { describe, expect, it, vi } from "vitest";
 import { anEntry, openTestStorage, seed } from "../testing";
 import { exportJournal } from "./export";
-import { listEntries, prepareSearch } from "./list";
+import { listEntries, prepareSearch, searchDrafts } from "./list";
 
 const sqlite = await initSqlite();
 
@@ -57,8 +57,11 @@ describe("search", () => {
     ["<script>alert(1)</script>", "<script>"],
     ["a back\\slash", "\\"],
   ])("finds %s by %s, and nothing else", async (body, query) => {
-    const storage = await journalOf([{ id: "sought", body }, { id: "other" }]);
-    expect(await idsFound(storage, query)).toEqual(["sought"]);
+    const texts = [{ id: "sought", body }, { id: "other" }];
+    expect(await idsFound(await journalOf(texts), query)).toEqual(["sought"]);
+    expect(searchDrafts(texts.map(anEntry), query)).toMatchObject([
+      { id: "sought" },
+    ]);
   });
 
   it("needs every word, and keeps Indic vowels apart", async () => {
@@ -115,13 +118,15 @@ describe("the list", () => {
 });
 
 describe("the export", () => {
-  it("sets each entry under its date and question, exactly as written", async () => {
+  it("sets each entry and draft under its date and question, exactly as written", async () => {
     const storage = await journalOf([
       { id: "c", localDate: "2027-01-06", body: "سلام 🌹\n\n100% <b>" },
       { id: "b", localDate: "2026-03-01", body: "Second." },
       { id: "a", localDate: "2026-03-01", body: "First.", questionDayIndex: 0 },
     ]);
-    expect(await exportJournal(storage, async (day) => `Day ${day}?`)).toBe(
+    const drafts = [{ id: "b", localDate: "2026-03-01", body: "Second, and" }];
+    const questionOf = async (day) => `Day ${day}?`;
+    expect(await exportJournal(storage, { drafts, questionOf })).toBe(
       `Devotional Journal: entries by date
 
 
@@ -135,6 +140,12 @@ First.
 * * *
 
 Second.
+
+* * *
+
+(Draft)
+
+Second, and
 
 
 Wednesday 6 January 2027 (7 Sharaf 183)

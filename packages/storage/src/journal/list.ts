@@ -2,7 +2,7 @@ import { and, desc, sql } from "drizzle-orm";
 import { journalEntry } from "../schema";
 import type { Storage } from "../storage";
 import { MAX_ENTRY_LENGTH } from "../vocabulary";
-import { isEarlierVersion, storable } from "./entry";
+import { isEarlierVersion, storable, type Writing } from "./entry";
 import { foldForSearch, wordsOf } from "./fold";
 
 const PAGE_SIZE = 20;
@@ -17,6 +17,7 @@ export interface EntrySummary {
   id: string;
   isEarlierVersion: boolean;
   localDate: string;
+  questionDayIndex: number | null;
 }
 
 export interface EntryPage {
@@ -39,7 +40,7 @@ function fromMatch(words: string[], term: string) {
 }
 
 /** The start of a text on one line, or the part that holds `term`. */
-export function excerptOf(body: string, term = ""): string {
+function excerptOf(body: string, term: string): string {
   // Room for any entry. Only a draft can be longer.
   const words = wordsOf(body.slice(0, 2 * MAX_ENTRY_LENGTH));
   const { isCut, shown } = fromMatch(words, term);
@@ -51,13 +52,45 @@ export function excerptOf(body: string, term = ""): string {
   ].join("");
 }
 
-// instr, unlike LIKE, gives % and _ no meaning. A word that folds to nothing,
-// such as an apostrophe, is sought as typed.
-function holds(word: string) {
+const wordsSought = (query: string) =>
+  wordsOf(storable(query.slice(0, MAX_QUERY_LENGTH)));
+
+/** A word that folds to nothing, such as an apostrophe, is sought as typed. */
+function needleOf(word: string) {
   const folded = foldForSearch(word);
   return folded === ""
-    ? sql`instr(${journalEntry.body}, ${word})`
-    : sql`instr(${journalEntry.searchText}, ${folded})`;
+    ? ({ text: word, within: "body" } as const)
+    : ({ text: folded, within: "searchText" } as const);
+}
+
+// instr, unlike LIKE, gives % and _ no meaning.
+function holds(word: string) {
+  const { text, within } = needleOf(word);
+  return sql`instr(${journalEntry[within]}, ${text})`;
+}
+
+const summaryOf = (
+  { id, localDate, questionDayIndex, body }: Writing,
+  [firstWord = ""]: string[]
+): EntrySummary => ({
+  id,
+  localDate,
+  questionDayIndex,
+  excerpt: excerptOf(body, foldForSearch(firstWord)),
+  isEarlierVersion: false,
+});
+
+/** The drafts that hold every word of `query`. Some may be in memory only, out of SQL's reach. */
+export function searchDrafts(drafts: Writing[], query: string): EntrySummary[] {
+  const words = wordsSought(query);
+  const needles = words.map(needleOf);
+  return drafts
+    .filter(({ body }) =>
+      needles.every(({ text, within }) =>
+        (within === "body" ? body : foldForSearch(body)).includes(text)
+      )
+    )
+    .map((draft) => summaryOf(draft, words));
 }
 
 /** A page of the entries that hold every word of `query`, latest first. */
@@ -65,23 +98,21 @@ export async function listEntries(
   storage: Storage,
   { query = "", offset = 0 }: { query?: string; offset?: number } = {}
 ): Promise<EntryPage> {
-  const words = wordsOf(storable(query.slice(0, MAX_QUERY_LENGTH)));
-  const { id, localDate, createdAt, updatedAt, body } = journalEntry;
+  const words = wordsSought(query);
+  const { id, localDate, questionDayIndex, createdAt, updatedAt, body } =
+    journalEntry;
   const rows = await storage.read((db) =>
     db
-      .select({ id, localDate, updatedAt, body })
+      .select({ id, localDate, questionDayIndex, updatedAt, body })
       .from(journalEntry)
       .where(and(...words.map(holds)))
       .orderBy(desc(localDate), desc(createdAt), desc(id))
       .limit(PAGE_SIZE + 1)
       .offset(offset)
   );
-  const term = foldForSearch(words[0] ?? "");
   return {
     entries: rows.slice(0, PAGE_SIZE).map((row) => ({
-      id: row.id,
-      localDate: row.localDate,
-      excerpt: excerptOf(row.body, term),
+      ...summaryOf(row, words),
       isEarlierVersion: isEarlierVersion(row),
     })),
     nextOffset: rows.length > PAGE_SIZE ? offset + PAGE_SIZE : null,

@@ -1,20 +1,34 @@
 import { formatCivil } from "@devotional/almanac";
+import type { EntrySummary } from "@devotional/storage/journal";
 import { useNavigation } from "@react-navigation/native";
 import { View } from "react-native";
 import { CARD } from "@/components/ui/card";
 import { Chip } from "@/components/ui/chip";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
+import { useDailyQuestion } from "@/hooks/journal-queries";
 import { cn } from "@/lib/theme/cn";
 
+function Question({ dayIndex }: { dayIndex: number }) {
+  return (
+    <Text
+      className="font-medium"
+      numberOfLines={2}
+      tone="ink"
+      variant="caption"
+    >
+      {useDailyQuestion(dayIndex).data}
+    </Text>
+  );
+}
+
 interface Props {
-  excerpt: string;
-  id: string;
-  localDate: string;
+  entry: EntrySummary;
   tag?: "Draft" | "Earlier version";
 }
 
-export function EntryCard({ id, localDate, excerpt, tag }: Props) {
+export function EntryCard({ entry, tag }: Props) {
+  const { id, localDate, questionDayIndex, excerpt } = entry;
   const navigation = useNavigation();
   return (
     <Touchable
@@ -29,6 +43,9 @@ export function EntryCard({ id, localDate, excerpt, tag }: Props) {
           <Chip accent={tag === "Draft" ? "dawn" : undefined} label={tag} />
         ) : null}
       </View>
+      {questionDayIndex === null ? null : (
+        <Question dayIndex={questionDayIndex} />
+      )}
       <Text numberOfLines={3}>{excerpt}</Text>
     </Touchable>
   );

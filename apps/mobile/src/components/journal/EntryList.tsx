@@ -1,4 +1,4 @@
-import type { EntrySummary } from "@devotional/storage/journal";
+import { type EntrySummary, searchDrafts } from "@devotional/storage/journal";
 import { FlashList } from "@shopify/flash-list";
 import NotebookPen from "lucide-react-native/icons/notebook-pen";
 import SearchX from "lucide-react-native/icons/search-x";
@@ -24,9 +24,7 @@ const UNANCHORED = { disabled: true };
 const renderEntry = ({ item }: { item: EntrySummary }) => (
   <View className="pb-3">
     <EntryCard
-      excerpt={item.excerpt}
-      id={item.id}
-      localDate={item.localDate}
+      entry={item}
       tag={item.isEarlierVersion ? "Earlier version" : undefined}
     />
   </View>
@@ -43,11 +41,16 @@ export function EntryList() {
     () => entries.data?.pages.flatMap((page) => page.entries) ?? [],
     [entries.data]
   );
+  const draftRows = useMemo(
+    () => searchDrafts(drafts.data ?? [], sought),
+    [drafts.data, sought]
+  );
+  const isEmpty = rows.length + draftRows.length === 0 && !sought;
 
   const failed = [entries, drafts].find(({ isError }) => isError);
 
   function whenEmpty() {
-    if (failed) {
+    if (failed || draftRows.length > 0) {
       return null;
     }
     // Until a cleared search is answered, its empty result stands in.
@@ -67,7 +70,7 @@ export function EntryList() {
         />
       );
     }
-    return drafts.data?.length ? null : (
+    return (
       <EmptyState
         icon={NotebookPen}
         message="Answer today’s question, or write freely. Your words stay on this device."
@@ -81,7 +84,7 @@ export function EntryList() {
       <TabTopBar
         actions={
           <IconButton
-            disabled={exporting.isPending || (rows.length === 0 && !sought)}
+            disabled={exporting.isPending || isEmpty}
             icon={Share}
             label="Export"
             onPress={() => exporting.mutate()}
@@ -103,7 +106,8 @@ export function EntryList() {
           }
           ListHeaderComponent={
             <JournalHeader
-              drafts={drafts.data ?? []}
+              drafts={draftRows}
+              entries={rows}
               onSearch={setQuery}
               query={query}
             />

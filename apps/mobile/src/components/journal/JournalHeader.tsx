@@ -1,4 +1,4 @@
-import { excerptOf, type Writing } from "@devotional/storage/journal";
+import type { EntrySummary } from "@devotional/storage/journal";
 import { useAtomValue } from "jotai";
 import LockOpen from "lucide-react-native/icons/lock-open";
 import { View } from "react-native";
@@ -10,13 +10,14 @@ import { EntryCard } from "./EntryCard";
 import { QuestionCard } from "./QuestionCard";
 
 interface Props {
-  drafts: Writing[];
+  drafts: EntrySummary[];
+  entries: EntrySummary[];
   onSearch: (query: string) => void;
   query: string;
 }
 
 /** All that stands above the entries. A search clears the way for its results. */
-export function JournalHeader({ drafts, query, onSearch }: Props) {
+export function JournalHeader({ drafts, entries, query, onSearch }: Props) {
   const { lacksPasscode } = useAtomValue(lockAtom);
   return (
     <View className="gap-3 pb-3">
@@ -31,19 +32,11 @@ export function JournalHeader({ drafts, query, onSearch }: Props) {
       ) : null}
       <SearchField label="Search" onChangeText={onSearch} value={query} />
       {query.trim() === "" ? (
-        <>
-          <QuestionCard />
-          {drafts.map(({ id, localDate, body }) => (
-            <EntryCard
-              excerpt={excerptOf(body)}
-              id={id}
-              key={id}
-              localDate={localDate}
-              tag="Draft"
-            />
-          ))}
-        </>
+        <QuestionCard written={[...drafts, ...entries]} />
       ) : null}
+      {drafts.map((draft) => (
+        <EntryCard entry={draft} key={draft.id} tag="Draft" />
+      ))}
     </View>
   );
 }

@@ -1,4 +1,5 @@
 import { dayIndexOf } from "@devotional/practice";
+import type { EntrySummary } from "@devotional/storage/journal";
 import { useNavigation } from "@react-navigation/native";
 import PenLine from "lucide-react-native/icons/pen-line";
 import Plus from "lucide-react-native/icons/plus";
@@ -10,9 +11,14 @@ import { Text } from "@/components/ui/text";
 import { useDailyQuestion } from "@/hooks/journal-queries";
 import { useToday } from "@/hooks/useMoment";
 
-export function QuestionCard() {
+export function QuestionCard({ written }: { written: EntrySummary[] }) {
   const navigation = useNavigation();
-  const question = useDailyQuestion(dayIndexOf(useToday()));
+  const today = useToday();
+  const question = useDailyQuestion(dayIndexOf(today));
+  const begun = written.find(
+    ({ localDate, questionDayIndex }) =>
+      localDate === today && questionDayIndex !== null
+  );
   return (
     <Card>
       <Text level={2} variant="label">
@@ -29,8 +35,10 @@ export function QuestionCard() {
         <Button
           className="grow"
           icon={PenLine}
-          label="Answer"
-          onPress={() => navigation.navigate("Entry", { answer: true })}
+          label={begun ? "Continue" : "Answer"}
+          onPress={() =>
+            navigation.navigate("Entry", { id: begun?.id, answer: true })
+          }
         />
         <Button
           className="grow"
