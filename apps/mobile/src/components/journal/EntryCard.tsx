@@ -11,12 +11,7 @@ import { cn } from "@/lib/theme/cn";
 
 function Question({ dayIndex }: { dayIndex: number }) {
   return (
-    <Text
-      className="font-medium"
-      numberOfLines={2}
-      tone="ink"
-      variant="caption"
-    >
+    <Text className="font-medium" tone="ink" variant="caption">
       {useDailyQuestion(dayIndex).data}
     </Text>
   );
