@@ -1,6 +1,6 @@
 import { readFile } from "node:fs/promises";
 import { expect, type Page } from "@playwright/test";
-import { button, onboard, openTab } from "./support/steps";
+import { button, onboard, openBackupChooser, openTab } from "./support/steps";
 import { test } from "./support/test";
 
 const AT = "2027-01-06T07:00:00Z";
@@ -31,12 +31,11 @@ async function downloadBy(page: Page, name: string | RegExp) {
 }
 
 async function chooseBackup(page: Page, text: string, name = "backup.json") {
-  const chooser = page.waitForEvent("filechooser");
   const row = button(page, /^Restore from a backup/);
   // At the foot of the screen, where what replaces it has least room.
   await row.evaluate((element) => element.scrollIntoView({ block: "end" }));
-  await row.click();
-  await (await chooser).setFiles({
+  const chooser = await openBackupChooser(page);
+  await chooser.setFiles({
     name,
     mimeType: "text/plain",
     buffer: Buffer.from(text),

@@ -1,5 +1,5 @@
 import { expect, type Page } from "@playwright/test";
-import { button, openTab } from "../support/steps";
+import { button, openBackupChooser, openTab } from "../support/steps";
 
 /** In the Fast and on the eve of Naw-Rúz, when Today has most to say. */
 const CROWDED_DAY = "2027-03-20T07:00:00Z";
@@ -55,9 +55,8 @@ const settings: Leg = async (page, look) => {
   const download = page.waitForEvent("download");
   await button(page, /^Make a backup/).click();
   const backup = await (await download).path();
-  const chooser = page.waitForEvent("filechooser");
-  await button(page, /^Restore from a backup/).click();
-  await (await chooser).setFiles(backup);
+  const chooser = await openBackupChooser(page);
+  await chooser.setFiles(backup);
   await button(page, "Restore").waitFor();
   await look("Settings, with a backup to restore");
   await button(page, /^About/).click();

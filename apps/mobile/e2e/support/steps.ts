@@ -26,6 +26,13 @@ export async function enterCoordinates(page: Page, coordinates: string) {
   await button(page, "Use these coordinates").click();
 }
 
+/** From Settings. */
+export async function openBackupChooser(page: Page) {
+  const chooser = page.waitForEvent("filechooser");
+  await button(page, /^Restore from a backup/).click();
+  return chooser;
+}
+
 interface Arrival {
   /** The clock starts here and runs on. */
   at?: string;
