@@ -26,8 +26,8 @@ export const STANDING = {
  */
 export const STANDING_STRIDE = 1_000_000;
 
-const COMPOUND = /[\p{L}\p{N}]+(?:-[\p{L}\p{N}]+)*( s(?![\p{L}\p{N}]))?/gu;
-const GAP = /[- ]/g;
+const COMPOUND = /[\p{L}\p{N}]+(?:-[\p{L}\p{N}]+)*('s(?![\p{L}\p{N}]))?/gu;
+const GAP = /['-]/g;
 
 /** The two columns for a text. `joined` lets "nawruz" find "Naw-Rúz", and "gods" "God’s". */
 export function indexColumns(verbatim: string): [text: string, joined: string] {
