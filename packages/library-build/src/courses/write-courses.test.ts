@@ -30,6 +30,19 @@ describe("courses in the starter", async () => {
     ]);
   });
 
+  it("give every lesson something to read, and say which lack more", async () => {
+    for (const { id: courseId, lessons } of await listCourses(db)) {
+      for (const { id: lessonId, needsFullLibrary } of lessons) {
+        const { passages } = await readLesson(db, { courseId, lessonId });
+        expect(
+          passages.some(({ piece }) => piece),
+          lessonId
+        ).toBe(true);
+        expect(needsFullLibrary).toBe(lessonId !== "the-most-holy-shrine");
+      }
+    }
+  });
+
   it("have nothing for a lesson of another course", async () => {
     expect(
       await readLesson(db, { courseId: "world-order", lessonId: "setting-out" })

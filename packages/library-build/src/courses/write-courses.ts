@@ -72,9 +72,17 @@ export const writeCourses: BuildStep = (db, corpus) => {
       bind: [courseId, courseOrdinal, course.title, course.summary],
     });
     for (const [ordinal, lesson] of course.lessons.entries()) {
-      const json = JSON.stringify(lessonOf(lesson, citer));
-      db.exec("insert into lesson values (?, ?, ?, ?, ?)", {
-        bind: [courseId, lesson.id, ordinal, lesson.title, json],
+      const resolved = lessonOf(lesson, citer);
+      const needsFullLibrary = resolved.passages.some(({ piece }) => !piece);
+      db.exec("insert into lesson values (?, ?, ?, ?, ?, ?)", {
+        bind: [
+          courseId,
+          lesson.id,
+          ordinal,
+          lesson.title,
+          Number(needsFullLibrary),
+          JSON.stringify(resolved),
+        ],
       });
     }
   }

@@ -9,6 +9,8 @@ export interface LessonKey {
 
 export interface LessonSummary {
   id: string;
+  /** Whether this edition lacks some of its passages. */
+  needsFullLibrary: boolean;
   title: string;
 }
 
@@ -48,6 +50,7 @@ create table lesson (
   id text not null,
   ordinal integer not null,
   title text not null,
+  needs_full_library integer not null,
   json text not null,
   primary key (course_id, id)
 );
@@ -58,15 +61,20 @@ export async function listCourses(db: ContentDatabase): Promise<Course[]> {
     db.all<Omit<Course, "lessons">>(
       "select id, title, summary from course order by ordinal"
     ),
-    db.all<LessonSummary & { courseId: string }>(
-      "select course_id as courseId, id, title from lesson order by ordinal"
+    db.all<{ courseId: string; id: string; title: string; needsFull: 0 | 1 }>(
+      `select course_id as courseId, id, title, needs_full_library as needsFull
+       from lesson order by ordinal`
     ),
   ]);
   return courses.map((course) => ({
     ...course,
     lessons: lessons
       .filter(({ courseId }) => courseId === course.id)
-      .map(({ id, title }) => ({ id, title })),
+      .map(({ id, title, needsFull }) => ({
+        id,
+        title,
+        needsFullLibrary: needsFull === 1,
+      })),
   }));
 }
 
