@@ -6,4 +6,5 @@ export * from "./places";
 export * from "./plan";
 export * from "./programmes";
 export * from "./questions";
+export * from "./references";
 export * from "./texts";

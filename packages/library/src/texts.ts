@@ -21,7 +21,11 @@ export interface Piece {
   author: string;
   citation: string;
   isExcerpt: boolean;
+  /** Spoken, and taken down by a listener: not the author's own writing. */
+  isTalk: boolean;
   paragraphs: Paragraph[];
+  /** Reads this very piece back, in any release. */
+  reference: string;
 }
 
 /** Rowids follow reading order, so a section or a book is one range. */

@@ -1,5 +1,6 @@
 import {
   AYYAM_I_HA,
+  addDays,
   type CivilDate,
   type HolyDayId,
   holyDayOn,
@@ -24,10 +25,42 @@ export function dayIndexOf(date: CivilDate): number {
   return (month - 1) * DAYS_IN_MONTH + day - 1;
 }
 
-/** What selects a date's passage and devotions; a Holy Day has its own. */
-export const devotionDayOf = (
+const planDayOf = (
   date: CivilDate
 ): { dayIndex: number; holyDayId: HolyDayId | null } => ({
   dayIndex: dayIndexOf(date),
   holyDayId: holyDayOn(date)?.id ?? null,
 });
+
+/** What selects a date's texts. Its Evening is that of the Badí‘ day that begins at sunset. */
+export const devotionDayOf = (date: CivilDate) => ({
+  ...planDayOf(date),
+  evening: planDayOf(addDays(date, 1)),
+});
+
+/**
+ * Entries store their question's id, so an id's words never change. Ids 0 to
+ * 365 are day indexes, and any other question is added here.
+ */
+export const ADDED_QUESTION_IDS = {
+  "birth-of-the-bab": 366,
+  "birth-of-bahaullah": 367,
+  "day-215": 368,
+  "self-account": 369,
+};
+
+export const QUESTION_COUNT =
+  Math.max(...Object.values(ADDED_QUESTION_IDS)) + 1;
+
+/** The evening's prompt to bring oneself to account, and the verse that asks it. */
+export const SELF_ACCOUNT = {
+  questionId: ADDED_QUESTION_IDS["self-account"],
+  reference: "hidden-words.arabic-31",
+};
+
+/** The journal's question for a date. A fixed Holy Day's own stands at its index. */
+export function questionIdOf(date: CivilDate): number {
+  const { dayIndex, holyDayId } = planDayOf(date);
+  const added: Record<string, number> = ADDED_QUESTION_IDS;
+  return added[holyDayId ?? `day-${dayIndex}`] ?? dayIndex;
+}

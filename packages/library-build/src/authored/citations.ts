@@ -1,6 +1,11 @@
 import { readFileSync } from "node:fs";
 import { join } from "node:path";
-import type { LessonPassage, Source } from "@devotional/library";
+import {
+  CITATIONS_SCHEMA,
+  type CitedText,
+  type Source,
+} from "@devotional/library";
+import type { Database } from "@sqlite.org/sqlite-wasm";
 import type { Corpus } from "../corpus";
 import { resolveReference } from "../references";
 import { DATA_DIRECTORY, type SourcedParagraph } from "./data-file";
@@ -13,17 +18,28 @@ export const CATALOGUE_FILE = join(DATA_DIRECTORY, "citations.txt");
 export const CATALOGUE_SEPARATOR = " | ";
 
 export interface Citer {
-  cite: (reference: string) => LessonPassage;
+  cite: (reference: string) => CitedText;
   /** One source for each citation, opening at the first place cited. */
   sourcesOf: (paragraphs: SourcedParagraph[]) => Source[];
 }
 
-export function createCiter(corpus: Corpus): Citer {
-  const catalogue = readFileSync(CATALOGUE_FILE, "utf8")
+const readCatalogue = () =>
+  readFileSync(CATALOGUE_FILE, "utf8")
+    .trim()
     .split("\n")
     .map((line) => line.trim().split(CATALOGUE_SEPARATOR));
 
-  function cite(reference: string): LessonPassage {
+export function writeCitations(db: Database, corpus: Corpus) {
+  db.exec(CITATIONS_SCHEMA);
+  for (const bind of corpus.edition === "starter" ? readCatalogue() : []) {
+    db.exec("insert into absent_text values (?, ?, ?)", { bind });
+  }
+}
+
+export function createCiter(corpus: Corpus): Citer {
+  const catalogue = readCatalogue();
+
+  function cite(reference: string): CitedText {
     const piece = resolveReference(corpus, reference);
     if (piece) {
       return { author: piece.author, citation: piece.citation, piece };
@@ -52,8 +68,8 @@ export function createCiter(corpus: Corpus): Citer {
 }
 
 export const isFirstOfItsCitation = (
-  passage: LessonPassage,
+  passage: CitedText,
   index: number,
-  all: LessonPassage[]
+  all: CitedText[]
 ): boolean =>
   all.findIndex(({ citation }) => citation === passage.citation) === index;

@@ -1,6 +1,7 @@
 import {
   type ContentDatabase,
   type Devotion,
+  labelledCitation,
   type Piece,
   readDayPlan,
 } from "@devotional/library";
@@ -32,7 +33,10 @@ export function parseYear(words: string[]): number {
 const printPiece = (piece: Piece) => ({
   text: textOf(piece),
   author: piece.author,
-  citation: piece.citation,
+  citation: labelledCitation({
+    citation: piece.citation,
+    isTalk: piece.isTalk,
+  }),
 });
 
 const printDevotion = ({ quote, reading, prayer }: Devotion) => ({

@@ -1,6 +1,6 @@
-import type { Paragraph, Piece } from "@devotional/library";
+import type { Piece } from "@devotional/library";
 import type { Corpus } from "../corpus";
-import { countWords, resolveReference, textOf } from "../references";
+import { countWords, resolveScripture, textOf } from "../references";
 import type { PoolEntry } from "./pools";
 import { MAX_WORDS } from "./rules";
 import { faultOfWording } from "./wording";
@@ -12,33 +12,11 @@ export interface Selection extends PoolEntry {
   words: number;
 }
 
-export const isScripture = ({ kind }: Paragraph) =>
-  kind === "text" || kind === "verse";
-
-/** Drops the rubrics and attribution around a text; one inside it cannot go unseen. */
-function scriptureOf(piece: Piece): Piece {
-  const { paragraphs } = piece;
-  const first = paragraphs.findIndex(isScripture);
-  if (first === -1) {
-    throw new Error("it holds none of its author's words");
-  }
-  const kept = paragraphs.slice(
-    first,
-    paragraphs.findLastIndex(isScripture) + 1
-  );
-  const intruder = kept.find((paragraph) => !isScripture(paragraph));
-  if (intruder) {
-    throw new Error(`it runs across the ${intruder.kind} ${intruder.id}`);
-  }
-  return { ...piece, paragraphs: kept };
-}
-
 function select(corpus: Corpus, entry: PoolEntry) {
-  const resolved = resolveReference(corpus, entry.reference);
-  if (!resolved) {
+  const piece = resolveScripture(corpus, entry.reference);
+  if (!piece) {
     return null;
   }
-  const piece = scriptureOf(resolved);
   const text = textOf(piece);
   const fault = faultOfWording(text, entry);
   if (fault) {

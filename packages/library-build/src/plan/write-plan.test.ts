@@ -73,7 +73,11 @@ for (const edition of ["starter", "full"] as const) {
 
       it("gives a Birthday the same texts wherever it falls", async () => {
         const on = (dayIndex: number, holyDayId: string | null) =>
-          readDayPlan(db, { dayIndex, holyDayId });
+          readDayPlan(db, {
+            dayIndex,
+            holyDayId,
+            evening: { dayIndex, holyDayId },
+          });
 
         expect(await on(210, "birth-of-the-bab")).toEqual(
           await on(230, "birth-of-the-bab")
@@ -85,7 +89,11 @@ for (const edition of ["starter", "full"] as const) {
 
       it("says so when a day is not in the plan", async () => {
         await expect(
-          readDayPlan(db, { dayIndex: 366, holyDayId: null })
+          readDayPlan(db, {
+            dayIndex: 366,
+            holyDayId: null,
+            evening: { dayIndex: 0, holyDayId: null },
+          })
         ).rejects.toThrow('no passage for day "366"');
       });
 

@@ -1,13 +1,17 @@
 import { holyDaysOf } from "@devotional/almanac";
 import {
+  FAST_PRAYERS_ID,
+  feastIdOf,
   PROGRAMMES_SCHEMA,
   type Programme,
   type ProgrammeReading,
 } from "@devotional/library";
 import { z } from "zod";
-import { type Citer, createCiter } from "../authored/citations";
+import { type Citer, createCiter, writeCitations } from "../authored/citations";
 import { prose, readDataFile, sourcedParagraph } from "../authored/data-file";
 import type { BuildStep } from "../steps";
+import { fastPrayersOf } from "./fast-prayers";
+import { feastReadingsOf } from "./feast-readings";
 import { startOf } from "./reading-start";
 
 /** Every year has the same eleven Holy Days. */
@@ -37,7 +41,7 @@ function programmeOf(holyDayId: string, citer: Citer): Programme {
     sources: citer.sourcesOf(history),
     readings: readings.map(({ title, reference }): ProgrammeReading => {
       const { author, citation, piece } = citer.cite(reference);
-      return { title, author, citation, start: piece && startOf(piece) };
+      return { title, author, citation, piece, start: piece && startOf(piece) };
     }),
     reflection,
     customaryTime,
@@ -46,10 +50,17 @@ function programmeOf(holyDayId: string, citer: Citer): Programme {
 
 export const writeProgrammes: BuildStep = (db, corpus) => {
   db.exec(PROGRAMMES_SCHEMA);
+  const store = (id: string, value: object) =>
+    db.exec("insert into programme values (?, ?)", {
+      bind: [id, JSON.stringify(value)],
+    });
   const citer = createCiter(corpus);
   for (const { id } of holyDaysOf(ANY_YEAR)) {
-    db.exec("insert into programme values (?, ?)", {
-      bind: [id, JSON.stringify(programmeOf(id, citer))],
-    });
+    store(id, programmeOf(id, citer));
   }
+  for (const [index, readings] of feastReadingsOf(corpus).entries()) {
+    store(feastIdOf(index + 1), readings);
+  }
+  store(FAST_PRAYERS_ID, fastPrayersOf(corpus));
+  writeCitations(db, corpus);
 };

@@ -1,12 +1,15 @@
 import { QUESTIONS_SCHEMA } from "@devotional/library";
+import { ADDED_QUESTION_IDS } from "@devotional/practice";
 import { z } from "zod";
 import { areDistinct, prose, readDataFile } from "../authored/data-file";
 import type { BuildStep } from "../steps";
 
+const question = prose.endsWith("?");
+
 const month = (days: number) =>
   z.strictObject({
     month: prose,
-    questions: z.array(prose.endsWith("?")).length(days),
+    questions: z.array(question).length(days),
   });
 
 const MONTH = month(19);
@@ -18,12 +21,19 @@ export const questionsSchema = z
   .transform((months) => months.flatMap(({ questions }) => questions))
   .refine(areDistinct, "A question is asked twice.");
 
+const addedSchema = z.record(z.enum(Object.keys(ADDED_QUESTION_IDS)), question);
+
 export const writeQuestions: BuildStep = (db) => {
   db.exec(QUESTIONS_SCHEMA);
-  const questions = readDataFile("questions.json", questionsSchema);
-  for (const [dayIndex, text] of questions.entries()) {
-    db.exec("insert into daily_question values (?, ?)", {
-      bind: [dayIndex, text],
-    });
+  const added = readDataFile("added-questions.json", addedSchema);
+  const rows = [
+    ...readDataFile("questions.json", questionsSchema).entries(),
+    ...Object.entries(ADDED_QUESTION_IDS).map(([name, id]) => [
+      id,
+      added[name],
+    ]),
+  ];
+  for (const bind of rows) {
+    db.exec("insert into daily_question values (?, ?)", { bind });
   }
 };

@@ -1,2 +1,2 @@
-export { resolveReference, textOf } from "./resolve";
-export { countWords } from "./sentences";
+export { countWords, textOf } from "@devotional/library";
+export { isScripture, resolveReference, resolveScripture } from "./resolve";

@@ -1,7 +1,11 @@
-import type { Paragraph } from "@devotional/library";
+import {
+  countWords,
+  type Paragraph,
+  splitSentences,
+  textOf,
+} from "@devotional/library";
 import type { Corpus } from "../corpus";
-import { resolveReference, textOf } from "./resolve";
-import { countWords, splitSentences } from "./sentences";
+import { resolveReference } from "./resolve";
 
 function listParagraph({ id, kind, text }: Paragraph): string {
   const sentences = splitSentences(text).map(

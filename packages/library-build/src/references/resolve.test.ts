@@ -1,8 +1,8 @@
+import { BrokenReferenceError, textOf } from "@devotional/library";
 import { describe, expect, it } from "vitest";
 import { createCorpus } from "../corpus";
 import { listText } from "./listing";
-import { BrokenReferenceError } from "./reference";
-import { resolveReference, textOf } from "./resolve";
+import { resolveReference } from "./resolve";
 
 const TEXTS = ["Dig. Sow. Water.", "Weed the bed.", "Reap in autumn."];
 

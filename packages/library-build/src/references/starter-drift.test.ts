@@ -1,10 +1,9 @@
+import { STARTER_DRIFT, splitSentences, textOf } from "@devotional/library";
 import { describe, expect, it } from "vitest";
 import { readPools } from "../plan/pools";
 import { loadCorpus } from "../sources/load-corpus";
 import { hasFullSources } from "../test/build-content";
-import { resolveReference, textOf } from "./resolve";
-import { splitSentences } from "./sentences";
-import { STARTER_DRIFT } from "./starter-drift";
+import { resolveReference } from "./resolve";
 
 // Older spellings change a sentence by a few letters; a shifted stop, by many more.
 const SPELLING_SLACK = 8;

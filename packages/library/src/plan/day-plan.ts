@@ -23,20 +23,22 @@ export interface PlanDay {
 export const planKeyOf = ({ dayIndex, holyDayId }: PlanDay): string =>
   holyDayId ?? String(dayIndex);
 
+/** A civil date's texts: its own day's, but for the Evening, which opens the next. */
 export async function readDayPlan(
   db: ContentDatabase,
-  day: PlanDay
+  day: PlanDay & { evening: PlanDay }
 ): Promise<DayPlan> {
-  const key = planKeyOf(day);
-  const rows = await db.all<{ slot: PlanSlot; piece: string }>(
-    `select slot, piece from plan_slot
+  const [dayKey, eveningKey] = [planKeyOf(day), planKeyOf(day.evening)];
+  const rows = await db.all<{ day: string; slot: PlanSlot; piece: string }>(
+    `select day, slot, piece from plan_slot
      join plan_piece on plan_piece.id = piece_id
-     where day = ?`,
-    [key]
+     where day in (?, ?)`,
+    [dayKey, eveningKey]
   );
 
   const pieceIn = (slot: PlanSlot): Piece => {
-    const row = rows.find((candidate) => candidate.slot === slot);
+    const key = slot.startsWith("evening") ? eveningKey : dayKey;
+    const row = rows.find((one) => one.day === key && one.slot === slot);
     if (!row) {
       throw new Error(`The library has no ${slot} for day "${key}".`);
     }

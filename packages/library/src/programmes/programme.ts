@@ -1,4 +1,6 @@
 import type { ContentDatabase } from "../content-database";
+import type { CitedText } from "../references";
+import type { Piece } from "../texts";
 
 /** Where a statement in the app's own words can be checked. */
 export interface Source {
@@ -7,9 +9,7 @@ export interface Source {
   paragraphId: string | null;
 }
 
-export interface ProgrammeReading {
-  author: string;
-  citation: string;
+export interface ProgrammeReading extends CitedText {
   /** Null when the text is only in the full library. */
   start: { openingWords: string; paragraphId: string } | null;
   /** The app's own label, such as "Tablet of Visitation". */
@@ -28,19 +28,32 @@ export interface Programme {
 
 /** A programme is only ever read whole, so it is stored as one JSON value. */
 export const PROGRAMMES_SCHEMA = `
-create table programme (holy_day_id text primary key, json text not null);
+create table programme (id text primary key, json text not null);
 `;
 
-export async function readProgramme(
+export const FAST_PRAYERS_ID = "fast-prayers";
+export const feastIdOf = (month: number) => `feast-${month}` as const;
+
+async function readStored<Value>(
   db: ContentDatabase,
-  holyDayId: string
-): Promise<Programme> {
+  id: string
+): Promise<Value> {
   const [row] = await db.all<{ json: string }>(
-    "select json from programme where holy_day_id = ?",
-    [holyDayId]
+    "select json from programme where id = ?",
+    [id]
   );
   if (!row) {
-    throw new Error(`The library has no programme for "${holyDayId}".`);
+    throw new Error(`The library has no programme for "${id}".`);
   }
   return JSON.parse(row.json);
 }
+
+export const readProgramme = (db: ContentDatabase, holyDayId: string) =>
+  readStored<Programme>(db, holyDayId);
+
+/** Readings on the name of a month, 1 to 19, and last a prayer for gatherings. */
+export const readFeastReadings = (db: ContentDatabase, month: number) =>
+  readStored<ProgrammeReading[]>(db, feastIdOf(month));
+
+export const readFastPrayers = (db: ContentDatabase) =>
+  readStored<Piece[]>(db, FAST_PRAYERS_ID);

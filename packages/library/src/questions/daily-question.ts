@@ -1,19 +1,19 @@
 import type { ContentDatabase } from "../content-database";
 
 export const QUESTIONS_SCHEMA = `
-create table daily_question (day_index integer primary key, text text not null);
+create table daily_question (id integer primary key, text text not null);
 `;
 
 export async function readDailyQuestion(
   db: ContentDatabase,
-  dayIndex: number
+  id: number
 ): Promise<string> {
   const [row] = await db.all<{ text: string }>(
-    "select text from daily_question where day_index = ?",
-    [dayIndex]
+    "select text from daily_question where id = ?",
+    [id]
   );
   if (!row) {
-    throw new Error(`The library has no question for day ${dayIndex}.`);
+    throw new Error(`The library has no question ${id}.`);
   }
   return row.text;
 }

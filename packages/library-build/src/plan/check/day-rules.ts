@@ -1,13 +1,13 @@
 import { type Piece, PLAN_SLOTS } from "@devotional/library";
 import type { Corpus } from "../../corpus";
-import { countWords, textOf } from "../../references";
+import { countWords, isScripture, textOf } from "../../references";
 import {
   DEVOTION_WORDS,
   MANIFESTATIONS,
   MAX_WORDS,
   MAY_BORROW,
 } from "../rules";
-import { isScripture, type Selection } from "../selections";
+import type { Selection } from "../selections";
 import { roleOf } from "../slots";
 import { OCCASIONS, type Occasion } from "../tags";
 import type { RestrictedPrayer } from "./restricted-prayers";

@@ -1,5 +1,5 @@
 // Written out rather than left to Intl.Segmenter: committed references count
-// sentences, so the count must not change with the ICU data of a Node version.
+// sentences, so the count must not change with a platform's ICU data.
 
 /** A stop, with the ellipsis and closing marks that belong to it, before a capital. */
 const SENTENCE_END =

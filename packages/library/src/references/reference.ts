@@ -1,13 +1,12 @@
 /** Both ends are included, and counting starts at 1. */
-export interface Range {
+interface Range {
   first: number;
   last: number;
 }
 
-export type Reference =
+type Reference =
   | { kind: "whole"; id: string }
-  | { kind: "paragraphs"; sectionId: string; range: Range }
-  | { kind: "sentences"; paragraphId: string; range: Range };
+  | { kind: "paragraphs" | "sentences"; id: string; range: Range };
 
 const ID = "[a-z][a-z0-9-]*(?:\\.[a-z0-9_-]+)+";
 const NUMBER = "[1-9]\\d{0,3}";
@@ -41,13 +40,11 @@ function matchRange(pattern: RegExp, text: string) {
 export function parseReference(text: string): Reference {
   const sentences = matchRange(SENTENCES, text);
   if (sentences) {
-    const { id, range } = sentences;
-    return { kind: "sentences", paragraphId: id, range };
+    return { kind: "sentences", ...sentences };
   }
   const paragraphs = matchRange(PARAGRAPHS, text);
   if (paragraphs) {
-    const { id, range } = paragraphs;
-    return { kind: "paragraphs", sectionId: id, range };
+    return { kind: "paragraphs", ...paragraphs };
   }
   if (WHOLE.test(text)) {
     return { kind: "whole", id: text };
@@ -57,3 +54,7 @@ export function parseReference(text: string): Reference {
     "write it like gleanings.5, gleanings.5.2, gleanings.5.2-4 or gleanings.5.2:3-4"
   );
 }
+
+/** A section's id is its book's and one more part. */
+export const referencedSectionId = (reference: string): string =>
+  parseReference(reference).id.split(".", 2).join(".");

@@ -22,17 +22,17 @@ it("reads back every form of reference", () => {
       });
       expect(parseReference(`${id}.${first}-${range.last}`)).toEqual({
         kind: "paragraphs",
-        sectionId: id,
+        id,
         range,
       });
       expect(parseReference(`${paragraphId}:${first}-${range.last}`)).toEqual({
         kind: "sentences",
-        paragraphId,
+        id: paragraphId,
         range,
       });
       expect(parseReference(`${paragraphId}:${first}`)).toEqual({
         kind: "sentences",
-        paragraphId,
+        id: paragraphId,
         range: { first, last: first },
       });
     }),

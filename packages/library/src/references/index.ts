@@ -1,0 +1,5 @@
+export * from "./cited-text";
+export * from "./piece";
+export * from "./reference";
+export * from "./sentences";
+export * from "./starter-drift";
