@@ -6,15 +6,8 @@ export const MS_PER_DAY = 86_400_000;
 
 const SHAPE = /^[1-9]\d{3}-(?:0[1-9]|1[0-2])-(?:0[1-9]|[12]\d|3[01])$/;
 const SHORTEST_MONTH = 28;
-const CODE_OF_ZERO = 48;
 
-// Reading digits in place makes no strings: every log is parsed at start-up.
-const twoDigits = (text: string, at: number) =>
-  (text.charCodeAt(at) - CODE_OF_ZERO) * 10 +
-  (text.charCodeAt(at + 1) - CODE_OF_ZERO);
-
-export const civilYear = (date: CivilDate) =>
-  twoDigits(date, 0) * 100 + twoDigits(date, 2);
+export const civilYear = (date: CivilDate) => Number(date.slice(0, 4));
 
 /** Midnight UTC on that date, or null if there is no such date. */
 function utcMidnight(text: string): number | null {
@@ -22,8 +15,8 @@ function utcMidnight(text: string): number | null {
     return null;
   }
   const year = civilYear(text);
-  const month = twoDigits(text, 5);
-  const day = twoDigits(text, 8);
+  const month = Number(text.slice(5, 7));
+  const day = Number(text.slice(8));
   const midnight = Date.UTC(year, month - 1, day);
   const spillsOver = day > SHORTEST_MONTH && midnight >= Date.UTC(year, month);
   return spillsOver ? null : midnight;
