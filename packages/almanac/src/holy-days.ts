@@ -4,6 +4,8 @@ import { addDays, type CivilDate } from "./civil-date";
 const fixed = (month: number, day: number) => (year: number) =>
   fromBadi({ year, month, day });
 
+export const firstDayOfRidvan = fixed(2, 13);
+
 const FESTIVAL = { workSuspended: true, solemn: false };
 
 /** In the order of the year, which the moving Birthdays never disturb. */
@@ -12,7 +14,7 @@ const HOLY_DAYS = [
   {
     id: "ridvan-first",
     name: "First Day of Riḍván",
-    dateIn: fixed(2, 13),
+    dateIn: firstDayOfRidvan,
     ...FESTIVAL,
   },
   {

@@ -22,15 +22,36 @@ export {
   holyDayOn,
   holyDaysOf,
 } from "./holy-days";
-export { formatBadi, formatBadiDay, formatCivil, monthOf } from "./names";
 export {
-  type FastTimes,
+  civilParts,
+  feastName,
+  formatBadi,
+  formatBadiDay,
+  formatCivil,
+  formatWithoutYear,
+  monthOf,
+} from "./names";
+export { type ObservanceHour, observanceHour } from "./observance-hour";
+export {
+  feastOn,
+  feastsOf,
+  formatSeasonDay,
+  type Observance,
+  observancesFrom,
+  type SeasonDay,
+  seasonDayOf,
+} from "./observances";
+export { moonPosition, sunPosition } from "./sky-position";
+export {
+  CLOCK_DAY,
+  type FastingHours,
+  fastingHours,
   fastTimes,
   type Place,
+  solarNoon,
   sunClocks,
   sunTimes,
   TEHRAN,
 } from "./sun";
-export { sunPosition } from "./sun-position";
-export { formatTime, type HourCycle } from "./time-of-day";
+export { formatTime, type HourCycle, parseTime } from "./time-of-day";
 export { type Clock, clockIn, fixedZone, instantAt, isKnownZone } from "./zone";

@@ -1,5 +1,5 @@
 import { AYYAM_I_HA, type BadiDate } from "./badi";
-import { type CivilDate, dayNumber, MS_PER_DAY } from "./civil-date";
+import { type CivilDate, civilYear, dayNumber, MS_PER_DAY } from "./civil-date";
 
 /** Indexed by month number. */
 const MONTHS = [
@@ -41,6 +41,8 @@ export function monthOf(month: number): { name: string; meaning: string } {
   return names;
 }
 
+export const feastName = (month: number) => `Feast of ${monthOf(month).name}`;
+
 /** "7 Sharaf", or "Ayyám-i-Há 5". */
 export function formatBadiDay({ month, day }: Omit<BadiDate, "year">): string {
   const { name } = monthOf(month);
@@ -58,12 +60,15 @@ export function civilParts(date: CivilDate) {
     weekday: WEEKDAYS[midnight.getUTCDay()] ?? "",
     day: midnight.getUTCDate(),
     month: CIVIL_MONTHS[midnight.getUTCMonth()] ?? "",
-    year: midnight.getUTCFullYear(),
   };
 }
 
-/** "Wednesday 6 January 2027" */
-export function formatCivil(date: CivilDate): string {
-  const { weekday, day, month, year } = civilParts(date);
-  return `${weekday} ${day} ${month} ${year}`;
+/** "Wednesday 6 January" */
+export function formatWithoutYear(date: CivilDate): string {
+  const { weekday, day, month } = civilParts(date);
+  return `${weekday} ${day} ${month}`;
 }
+
+/** "Wednesday 6 January 2027" */
+export const formatCivil = (date: CivilDate): string =>
+  `${formatWithoutYear(date)} ${civilYear(date)}`;

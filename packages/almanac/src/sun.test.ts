@@ -1,6 +1,12 @@
+import {
+  Body,
+  Observer,
+  SearchAltitude,
+  SearchHourAngle,
+} from "astronomy-engine";
 import { assert, double, property } from "fast-check";
 import { describe, expect, it } from "vitest";
-import { fastTimes, sunClocks, sunTimes } from "./sun";
+import { fastingHours, solarNoon, sunClocks, sunTimes } from "./sun";
 import { dateBetween, SEEDED } from "./test/arbitraries";
 import { hasReference, referenceRows } from "./test/reference";
 
@@ -9,6 +15,8 @@ const LONDON = { lat: 51.5085, lon: -0.1257, zone: "Europe/London" };
 const REYKJAVIK = { lat: 64.1355, lon: -21.8954, zone: "Atlantic/Reykjavik" };
 const TROMSO = { lat: 69.6489, lon: 18.9551, zone: "Europe/Oslo" };
 const SOUTH_POLE = { lat: -90, lon: 0, zone: "Antarctica/McMurdo" };
+
+const within = (limit) => double({ min: -limit, max: limit, noNaN: true });
 
 describe("the sun", () => {
   it("sets in London at 16:25 on 18 January 2027", () => {
@@ -39,7 +47,6 @@ describe("the sun", () => {
   });
 
   it("is shown rising up to a minute early and setting up to a minute late", () => {
-    const within = (limit) => double({ min: -limit, max: limit, noNaN: true });
     assert(
       property(
         dateBetween("1970-01-02", "2200-01-01"),
@@ -65,22 +72,54 @@ describe("the sun", () => {
   });
 });
 
+describe("against Astronomy Engine's own searches", () => {
+  it("noon, sunrise and sunset agree within five seconds", () => {
+    assert(
+      property(
+        dateBetween("1970-01-02", "2200-01-01"),
+        within(85),
+        within(170),
+        (date, lat, lon) => {
+          const at = { date, lat, lon, zone: "UTC" };
+          const observer = new Observer(lat, lon, 0);
+          const noon = SearchHourAngle(Body.Sun, observer, 0, new Date(date))
+            .time.date;
+          const search = (way) =>
+            SearchAltitude(Body.Sun, observer, way, noon, -way / 2, -50 / 60)
+              ?.date ?? null;
+          const { sunrise, sunset } = sunTimes(at);
+          for (const gap of [
+            solarNoon(at) - noon,
+            sunrise - search(1),
+            sunset - search(-1),
+          ]) {
+            expect(Math.abs(gap)).toBeLessThan(5000);
+          }
+        }
+      ),
+      SEEDED
+    );
+  });
+});
+
 describe("the times of the Fast", () => {
   it("jump an hour with Chicago's clocks on 14 March 2027", () => {
     expect(
       ["2027-03-13", "2027-03-14"].map((date) =>
-        fastTimes({ date, place: CHICAGO })
+        fastingHours({ date, place: CHICAGO })
       )
-    ).toEqual([
-      { begins: "06:06", ends: "17:55", byClock: false },
-      { begins: "07:04", ends: "18:56", byClock: false },
+    ).toMatchObject([
+      { begins: { time: "06:06" }, ends: { time: "17:55" }, byClock: false },
+      { begins: { time: "07:04" }, ends: { time: "18:56" }, byClock: false },
     ]);
   });
 
   it("follow the clock where the sun does not rise and set", () => {
-    expect(fastTimes({ date: "2027-03-10", place: SOUTH_POLE })).toEqual({
-      begins: "06:00",
-      ends: "18:00",
+    expect(
+      fastingHours({ date: "2027-03-10", place: SOUTH_POLE })
+    ).toMatchObject({
+      begins: { time: "06:00" },
+      ends: { time: "18:00" },
       byClock: true,
     });
   });

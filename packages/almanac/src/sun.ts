@@ -1,10 +1,13 @@
 import {
-  Body,
-  Observer,
-  SearchAltitude,
-  SearchHourAngle,
+  DEG2RAD,
+  EquatorFromVector,
+  MakeTime,
+  RotateVector,
+  Rotation_ECT_EQD,
+  SiderealTime,
+  SunPosition,
 } from "astronomy-engine";
-import { type CivilDate, MS_PER_MINUTE } from "./civil-date";
+import { type CivilDate, MS_PER_DAY, MS_PER_MINUTE } from "./civil-date";
 import { type Clock, clockIn, instantAt } from "./zone";
 
 export interface Place {
@@ -19,11 +22,60 @@ export const TEHRAN: Place = {
   zone: "Asia/Tehran",
 };
 
-/** The almanacs' convention: the Sun's centre is 50′ below a sea-level horizon. */
-const HORIZON_DEGREES = -50 / 60;
-const HALF_A_DAY = 0.5;
-const RISING = 1;
-const SETTING = -1;
+/** The almanacs' horizon: the Sun's centre 50′ down, less 8.8″ of parallax. */
+const SINE_OF_HORIZON = Math.sin((-50 / 60 + 8.8 / 3600) * DEG2RAD);
+/** Enough halvings to narrow half a day to a twentieth of a second. */
+const BISECTIONS = 20;
+
+/** At a mean midnight: the Sun's declination in radians, and how far it runs ahead, in days. */
+function sunAtMidnight(day: number, lon: number) {
+  const time = MakeTime(new Date(day * MS_PER_DAY));
+  const { ra, dec } = EquatorFromVector(
+    RotateVector(Rotation_ECT_EQD(time), SunPosition(time).vec)
+  );
+  const turns = (SiderealTime(time) - ra) / 24 + lon / 360 - 0.5;
+  return {
+    lead: turns - Math.round(turns),
+    declination: dec * DEG2RAD,
+  };
+}
+
+/**
+ * The Sun's course through one day, interpolated between the two midnights.
+ * Astronomy Engine's own searches work out dozens of positions for a day,
+ * which is too slow on a phone for the nineteen days of the Fast.
+ */
+function solarDay({ date, lat, lon, zone }: Place & { date: CivilDate }) {
+  if (!(Math.abs(lat) <= 90 && Math.abs(lon) <= 180)) {
+    throw new RangeError(`${lat}, ${lon} is not a latitude and longitude`);
+  }
+  const midday = instantAt({ date, time: "12:00", zone }).getTime();
+  const day = Math.floor(midday / MS_PER_DAY + lon / 360) - lon / 360;
+  const start = sunAtMidnight(day, lon);
+  const end = sunAtMidnight(day + 1, lon);
+  const sinLat = Math.sin(lat * DEG2RAD);
+  const cosLat = Math.cos(lat * DEG2RAD);
+  // A fraction is of the true solar day, so 0.5 is noon.
+  const meanTime = (fraction: number) =>
+    fraction - start.lead - fraction * (end.lead - start.lead);
+  return {
+    instantOf: (fraction: number) =>
+      new Date((day + meanTime(fraction)) * MS_PER_DAY),
+    isSunUp(fraction: number): boolean {
+      const declination =
+        start.declination +
+        meanTime(fraction) * (end.declination - start.declination);
+      const sineOfAltitude =
+        sinLat * Math.sin(declination) -
+        cosLat * Math.cos(declination) * Math.cos(2 * Math.PI * fraction);
+      return sineOfAltitude > SINE_OF_HORIZON;
+    },
+  };
+}
+
+/** When the Sun crosses the meridian, even if it is below the horizon. */
+export const solarNoon = (at: Place & { date: CivilDate }): Date =>
+  solarDay(at).instantOf(0.5);
 
 /**
  * The sunrise before, and the sunset after, the solar noon of `date` in `zone`,
@@ -33,46 +85,55 @@ export function sunTimes(at: Place & { date: CivilDate }): {
   sunrise: Date | null;
   sunset: Date | null;
 } {
-  const { date, lat, lon, zone } = at;
-  if (!(Math.abs(lat) <= 90 && Math.abs(lon) <= 180)) {
-    throw new RangeError(`${lat}, ${lon} is not a latitude and longitude`);
+  const { isSunUp, instantOf } = solarDay(at);
+  function crossing(midnight: number): Date | null {
+    let light = 0.5;
+    let dark = midnight;
+    if (!isSunUp(light) || isSunUp(dark)) {
+      return null;
+    }
+    for (let step = 0; step < BISECTIONS; step += 1) {
+      const middle = (light + dark) / 2;
+      if (isSunUp(middle)) {
+        light = middle;
+      } else {
+        dark = middle;
+      }
+    }
+    return instantOf(light);
   }
-  const observer = new Observer(lat, lon, 0);
-  const midnight = instantAt({ date, time: "00:00", zone });
-  const noon = SearchHourAngle(Body.Sun, observer, 0, midnight).time;
-  const crossing = (direction: number) =>
-    SearchAltitude(
-      Body.Sun,
-      observer,
-      direction,
-      noon,
-      -direction * HALF_A_DAY,
-      HORIZON_DEGREES
-    )?.date ?? null;
-  return { sunrise: crossing(RISING), sunset: crossing(SETTING) };
+  return { sunrise: crossing(0), sunset: crossing(1) };
 }
 
-interface DayAtPlace {
+export interface DayAtPlace {
   date: CivilDate;
   place: Place;
 }
+
+/** A whole minute, and what the place's clock shows at it. */
+export interface SunEvent extends Clock {
+  instant: Date;
+}
+
+const eventAt = (instant: Date, { zone }: Place): SunEvent => ({
+  ...clockIn({ instant, zone }),
+  instant,
+});
 
 /**
  * Sunrise and sunset as the app shows them. Sunrise is rounded down and sunset
  * up, so that nobody who follows them cuts the Fast short.
  */
 export function sunClocks({ date, place }: DayAtPlace): {
-  sunrise: Clock | null;
-  sunset: Clock | null;
+  sunrise: SunEvent | null;
+  sunset: SunEvent | null;
 } {
   const { sunrise, sunset } = sunTimes({ ...place, date });
   const shown = (instant: Date, round: (minutes: number) => number) =>
-    clockIn({
-      instant: new Date(
-        round(instant.getTime() / MS_PER_MINUTE) * MS_PER_MINUTE
-      ),
-      zone: place.zone,
-    });
+    eventAt(
+      new Date(round(instant.getTime() / MS_PER_MINUTE) * MS_PER_MINUTE),
+      place
+    );
   return {
     sunrise: sunrise && shown(sunrise, Math.floor),
     sunset: sunset && shown(sunset, Math.ceil),
@@ -82,16 +143,29 @@ export function sunClocks({ date, place }: DayAtPlace): {
 /** What stands for sunrise and sunset where there are none. */
 export const CLOCK_DAY = { begins: "06:00", ends: "18:00" };
 
-export interface FastTimes {
-  begins: string;
+export interface FastingHours {
+  begins: SunEvent;
   /** True where the Sun does not both rise and set, so the clock rules. */
   byClock: boolean;
-  ends: string;
+  /** Near the poles, this can fall on the next date. */
+  ends: SunEvent;
 }
 
-export function fastTimes(day: DayAtPlace): FastTimes {
-  const { sunrise, sunset } = sunClocks(day);
-  return sunrise && sunset
-    ? { begins: sunrise.time, ends: sunset.time, byClock: false }
-    : { ...CLOCK_DAY, byClock: true };
+export function fastingHours({ date, place }: DayAtPlace): FastingHours {
+  const { sunrise, sunset } = sunClocks({ date, place });
+  if (sunrise && sunset) {
+    return { begins: sunrise, ends: sunset, byClock: false };
+  }
+  const at = (time: string) =>
+    eventAt(instantAt({ date, time, zone: place.zone }), place);
+  return {
+    begins: at(CLOCK_DAY.begins),
+    ends: at(CLOCK_DAY.ends),
+    byClock: true,
+  };
+}
+
+export function fastTimes(day: DayAtPlace) {
+  const { begins, ends, byClock } = fastingHours(day);
+  return { begins: begins.time, ends: ends.time, byClock };
 }

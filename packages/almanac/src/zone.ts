@@ -8,6 +8,7 @@ import {
   MS_PER_DAY,
   MS_PER_MINUTE,
 } from "./civil-date";
+import { parseTime } from "./time-of-day";
 
 export interface Clock {
   date: CivilDate;
@@ -40,7 +41,6 @@ const OLD_NAMES = new Map([
 ]);
 
 const FIXED_OFFSET = /^([+-])(0\d|1[0-4]):([0-5]\d)$/;
-const CLOCK_TIME = /^([01]\d|2[0-3]):([0-5]\d)$/;
 const WIDEST_OFFSET = 14 * 60;
 /** Every field differs, so a formatter that mislabels one is found out. */
 const PROBE = Date.UTC(2021, 1, 23, 17, 44);
@@ -143,12 +143,8 @@ interface WallTime {
 
 /** The clock reading as if it were UTC. */
 function wallMs({ date, time }: WallTime): number {
-  const [, hours, minutes] = CLOCK_TIME.exec(time) ?? [];
-  if (!hours) {
-    throw new RangeError(`"${time}" is not a time in the form HH:mm`);
-  }
-  const sinceMidnight = Number(hours) * 60 + Number(minutes);
-  return dayNumber(date) * MS_PER_DAY + sinceMidnight * MS_PER_MINUTE;
+  const { hour, minute } = parseTime(time);
+  return dayNumber(date) * MS_PER_DAY + (hour * 60 + minute) * MS_PER_MINUTE;
 }
 
 /**

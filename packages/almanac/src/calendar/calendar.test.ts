@@ -122,6 +122,15 @@ describe("the times of a day", () => {
     ]);
   });
 
+  it("date the end of a day's Fast at 82° S to the next morning, in print too", () => {
+    const place = { lat: -82, lon: 166, zone: "Antarctica/McMurdo" };
+    expect(linesOf("2027-03-03", place).slice(1)).toEqual([
+      expect.stringMatching(/^Fast begins .* Wednesday 3 March$/),
+      expect.stringMatching(/^Fast ends 00:.* Thursday 4 March$/),
+    ]);
+    expect(sheetFor({ place }).fast.rows[1][3]).toMatch(/^00:\d\d Thu$/);
+  });
+
   it("add sunrise in the Fast, by the sun or by the clock", () => {
     expect(linesOf("2027-03-14", CHICAGO)).toEqual([
       "Day begins 17:55 Sunset, Saturday 13 March",

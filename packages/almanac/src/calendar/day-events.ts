@@ -1,7 +1,15 @@
-import { addDays, type CivilDate } from "../civil-date";
-import { CLOCK_DAY, fastTimes, type Place, sunClocks } from "../sun";
+import { addDays } from "../civil-date";
+import { formatWithoutYear } from "../names";
+import {
+  CLOCK_DAY,
+  type DayAtPlace,
+  fastingHours,
+  type Place,
+  sunClocks,
+} from "../sun";
+import type { Clock } from "../zone";
 import type { CalendarDay } from "./months";
-import { formatWithoutYear, NO_SUN } from "./wording";
+import { NO_SUN } from "./wording";
 
 export interface DayEvent {
   /** True where the clock stands in for the sun. */
@@ -11,32 +19,23 @@ export interface DayEvent {
   title: string;
 }
 
-const byTheClock = ({
+/** The caption has the event's own date, since a sunset can fall after midnight. */
+const dayEvent = (
+  title: string,
+  cause: "Sunrise" | "Sunset" | typeof NO_SUN,
+  { date, time }: Pick<Clock, "date" | "time">
+): DayEvent => ({
   title,
   time,
-  date,
-}: {
-  title: string;
-  time: string;
-  date: CivilDate;
-}): DayEvent => ({
-  title,
-  time,
-  caption: `${NO_SUN}, ${formatWithoutYear(date)}`,
-  byClock: true,
+  caption: `${cause}, ${formatWithoutYear(date)}`,
+  byClock: cause === NO_SUN,
 });
 
-function sunsetOf(
-  title: string,
-  day: { date: CivilDate; place: Place }
-): DayEvent {
+function sunsetOf(title: string, day: DayAtPlace): DayEvent {
   const { sunset } = sunClocks(day);
-  if (!sunset) {
-    return byTheClock({ title, time: CLOCK_DAY.ends, date: day.date });
-  }
-  // The clock's own date, since a summer sunset can fall after midnight.
-  const caption = `Sunset, ${formatWithoutYear(sunset.date)}`;
-  return { title, caption, time: sunset.time, byClock: false };
+  return sunset
+    ? dayEvent(title, "Sunset", sunset)
+    : dayEvent(title, NO_SUN, { date: day.date, time: CLOCK_DAY.ends });
 }
 
 /** When a Badí‘ day begins and ends and, in the Fast, when fasting does. */
@@ -52,14 +51,10 @@ export function eventsOf({
   if (!day.isFast) {
     return [dayBegins, sunsetOf("Day ends", { date, place })];
   }
-  const { begins, ends, byClock } = fastTimes({ date, place });
-  const fasting = (title: string, sun: string, time: string) =>
-    byClock
-      ? byTheClock({ title, time, date })
-      : { title, time, byClock, caption: `${sun}, ${formatWithoutYear(date)}` };
+  const { begins, ends, byClock } = fastingHours({ date, place });
   return [
     dayBegins,
-    fasting("Fast begins", "Sunrise", begins),
-    fasting("Fast ends", "Sunset", ends),
+    dayEvent("Fast begins", byClock ? NO_SUN : "Sunrise", begins),
+    dayEvent("Fast ends", byClock ? NO_SUN : "Sunset", ends),
   ];
 }

@@ -1,6 +1,6 @@
 import { AYYAM_I_HA, fromBadi } from "../badi";
 import { type CivilDate, civilYear } from "../civil-date";
-import { civilParts, monthOf } from "../names";
+import { civilParts, feastName } from "../names";
 import { CLOCK_DAY } from "../sun";
 import { formatTime, type HourCycle } from "../time-of-day";
 import type { CalendarDay } from "./months";
@@ -17,12 +17,6 @@ export function shortParts(date: CivilDate) {
 /** "Wed 6 Jan" */
 export function formatShort(date: CivilDate): string {
   const { weekday, day, month } = shortParts(date);
-  return `${weekday} ${day} ${month}`;
-}
-
-/** "Wednesday 6 January" */
-export function formatWithoutYear(date: CivilDate): string {
-  const { weekday, day, month } = civilParts(date);
   return `${weekday} ${day} ${month}`;
 }
 
@@ -47,8 +41,6 @@ export function gregorianYearsOf(year: number): string {
   const first = civilYear(fromBadi({ year, month: 1, day: 1 }));
   return `${first}–${first + 1}`;
 }
-
-const feastName = (month: number) => `Feast of ${monthOf(month).name}`;
 
 /** What a day is kept as, the weightiest first. */
 export const observancesOf = (day: CalendarDay): string[] =>

@@ -1,7 +1,7 @@
 import { fromBadi, MONTH_OF_FASTING } from "../badi";
 import { addDays } from "../civil-date";
 import { formatBadiDay } from "../names";
-import { fastTimes, type Place } from "../sun";
+import { fastingHours, type Place } from "../sun";
 import { formatTime, type HourCycle } from "../time-of-day";
 import { type CalendarMonth, calendarYear } from "./months";
 import {
@@ -10,6 +10,7 @@ import {
   formatShort,
   formatSpan,
   NO_SUN,
+  shortParts,
 } from "./wording";
 
 export interface SheetTable {
@@ -79,7 +80,7 @@ function fastTable(
     months.filter(({ month }) => month === MONTH_OF_FASTING)
   ).map((day) => ({
     ...day,
-    ...fastTimes({ date: day.date, place }),
+    ...fastingHours({ date: day.date, place }),
   }));
   return {
     title: `The Fast: times for ${placeName}`,
@@ -87,8 +88,14 @@ function fastTable(
     rows: days.map(({ badi, date, begins, ends, byClock }) => [
       formatBadiDay(badi),
       formatShort(date),
-      ...[begins, ends].map(
-        (time) => `${formatTime(time, hourCycle)}${byClock ? " †" : ""}`
+      ...[begins, ends].map((event) =>
+        [
+          formatTime(event.time, hourCycle),
+          event.date !== date && shortParts(event.date).weekday,
+          byClock && "†",
+        ]
+          .filter(Boolean)
+          .join(" ")
       ),
     ]),
     notes: [

@@ -1,6 +1,6 @@
 import { describe, expect, it } from "vitest";
+import { moonPosition, sunPosition } from "./sky-position";
 import { sunTimes } from "./sun";
-import { sunPosition } from "./sun-position";
 
 describe("the sun's position", () => {
   it("matches the worked example of NREL's Solar Position Algorithm", () => {
@@ -23,5 +23,23 @@ describe("the sun's position", () => {
       0,
       0
     );
+  });
+});
+
+describe("the moon", () => {
+  it("covers the sun, unlit, in the total eclipse at Luxor on 2 August 2027", () => {
+    const at = {
+      instant: new Date("2027-08-02T10:05Z"),
+      lat: 25.7,
+      lon: 32.64,
+    };
+    const moon = moonPosition(at);
+    expect(moon.altitude).toBeCloseTo(sunPosition(at).altitude, 1);
+    expect(moon.azimuth).toBeCloseTo(sunPosition(at).azimuth, 0);
+    expect(moon.illumination).toBeCloseTo(0);
+    expect(
+      moonPosition({ ...at, instant: new Date("2027-08-17T07:30Z") })
+        .illumination
+    ).toBeCloseTo(1);
   });
 });
