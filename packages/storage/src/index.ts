@@ -1,5 +1,4 @@
 export { isDamage } from "./damage";
-export { DEFAULT_SETTINGS } from "./default-settings";
 export {
   completeDevotion,
   type DevotionDay,
@@ -17,6 +16,7 @@ export {
   type ScheduledReminder,
 } from "./reminders";
 export {
+  DEFAULT_SETTINGS,
   readSettings,
   type Settings,
   saveSettings,

@@ -24,32 +24,46 @@ import {
 } from "./vocabulary";
 
 const flag = (name: string) => integer(name, { mode: "boolean" }).notNull();
+const off = () => false;
 
 // A CHECK cannot hold bound parameters, so its constants are written out.
 const within = (value: SQL | SQLiteColumn, min: number, max: number) =>
   sql`${value} between ${sql.raw(`${min} and ${max}`)}`;
 
-/** At most one row, absent until something is saved. */
+/**
+ * At most one row, absent until something is saved. A new column needs `.default()`,
+ * which also fills the existing row; `$default` is for those created without one.
+ */
 export const settings = sqliteTable(
   "settings",
   {
     id: integer("id").primaryKey(),
-    locationMode: text("location_mode", { enum: LOCATION_MODES }).notNull(),
+    locationMode: text("location_mode", { enum: LOCATION_MODES })
+      .notNull()
+      .$default(() => "none"),
     lat: real("lat"),
     lon: real("lon"),
     tz: text("tz"),
     placeName: text("place_name"),
     placeUtcOffsetMinutes: integer("place_utc_offset_minutes"),
-    morningTime: text("morning_time").notNull(),
-    eveningTime: text("evening_time").notNull(),
-    remindHolyDays: flag("remind_holy_days"),
-    remindFeasts: flag("remind_feasts"),
-    remindMorning: flag("remind_morning"),
-    remindEvening: flag("remind_evening"),
-    journalLock: flag("journal_lock"),
-    theme: text("theme", { enum: THEMES }).notNull(),
-    textSize: integer("text_size").notNull(),
-    onboarded: flag("onboarded"),
+    morningTime: text("morning_time")
+      .notNull()
+      .$default(() => "06:00"),
+    eveningTime: text("evening_time")
+      .notNull()
+      .$default(() => "20:00"),
+    remindHolyDays: flag("remind_holy_days").$default(off),
+    remindFeasts: flag("remind_feasts").$default(off),
+    remindMorning: flag("remind_morning").$default(off),
+    remindEvening: flag("remind_evening").$default(off),
+    journalLock: flag("journal_lock").$default(off),
+    theme: text("theme", { enum: THEMES })
+      .notNull()
+      .$default(() => "system"),
+    textSize: integer("text_size")
+      .notNull()
+      .$default(() => 18),
+    onboarded: flag("onboarded").$default(off),
     lastBackupAt: text("last_backup_at"),
   },
   (table) => [

@@ -1,11 +1,15 @@
 import { getTableColumns } from "drizzle-orm";
-import { DEFAULT_SETTINGS } from "./default-settings";
+import { defaultOf } from "./column-default";
 import { settings } from "./schema";
 import type { Database, Storage } from "./storage";
 
 export type Settings = Omit<typeof settings.$inferSelect, "id">;
 
 const { id: _onlyRow, ...columns } = getTableColumns(settings);
+
+export const DEFAULT_SETTINGS = Object.fromEntries(
+  Object.entries(columns).map(([name, column]) => [name, defaultOf(column)])
+) as Settings;
 
 export async function selectSettings(db: Database): Promise<Settings> {
   return (await db.select(columns).from(settings).get()) ?? DEFAULT_SETTINGS;

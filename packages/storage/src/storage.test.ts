@@ -1,13 +1,12 @@
 import initSqlite from "@sqlite.org/sqlite-wasm";
 import { describe, expect, it } from "vitest";
-import { DEFAULT_SETTINGS } from "./default-settings";
 import {
   completeDevotion,
   listDevotionDays,
   readDevotionLogsOn,
 } from "./devotions";
 import { listScheduledReminders, replaceScheduledReminders } from "./reminders";
-import { readSettings, saveSettings } from "./settings";
+import { DEFAULT_SETTINGS, readSettings, saveSettings } from "./settings";
 import { aDevotionLog, openTestStorage, seed } from "./testing";
 
 const sqlite = await initSqlite();

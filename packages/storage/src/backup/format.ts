@@ -1,14 +1,19 @@
 import { isCivilDate, toBadi } from "@devotional/almanac";
+import type { Column } from "drizzle-orm";
 import { z } from "zod";
+import { defaultOf } from "../column-default";
 import { problemWith, storable } from "../journal/entry";
 import {
-  LOCATION_MODES,
-  MARK_COLOURS,
-  MARK_KINDS,
-  OCCASIONS,
-  TEXT_SIZE_RANGE,
-  THEMES,
-} from "../vocabulary";
+  backedUpColumns,
+  mapTables,
+  type Records,
+  type Row,
+  type RowOf,
+  SETTINGS,
+  type TableName,
+  type TableSpec,
+} from "../tables";
+import { TEXT_SIZE_RANGE } from "../vocabulary";
 
 export const HEADER = {
   format: "devotional-journal-backup",
@@ -18,7 +23,21 @@ export const HEADER = {
   encoding: "UTF-8 ✓",
 } as const;
 
-const LAST_DAY_INDEX = 365;
+export interface Backup extends Records {
+  createdAt: string;
+  settings: RowOf<typeof SETTINGS>;
+}
+
+/** Every backup has had these. An older file may lack any other list. */
+const REQUIRED_LISTS: TableName[] = [
+  "devotions",
+  "marks",
+  "positions",
+  "lessons",
+  "entries",
+  "drafts",
+];
+
 const MINUTES_A_DAY = 1440;
 const CLOCK_TIME = /^(?:[01]\d|2[0-3]):[0-5]\d$/;
 
@@ -31,85 +50,68 @@ function isInCalendar(given: string): boolean {
 }
 
 const text = z.string().transform(storable);
-const key = z.string().min(1).transform(storable);
-const date = z.string().refine(isInCalendar);
 // Instants are compared as text, so each takes the one form that the app writes.
 const instant = z.iso
   .datetime({ offset: true })
   .transform((given) => new Date(given).toISOString());
-const utcOffset = z.number().min(-MINUTES_A_DAY).max(MINUTES_A_DAY);
-const clockTime = z.string().regex(CLOCK_TIME);
 
-const settings = z.object({
-  locationMode: z.enum(LOCATION_MODES),
-  lat: z.number().min(-90).max(90).nullable(),
-  lon: z.number().min(-180).max(180).nullable(),
-  tz: key.nullable(),
-  placeName: text.nullable(),
-  placeUtcOffsetMinutes: utcOffset.nullable(),
-  morningTime: clockTime,
-  eveningTime: clockTime,
-  remindHolyDays: z.boolean(),
-  remindFeasts: z.boolean(),
-  remindMorning: z.boolean(),
-  remindEvening: z.boolean(),
-  journalLock: z.boolean(),
-  theme: z.enum(THEMES),
-  textSize: z.int().min(TEXT_SIZE_RANGE.min).max(TEXT_SIZE_RANGE.max),
-});
+/** Fields that take less than their SQL type allows, by name. */
+const FIELD_RULES: [RegExp, z.ZodType][] = [
+  [/^id$|Id$|^tz$/, z.string().min(1).transform(storable)],
+  [/At$/, instant],
+  [/Date$/, z.string().refine(isInCalendar)],
+  [/Time$/, z.string().regex(CLOCK_TIME)],
+  [/OffsetMinutes$/, z.number().min(-MINUTES_A_DAY).max(MINUTES_A_DAY)],
+  [/Index$/, z.int().min(0)],
+  [/^lat$/, z.number().min(-90).max(90)],
+  [/^lon$/, z.number().min(-180).max(180)],
+  [/^textSize$/, z.int().min(TEXT_SIZE_RANGE.min).max(TEXT_SIZE_RANGE.max)],
+];
 
-const draft = z.object({
-  id: key,
-  localDate: date,
-  questionDayIndex: z.int().min(0).max(LAST_DAY_INDEX).nullable(),
-  updatedAt: instant,
-  body: text,
-});
+/** Rules for one list's rows, with the field that a refusal names. */
+const ROW_RULES: Partial<Record<TableName, [string, (row: Row) => unknown]>> = {
+  marks: ["noteText", (row) => row.kind !== "note" || row.noteText],
+  entries: ["body", (row) => problemWith(String(row.body)) === null],
+};
 
+function typeOf({ enumValues, dataType }: Column): z.ZodType {
+  if (enumValues) {
+    return z.enum(enumValues);
+  }
+  if (dataType === "string") {
+    return text;
+  }
+  return dataType === "boolean" ? z.boolean() : z.number();
+}
+
+function fieldSchema(field: string, column: Column): z.ZodType {
+  const rule = FIELD_RULES.find(([name]) => name.test(field));
+  const type = rule?.[1] ?? typeOf(column);
+  const value = column.notNull ? type : type.nullable();
+  const fallback = defaultOf(column);
+  return fallback === undefined ? value : value.default(fallback);
+}
+
+const rowSchema = (spec: TableSpec) =>
+  z.object(
+    Object.fromEntries(
+      Object.entries(backedUpColumns(spec)).map(([field, column]) => [
+        field,
+        fieldSchema(field, column),
+      ])
+    )
+  );
+
+function listSchema(spec: TableSpec, name: TableName): z.ZodType {
+  const rule = ROW_RULES[name];
+  const row = rowSchema(spec);
+  const list = z.array(rule ? row.refine(rule[1], { path: [rule[0]] }) : row);
+  return REQUIRED_LISTS.includes(name) ? list : list.default([]);
+}
+
+// The type and the schema come from the same columns, which TypeScript cannot follow.
 export const backupSchema = z.object({
   createdAt: instant,
-  settings,
-  devotions: z.array(
-    z.object({
-      id: key,
-      localDate: date,
-      occasion: z.enum(OCCASIONS),
-      utcOffsetMinutes: utcOffset,
-      completedAt: instant,
-    })
-  ),
-  marks: z.array(
-    z
-      .object({
-        id: key,
-        paragraphId: key,
-        kind: z.enum(MARK_KINDS),
-        colour: z.enum(MARK_COLOURS).nullable(),
-        noteText: text.nullable(),
-        citation: text,
-        openingWords: text,
-        createdAt: instant,
-        updatedAt: instant,
-      })
-      .refine(({ kind, noteText }) => kind !== "note" || noteText, {
-        path: ["noteText"],
-      })
-  ),
-  positions: z.array(
-    z.object({ bookId: key, paragraphId: key, updatedAt: instant })
-  ),
-  lessons: z.array(
-    z.object({ courseId: key, lessonId: key, completedAt: instant })
-  ),
-  entries: z.array(
-    draft.extend({
-      createdAt: instant,
-      body: text.refine((body) => problemWith(body) === null),
-    })
-  ),
-  drafts: z.array(draft),
-  noteDrafts: z.array(z.object({ paragraphId: key, body: text })).default([]),
-});
-
-export type Backup = z.output<typeof backupSchema>;
-export type Records = Omit<Backup, "createdAt" | "settings">;
+  settings: rowSchema(SETTINGS),
+  ...mapTables(listSchema),
+}) as unknown as z.ZodType<Backup>;

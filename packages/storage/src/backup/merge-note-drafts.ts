@@ -1,4 +1,4 @@
-import type { Records } from "./format";
+import type { Records } from "../tables";
 import { withLinesOf } from "./merge-texts";
 
 type Side = Pick<Records, "marks" | "noteDrafts">;

@@ -1,5 +1,11 @@
 import type { Settings } from "../settings";
-import type { Backup, Records } from "./format";
+import {
+  type Row as AnyRow,
+  mapTables,
+  type Records,
+  keyOf as rowKey,
+} from "../tables";
+import type { Backup } from "./format";
 import { mergeNoteDrafts } from "./merge-note-drafts";
 import {
   mergeDrafts,
@@ -65,22 +71,20 @@ export function mergeRecords({
     choose: chooseMark,
   });
   return {
+    ...(mapTables((spec, name) =>
+      unite<AnyRow>({
+        rows: [...ours[name], ...theirs[name]],
+        keyOf: (row) => rowKey(spec, row),
+      })
+    ) as Records),
     entries,
     drafts: mergeDrafts([ours, theirs], entries),
     marks: withOwnIds(marks, newId),
     noteDrafts: mergeNoteDrafts({ ours, theirs, mergedMarks: marks }),
-    devotions: unite({
-      rows: [...ours.devotions, ...theirs.devotions],
-      keyOf: (log) => [log.localDate, log.occasion],
-    }),
     positions: unite({
       rows: [...ours.positions, ...theirs.positions],
       keyOf: (position) => position.bookId,
       choose: (one, other) => newerFirst(one, other)[0],
-    }),
-    lessons: unite({
-      rows: [...ours.lessons, ...theirs.lessons],
-      keyOf: (lesson) => [lesson.courseId, lesson.lessonId],
     }),
   };
 }

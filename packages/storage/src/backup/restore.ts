@@ -1,18 +1,12 @@
-import { isEarlierVersion, putEntries } from "../journal/entry";
+import { isEarlierVersion } from "../journal/entry";
 import { putRows } from "../put-rows";
-import {
-  annotation,
-  courseProgress,
-  devotionLog,
-  journalDraft,
-  noteDraft,
-  readingPosition,
-} from "../schema";
+import { journalDraft } from "../schema";
 import { type Settings, selectSettings, updateSettings } from "../settings";
 import type { Database, Storage } from "../storage";
-import type { Backup, Records } from "./format";
+import { mapTables, type Records } from "../tables";
+import type { Backup } from "./format";
 import { mergeRecords, settingsFrom } from "./merge";
-import { selectRecords } from "./records";
+import { putRecords, selectRecords } from "./records";
 
 /** How many of each kind a restore adds or brings up to date. */
 export interface RestorePreview {
@@ -28,15 +22,9 @@ function changed<Row>(before: Row[], after: Row[]): Row[] {
 async function plan(db: Database, backup: Backup, newId: () => string) {
   const ours = await selectRecords(db);
   const merged = mergeRecords({ ours, theirs: backup, newId });
-  const changes: Records = {
-    devotions: changed(ours.devotions, merged.devotions),
-    marks: changed(ours.marks, merged.marks),
-    positions: changed(ours.positions, merged.positions),
-    lessons: changed(ours.lessons, merged.lessons),
-    entries: changed(ours.entries, merged.entries),
-    drafts: changed(ours.drafts, merged.drafts),
-    noteDrafts: changed(ours.noteDrafts, merged.noteDrafts),
-  };
+  const changes = mapTables((_, name) =>
+    changed<object>(ours[name], merged[name])
+  ) as Records;
   return { merged, changes, settings: await selectSettings(db) };
 }
 
@@ -53,14 +41,9 @@ export async function previewRestore(
       ([name, value]) => settings[name as keyof Settings] !== value
     ),
     counts: {
+      ...mapTables((_, name) => changes[name].length),
       entries: changes.entries.length - earlierVersions,
       earlierVersions,
-      drafts: changes.drafts.length,
-      devotions: changes.devotions.length,
-      marks: changes.marks.length,
-      noteDrafts: changes.noteDrafts.length,
-      positions: changes.positions.length,
-      lessons: changes.lessons.length,
     },
   };
 }
@@ -81,12 +64,7 @@ export const restoreBackup = (
 ): Promise<Settings> =>
   storage.write(async (db) => {
     const { merged, changes, settings } = await plan(db, backup, storage.newId);
-    await putRows(db, devotionLog, changes.devotions);
-    await putRows(db, annotation, changes.marks);
-    await putRows(db, noteDraft, changes.noteDrafts);
-    await putRows(db, readingPosition, changes.positions);
-    await putRows(db, courseProgress, changes.lessons);
-    await putEntries(db, changes.entries);
+    await putRecords(db, changes);
     // A draft can change its id, so all of them are written afresh.
     await db.delete(journalDraft);
     await putRows(db, journalDraft, merged.drafts);

@@ -2,7 +2,7 @@ import initSqlite from "@sqlite.org/sqlite-wasm";
 import { createBackup, readBackup, restoreBackup } from "../backup";
 import { HEADER } from "../backup/format";
 import { selectRecords } from "../backup/records";
-import { DEFAULT_SETTINGS } from "../default-settings";
+import { DEFAULT_SETTINGS } from "../settings";
 import { openTestStorage } from "../testing";
 
 export const sqlite = await initSqlite();
