@@ -1,29 +1,46 @@
-import { eq, sql } from "drizzle-orm";
+import { and, eq, sql } from "drizzle-orm";
+import { recordDeletion, recordEdit } from "./history";
 import { devotionLog } from "./schema";
 import type { Storage } from "./storage";
 
 export type DevotionLog = typeof devotionLog.$inferSelect;
-export type DevotionDay = Omit<DevotionLog, "id" | "completedAt">;
+type DevotionKey = Pick<DevotionLog, "localDate" | "occasion">;
+export type DevotionDay = DevotionKey & Pick<DevotionLog, "utcOffsetMinutes">;
 
-export async function completeDevotion(
+const isDevotion = ({ localDate, occasion }: DevotionKey) =>
+  and(eq(devotionLog.localDate, localDate), eq(devotionLog.occasion, occasion));
+
+export const completeDevotion = (
   storage: Storage,
-  { localDate, occasion, utcOffsetMinutes }: DevotionDay
-): Promise<"completed" | "already-completed"> {
-  const inserted = await storage.write((db) =>
-    db
-      .insert(devotionLog)
-      .values({
-        id: storage.newId(),
-        localDate,
-        occasion,
-        utcOffsetMinutes,
-        completedAt: storage.now().toISOString(),
-      })
-      .onConflictDoNothing()
-      .returning({ id: devotionLog.id })
-  );
-  return inserted.length > 0 ? "completed" : "already-completed";
-}
+  devotion: DevotionDay & Partial<Pick<DevotionLog, "texts">>
+): Promise<"completed" | "already-completed"> =>
+  storage.write(async (db) => {
+    if (await db.select().from(devotionLog).where(isDevotion(devotion)).get()) {
+      return "already-completed";
+    }
+    await db.insert(devotionLog).values({
+      ...devotion,
+      id: storage.newId(),
+      completedAt: storage.now().toISOString(),
+      version: await recordEdit(db, storage, {
+        list: "devotions",
+        key: devotion,
+      }),
+    });
+    return "completed";
+  });
+
+export const undoDevotion = (
+  storage: Storage,
+  key: DevotionKey
+): Promise<void> =>
+  storage.write(async (db) => {
+    const rows = await db
+      .delete(devotionLog)
+      .where(isDevotion(key))
+      .returning();
+    await recordDeletion(db, storage, { list: "devotions", key, rows });
+  });
 
 /** Every log, read as one list a column: the bridge to SQLite is slow for each row. */
 export async function listDevotionDays(

@@ -5,7 +5,9 @@ export {
   type DevotionLog,
   listDevotionDays,
   readDevotionLogsOn,
+  undoDevotion,
 } from "./devotions";
+export { createDraftQueue, type DraftQueue } from "./draft-queue";
 export type { SqlDriver, SqlParam } from "./driver";
 export * from "./marks";
 export { NewerDatabaseError } from "./migrate";
@@ -15,6 +17,7 @@ export {
   replaceScheduledReminders,
   type ScheduledReminder,
 } from "./reminders";
+export type { OtherVersion, PrayedTexts } from "./schema";
 export {
   DEFAULT_SETTINGS,
   readSettings,

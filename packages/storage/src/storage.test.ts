@@ -4,6 +4,7 @@ import {
   completeDevotion,
   listDevotionDays,
   readDevotionLogsOn,
+  undoDevotion,
 } from "./devotions";
 import { listScheduledReminders, replaceScheduledReminders } from "./reminders";
 import { DEFAULT_SETTINGS, readSettings, saveSettings } from "./settings";
@@ -69,8 +70,26 @@ describe("devotions", () => {
         ...morning,
         id: expect.any(String),
         completedAt: "2027-01-06T12:00:00.000Z",
+        texts: null,
+        version: expect.any(String),
       },
     ]);
+  });
+
+  it("keeps what was prayed, and can be undone and completed again", async () => {
+    const storage = await openTestStorage(sqlite);
+    const logs = () => readDevotionLogsOn(storage, morning.localDate);
+    const texts = {
+      passage: "a.1.1",
+      quote: "a.2.1",
+      reading: "a.3.1-2",
+      prayer: "b.1",
+    };
+    await completeDevotion(storage, morning);
+    await undoDevotion(storage, morning);
+    expect(await logs()).toEqual([]);
+    await completeDevotion(storage, { ...morning, texts });
+    expect(await logs()).toMatchObject([{ texts }]);
   });
 
   it("lists every day in one statement", async () => {

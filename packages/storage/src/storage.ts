@@ -3,6 +3,7 @@ import { drizzle, type SqliteRemoteDatabase } from "drizzle-orm/sqlite-proxy";
 import { inTransaction, type SqlDriver } from "./driver";
 import { migrate } from "./migrate";
 import migrations from "./migrations.json";
+import { createEditCounter } from "./versions";
 
 export type Database = SqliteRemoteDatabase;
 type Job = <Result>(
@@ -14,6 +15,8 @@ type Job = <Result>(
  * use the `db` that it is handed and never wait for another job.
  */
 export interface Storage {
+  /** Names one more edit, for a row's version. */
+  newEdit: () => string;
   newId: () => string;
   now: () => Date;
   read: Job;
@@ -47,6 +50,7 @@ export async function openStorage({
   return {
     now,
     newId,
+    newEdit: createEditCounter(newId),
     read: (work) => enqueue(() => work(db)),
     write: (work) =>
       enqueue(() => inTransaction(driver, async () => await work(db))),

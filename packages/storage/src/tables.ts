@@ -3,13 +3,18 @@ import type { SQLiteColumn, SQLiteTable } from "drizzle-orm/sqlite-core";
 import {
   annotation,
   courseProgress,
+  deletion,
   devotionLog,
+  greatestNameCount,
   journalDraft,
   journalEntry,
+  lessonPosition,
   noteDraft,
+  pendingBackup,
   readingPosition,
   scheduledReminder,
   settings,
+  staleSearchText,
 } from "./schema";
 
 export interface TableSpec {
@@ -18,27 +23,41 @@ export interface TableSpec {
   /** Fields that a backup does not hold. All the others are in it. */
   leftOut?: readonly string[];
   table: SQLiteTable;
+  /** The field that holds the user's own words, which a merge never drops unseen. */
+  text?: string;
 }
 
 /** The lists in a backup file, by name. This drives reading, checking, merging and counting. */
 export const BACKED_UP = {
   devotions: { table: devotionLog, key: ["localDate", "occasion"] },
-  marks: { table: annotation, key: ["paragraphId", "kind"] },
+  marks: { table: annotation, key: ["paragraphId", "kind"], text: "noteText" },
   positions: { table: readingPosition, key: ["bookId"] },
   lessons: { table: courseProgress, key: ["courseId", "lessonId"] },
-  entries: { table: journalEntry, key: ["id"], leftOut: ["searchText"] },
-  drafts: { table: journalDraft, key: ["id"] },
-  noteDrafts: { table: noteDraft, key: ["paragraphId"] },
+  entries: {
+    table: journalEntry,
+    key: ["id"],
+    text: "body",
+    leftOut: ["searchText"],
+  },
+  drafts: { table: journalDraft, key: ["id"], text: "body" },
+  noteDrafts: { table: noteDraft, key: ["paragraphId"], text: "body" },
+  deletions: { table: deletion, key: ["list", "id"] },
 } as const satisfies Record<string, TableSpec>;
 
 export const SETTINGS = {
   table: settings,
   key: [],
-  leftOut: ["id", "onboarded", "lastBackupAt"],
+  leftOut: ["id", "onboarded", "lastBackupAt", "answeredOfferDate"],
 } as const satisfies TableSpec;
 
 /** These mean something only on the phone that wrote them. */
-export const LEFT_OUT_TABLES: SQLiteTable[] = [scheduledReminder];
+export const LEFT_OUT_TABLES: SQLiteTable[] = [
+  greatestNameCount,
+  lessonPosition,
+  pendingBackup,
+  scheduledReminder,
+  staleSearchText,
+];
 
 export type TableName = keyof typeof BACKED_UP;
 export type RowOf<Spec extends TableSpec> = Omit<

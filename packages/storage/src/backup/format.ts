@@ -13,6 +13,7 @@ import {
   type TableName,
   type TableSpec,
 } from "../tables";
+import { VERSION_PATTERN } from "../versions";
 import { TEXT_SIZE_RANGE } from "../vocabulary";
 
 export const HEADER = {
@@ -55,6 +56,8 @@ const instant = z.iso
   .datetime({ offset: true })
   .transform((given) => new Date(given).toISOString());
 
+const version = z.string().regex(VERSION_PATTERN);
+
 /** Fields that take less than their SQL type allows, by name. */
 const FIELD_RULES: [RegExp, z.ZodType][] = [
   [/^id$|Id$|^tz$/, z.string().min(1).transform(storable)],
@@ -63,6 +66,18 @@ const FIELD_RULES: [RegExp, z.ZodType][] = [
   [/Time$/, z.string().regex(CLOCK_TIME)],
   [/OffsetMinutes$/, z.number().min(-MINUTES_A_DAY).max(MINUTES_A_DAY)],
   [/Index$/, z.int().min(0)],
+  [/^depth$/, z.number().min(0).max(1)],
+  [/^version$/, version],
+  [
+    /^otherVersions$/,
+    z.array(
+      z.object({ text, updatedAt: instant, version: version.nullable() })
+    ),
+  ],
+  [
+    /^texts$/,
+    z.object({ passage: text, quote: text, reading: text, prayer: text }),
+  ],
   [/^lat$/, z.number().min(-90).max(90)],
   [/^lon$/, z.number().min(-180).max(180)],
   [/^textSize$/, z.int().min(TEXT_SIZE_RANGE.min).max(TEXT_SIZE_RANGE.max)],

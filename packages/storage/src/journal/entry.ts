@@ -8,7 +8,11 @@ import { foldForSearch } from "./fold";
 export type Entry = Omit<typeof journalEntry.$inferSelect, "searchText">;
 export type Draft = typeof journalDraft.$inferSelect;
 /** What the editor holds. */
-export type Writing = Omit<Draft, "updatedAt">;
+export type Writing = Pick<
+  Draft,
+  "id" | "localDate" | "questionDayIndex" | "body"
+> &
+  Partial<Pick<Draft, "passageReference">>;
 
 const { searchText: _derived, ...columns } = getTableColumns(journalEntry);
 export const entryColumns = columns;
@@ -22,6 +26,12 @@ export const isEarlierVersion = ({
   updatedAt,
 }: Pick<Entry, "id" | "updatedAt">): boolean =>
   id.endsWith(`${EARLIER_VERSION}${Date.parse(updatedAt)}`);
+
+export const isSameWriting = (one: Writing, other?: Writing | null): boolean =>
+  one.body === other?.body &&
+  one.localDate === other.localDate &&
+  one.questionDayIndex === other.questionDayIndex &&
+  (one.passageReference ?? null) === (other.passageReference ?? null);
 
 const SURROGATE_PAIR = /[\ud800-\udbff][\udc00-\udfff]/g;
 const NUL_OR_SURROGATES = /\0|[\ud800-\udbff][\udc00-\udfff]|[\ud800-\udfff]/g;

@@ -1,5 +1,5 @@
 export { MAX_ENTRY_LENGTH } from "../vocabulary";
-export { lengthOf, problemWith, type Writing } from "./entry";
+export { isSameWriting, lengthOf, problemWith, type Writing } from "./entry";
 export { exportJournal } from "./export";
 export {
   type EntrySummary,
@@ -9,7 +9,6 @@ export {
 } from "./list";
 export {
   createJournalWriter,
-  isSameWriting,
   type JournalWriter,
   type OpenedEntry,
 } from "./writer";

@@ -1,8 +1,20 @@
-import { and, desc, eq, gt, lt, type SQLWrapper, sql } from "drizzle-orm";
+import {
+  and,
+  desc,
+  eq,
+  gt,
+  lt,
+  type SQL,
+  type SQLWrapper,
+  sql,
+} from "drizzle-orm";
+import { recordDeletion, recordEdit } from "../history";
 import { problemWith, storable } from "../journal/entry";
 import { annotation, noteDraft } from "../schema";
-import type { Storage } from "../storage";
+import type { Database, Storage } from "../storage";
+import { BACKED_UP } from "../tables";
 import { MAX_ENTRY_LENGTH } from "../vocabulary";
+import { latestFirst } from "../wrong-clock";
 
 export type Mark = typeof annotation.$inferSelect;
 export type MarkKind = Mark["kind"];
@@ -37,25 +49,65 @@ export function noteProblem(text: string): string | null {
   return problem && "Write something first.";
 }
 
+type MarkKey = Pick<Mark, "paragraphId" | "kind">;
+
+const isMark = ({ paragraphId, kind }: MarkKey) =>
+  and(eq(annotation.paragraphId, paragraphId), eq(annotation.kind, kind));
+const isDraftOn = (paragraphId: string) =>
+  eq(noteDraft.paragraphId, paragraphId);
+
+async function discardNoteDraft(
+  db: Database,
+  storage: Storage,
+  paragraphId: string
+) {
+  const rows = await db
+    .delete(noteDraft)
+    .where(isDraftOn(paragraphId))
+    .returning();
+  await recordDeletion(db, storage, {
+    list: "noteDrafts",
+    key: { paragraphId },
+    rows,
+  });
+}
+
 /** Adds the mark, or changes the paragraph's mark of that kind. A saved note replaces its draft. */
 export async function saveMark(
   storage: Storage,
   { paragraphId, citation, openingWords }: MarkTarget,
   content: MarkContent
 ): Promise<void> {
-  const problem = content.kind === "note" && noteProblem(content.noteText);
+  const isNote = content.kind === "note";
+  const problem = isNote && noteProblem(content.noteText);
   if (problem) {
     throw new RangeError(problem);
   }
-  const now = storage.now().toISOString();
-  const set = {
-    ...content,
-    ...(content.kind === "note" && { noteText: storable(content.noteText) }),
-    citation,
-    openingWords,
-    updatedAt: now,
-  };
+  const key = { paragraphId, kind: content.kind };
+  const noteText = isNote ? storable(content.noteText) : null;
   await storage.write(async (db) => {
+    const mark = await db.select().from(annotation).where(isMark(key)).get();
+    const [draft] = isNote
+      ? await db.delete(noteDraft).where(isDraftOn(paragraphId)).returning()
+      : [];
+    if (isNote && !draft && noteText === mark?.noteText) {
+      return;
+    }
+    const now = storage.now().toISOString();
+    const set = {
+      ...content,
+      noteText,
+      citation,
+      openingWords,
+      updatedAt: now,
+      otherVersions: [mark, draft].flatMap((row) => row?.otherVersions ?? []),
+      version: await recordEdit(db, storage, {
+        list: "marks",
+        key,
+        replaces: [mark, draft],
+        isText: isNote,
+      }),
+    };
     await db
       .insert(annotation)
       .values({ ...set, id: storage.newId(), paragraphId, createdAt: now })
@@ -63,44 +115,72 @@ export async function saveMark(
         target: [annotation.paragraphId, annotation.kind],
         set,
       });
-    if (content.kind === "note") {
-      await db.delete(noteDraft).where(eq(noteDraft.paragraphId, paragraphId));
-    }
   });
 }
 
-export const removeMark = (
-  storage: Storage,
-  { paragraphId, kind }: Pick<Mark, "paragraphId" | "kind">
-): Promise<void> =>
+/** A note's draft and other versions go with it. */
+export const removeMark = (storage: Storage, key: MarkKey): Promise<void> =>
   storage.write(async (db) => {
-    await db
-      .delete(annotation)
-      .where(
-        and(eq(annotation.paragraphId, paragraphId), eq(annotation.kind, kind))
-      );
-    if (kind === "note") {
-      await db.delete(noteDraft).where(eq(noteDraft.paragraphId, paragraphId));
+    const rows = await db.delete(annotation).where(isMark(key)).returning();
+    await recordDeletion(db, storage, { list: "marks", key, rows });
+    if (key.kind === "note") {
+      await discardNoteDraft(db, storage, key.paragraphId);
     }
   });
 
 /** Keeps a note in progress, of any length; null discards it. */
-export async function saveNoteDraft(
+export const saveNoteDraft = (
   storage: Storage,
   { paragraphId, body }: { paragraphId: string; body: string | null }
-): Promise<void> {
-  await storage.write((db) =>
-    body === null
-      ? db.delete(noteDraft).where(eq(noteDraft.paragraphId, paragraphId))
-      : db
-          .insert(noteDraft)
-          .values({ paragraphId, body: storable(body) })
-          .onConflictDoUpdate({
-            target: noteDraft.paragraphId,
-            set: { body: storable(body) },
-          })
-  );
-}
+): Promise<void> =>
+  storage.write(async (db) => {
+    if (body === null) {
+      return discardNoteDraft(db, storage, paragraphId);
+    }
+    const note = isMark({ paragraphId, kind: "note" });
+    const set = {
+      body: storable(body),
+      updatedAt: storage.now().toISOString(),
+      version: await recordEdit(db, storage, {
+        list: "noteDrafts",
+        key: { paragraphId },
+        begunFrom: await db.select().from(annotation).where(note).get(),
+        replaces: await db
+          .select()
+          .from(noteDraft)
+          .where(isDraftOn(paragraphId)),
+        isText: true,
+      }),
+    };
+    await db
+      .insert(noteDraft)
+      .values({ paragraphId, ...set })
+      .onConflictDoUpdate({ target: noteDraft.paragraphId, set });
+  });
+
+/** Removes one of the wordings that a restore kept beside a note or its draft. */
+export const removeOtherVersion = (
+  storage: Storage,
+  { paragraphId, text }: { paragraphId: string; text: string }
+): Promise<void> =>
+  storage.write(async (db) => {
+    const key = { paragraphId, kind: "note" } as const;
+    async function removeFrom(list: "marks" | "noteDrafts", where?: SQL) {
+      const { table } = BACKED_UP[list];
+      const row = await db
+        .select({ all: table.otherVersions })
+        .from(table)
+        .where(where)
+        .get();
+      const all = row?.all ?? [];
+      const rows = all.filter((other) => other.text === text);
+      const otherVersions = all.filter((other) => other.text !== text);
+      await db.update(table).set({ otherVersions }).where(where);
+      await recordDeletion(db, storage, { list, key, rows });
+    }
+    await removeFrom("marks", isMark(key));
+    await removeFrom("noteDrafts", isDraftOn(paragraphId));
+  });
 
 // "/" follows "." in ASCII, so a section's paragraphs are one range of the index.
 const isInSection = (paragraphId: SQLWrapper, sectionId: string) =>
@@ -149,7 +229,10 @@ export const listMarks = (
       .select()
       .from(annotation)
       .where(eq(annotation.kind, kind))
-      .orderBy(desc(annotation.updatedAt), desc(sql`rowid`))
+      .orderBy(
+        ...latestFirst(annotation.updatedAt, storage.now()),
+        desc(sql`rowid`)
+      )
       .limit(limit)
       .offset(offset)
   );

@@ -1,4 +1,5 @@
 import { eq } from "drizzle-orm";
+import { recordEdit } from "../history";
 import { readingPosition } from "../schema";
 import type { Storage } from "../storage";
 
@@ -11,13 +12,24 @@ export async function saveReadingPosition(
   storage: Storage,
   { bookId, paragraphId }: ReadingPosition
 ): Promise<void> {
-  const set = { paragraphId, updatedAt: storage.now().toISOString() };
-  await storage.write((db) =>
-    db
+  await storage.write(async (db) => {
+    const set = {
+      paragraphId,
+      updatedAt: storage.now().toISOString(),
+      version: await recordEdit(db, storage, {
+        list: "positions",
+        key: { bookId },
+        replaces: await db
+          .select()
+          .from(readingPosition)
+          .where(eq(readingPosition.bookId, bookId)),
+      }),
+    };
+    await db
       .insert(readingPosition)
       .values({ bookId, ...set })
-      .onConflictDoUpdate({ target: readingPosition.bookId, set })
-  );
+      .onConflictDoUpdate({ target: readingPosition.bookId, set });
+  });
 }
 
 export async function readReadingPosition(

@@ -1,1 +1,1 @@
-export { completeLesson, listCompletedLessons } from "./lessons";
+export { completeLesson, listCompletedLessons, undoLesson } from "./lessons";

@@ -14,6 +14,8 @@ export function aDevotionLog(given: Partial<DevotionLog> = {}): DevotionLog {
     occasion,
     utcOffsetMinutes: 0,
     completedAt: `${localDate}T${occasion === "morning" ? "06" : "20"}:12:00.000Z`,
+    texts: null,
+    version: null,
     ...given,
   };
 }
@@ -30,6 +32,8 @@ export function aMark(given: Partial<Mark> = {}): Mark {
     openingWords: "A stand-in for the opening words",
     createdAt: "2027-01-05T07:00:00.000Z",
     updatedAt: "2027-01-05T07:00:00.000Z",
+    version: null,
+    otherVersions: [],
     ...given,
   };
 }
@@ -43,6 +47,9 @@ export function anEntry(given: Partial<Entry> = {}): Entry {
     createdAt: `${localDate}T21:00:00.000Z`,
     updatedAt: `${localDate}T21:00:00.000Z`,
     body: "Walked by the river before work.",
+    passageReference: null,
+    version: null,
+    otherVersionOf: null,
     ...given,
   };
 }
