@@ -4,8 +4,8 @@ import { Platform } from "react-native";
 import { App } from "./src/App";
 import { connectEarly } from "./src/lib/db/user-database";
 import { holdSplash } from "./src/lib/device/splash";
-import { registerWidgets } from "./src/lib/device/widget-store/register-widgets";
 import { loadFonts } from "./src/lib/theme/fonts";
+import { registerWidgets } from "./src/widgets/register-widgets";
 
 // A browser must fetch the fonts and start the database's worker, so both begin before React does.
 if (Platform.OS === "web") {

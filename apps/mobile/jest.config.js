@@ -7,6 +7,7 @@ const UNTRANSPILED = [
   "standard-navigation",
   "@shopify",
   "@gorhom",
+  "@tanstack/(react-)?(pacer|store)",
   "sonner-native",
   "uniwind",
   "d3-.*",

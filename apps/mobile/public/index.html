@@ -11,12 +11,8 @@
     <title>%WEB_TITLE%</title>
     <script>
     "use strict";
-    // The theme is applied before the first paint, so a dark room sees no flash.
-    const chosen = JSON.parse(localStorage.getItem("last-settings"))?.theme;
-    const isDark =
-      chosen === "dark" ||
-      (chosen !== "light" &&
-        matchMedia("(prefers-color-scheme: dark)").matches);
+    // Before the first paint, so that a dark room sees no flash.
+    const isDark = matchMedia("(prefers-color-scheme: dark)").matches;
     document.documentElement.classList.add(isDark ? "dark" : "light");
     </script>
     <style>

@@ -1,13 +1,10 @@
-import type { Database } from "@sqlite.org/sqlite-wasm";
-import type { Corpus } from "./corpus";
 import { writeCourses } from "./courses/write-courses";
+import type { BuildStep } from "./database/build-step";
 import { writeCities } from "./places/write-cities";
 import { writePlan } from "./plan/write-plan";
 import { writeProgrammes } from "./programmes/write-programmes";
 import { writeQuestions } from "./questions/write-questions";
 import { writeSearchIndex } from "./search/write-search-index";
-
-export type BuildStep = (db: Database, corpus: Corpus) => void;
 
 /** Run in order, in one transaction, after the texts are written. */
 export const STEPS: BuildStep[] = [

@@ -1,6 +1,6 @@
 import { useMemo } from "react";
+import { useSettings } from "@/lib/db/settings";
 import { type NamedPlace, placeOf } from "@/lib/place";
-import { useSettings } from "./useSettings";
 
 /** The chosen place, or null where there is none and Ṭihrán stands in. */
 export function usePlace(): NamedPlace | null {

@@ -4,11 +4,11 @@ import { useReducedMotion } from "./useReducedMotion";
 
 /** Moves a page, without animation if the user has asked for less motion. */
 export function useScroller() {
-  const isStill = useReducedMotion();
+  const reduceMotion = useReducedMotion();
   const scrollRef = useRef<ScrollView>(null);
   const scrollTo = useCallback(
-    (y: number) => scrollRef.current?.scrollTo({ y, animated: !isStill }),
-    [isStill]
+    (y: number) => scrollRef.current?.scrollTo({ y, animated: !reduceMotion }),
+    [reduceMotion]
   );
   return { scrollRef, scrollTo };
 }

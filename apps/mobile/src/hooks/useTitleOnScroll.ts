@@ -1,27 +1,37 @@
-import { useMemo } from "react";
 import {
-  Animated,
-  type NativeScrollEvent,
-  type NativeSyntheticEvent,
-} from "react-native";
+  Extrapolation,
+  interpolate,
+  useAnimatedScrollHandler,
+  useDerivedValue,
+  useSharedValue,
+} from "react-native-reanimated";
 
-const FADE = 40;
+const TITLE_FADE = 40;
+const EDGE_FADE = 16;
 
-/** Fades the bar's small title in as the large one, which ends at `titleEnd`, scrolls away. */
+function fadeIn(offset: number, from: number, length: number) {
+  "worklet";
+  return interpolate(
+    offset,
+    [from, from + length],
+    [0, 1],
+    Extrapolation.CLAMP
+  );
+}
+
+/**
+ * Fades the bar's small title in as the large one, which ends at `titleEnd`, scrolls away.
+ * `onScroll` runs on the UI thread, so it needs a PageScroll or an AnimatedList.
+ */
 export function useTitleOnScroll(titleEnd = 30) {
-  return useMemo(() => {
-    const offset = new Animated.Value(0);
-    const fadeIn = (from: number, to: number) =>
-      offset.interpolate({
-        inputRange: [from, to],
-        outputRange: [0, 1],
-        extrapolate: "clamp",
-      });
-    return {
-      onScroll: (event: NativeSyntheticEvent<NativeScrollEvent>) =>
-        offset.setValue(event.nativeEvent.contentOffset.y),
-      titleOpacity: fadeIn(titleEnd, titleEnd + FADE),
-      edgeOpacity: fadeIn(0, 16),
-    };
-  }, [titleEnd]);
+  const offset = useSharedValue(0);
+  return {
+    onScroll: useAnimatedScrollHandler(({ contentOffset }) => {
+      offset.set(contentOffset.y);
+    }),
+    titleOpacity: useDerivedValue(() =>
+      fadeIn(offset.get(), titleEnd, TITLE_FADE)
+    ),
+    edgeOpacity: useDerivedValue(() => fadeIn(offset.get(), 0, EDGE_FADE)),
+  };
 }

@@ -14,22 +14,7 @@ export function notifyFailure(message: string): void {
 }
 
 /** What to do about a failure to read or write the user's data. */
-export const adviceFor = (error: unknown): string =>
+export const storageErrorHint = (error: unknown): string =>
   isDamage(error)
     ? "The data on this device is damaged. Restore a backup from Settings."
     : "Check that this device has free space, then try again.";
-
-/** The one way to write: a failure becomes a toast, and the screen keeps its state. */
-export async function tryWrite(
-  what: string,
-  write: () => Promise<unknown>
-): Promise<boolean> {
-  try {
-    await write();
-    return true;
-  } catch (error) {
-    console.warn(`Could not save ${what}`, error);
-    notifyFailure(`Could not save ${what}. ${adviceFor(error)}`);
-    return false;
-  }
-}

@@ -5,7 +5,6 @@ import {
 } from "@react-navigation/native";
 import { useUniwind } from "uniwind";
 import { Background } from "@/components/start-up/Background";
-import { OnceOpen } from "@/components/start-up/OnceOpen";
 import { useColor } from "@/lib/theme/colors";
 import { linking } from "./linking";
 import { RootStack } from "./RootStack";
@@ -29,9 +28,8 @@ export function Navigation() {
       theme={{ ...base, colors }}
     >
       <RootStack />
-      <OnceOpen>
-        <Background />
-      </OnceOpen>
+
+      <Background />
     </NavigationContainer>
   );
 }

@@ -1,6 +1,6 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useReducedMotion } from "@/hooks/useReducedMotion";
-import { useSettings } from "@/hooks/useSettings";
+import { useSettings } from "@/lib/db/settings";
 import type { StackParams } from "@/lib/routes";
 import { AboutScreen } from "@/screens/AboutScreen";
 import { BookScreen } from "@/screens/BookScreen";
@@ -26,7 +26,7 @@ const { Navigator, Screen } = createNativeStackNavigator<StackParams>();
 // `getComponent` leaves a screen's modules unloaded until it is first opened.
 export function RootStack() {
   const { onboarded } = useSettings();
-  const isStill = useReducedMotion();
+  const reduceMotion = useReducedMotion();
   return (
     <Navigator
       screenLayout={({ children }) => (
@@ -34,7 +34,7 @@ export function RootStack() {
       )}
       screenOptions={{
         headerShown: false,
-        animation: isStill ? "none" : "default",
+        animation: reduceMotion ? "none" : "default",
       }}
     >
       {onboarded ? (
@@ -44,7 +44,7 @@ export function RootStack() {
             getComponent={() => DevotionScreen}
             getId={({ params }) => `${params.occasion} ${params.date}`}
             name="Devotion"
-            options={{ animation: isStill ? "none" : "slide_from_bottom" }}
+            options={{ animation: reduceMotion ? "none" : "slide_from_bottom" }}
           />
           <Screen getComponent={() => QiblihScreen} name="Qiblih" />
           <Screen

@@ -1,12 +1,10 @@
-import { readEdition } from "@devotional/library";
-import { useQuery } from "@tanstack/react-query";
 import { INDEPENDENCE_NOTICE } from "@/components/settings/notices";
 import { Group } from "@/components/ui/card";
 import { QueryState } from "@/components/ui/query-state";
 import { Row } from "@/components/ui/row";
 import { Screen } from "@/components/ui/screen";
 import { Text } from "@/components/ui/text";
-import { content } from "@/lib/db/content";
+import { useEdition } from "@/lib/db/library";
 import { version } from "../../package.json";
 
 const EDITIONS = {
@@ -48,10 +46,7 @@ const CREDITS = [
 ];
 
 export function AboutScreen() {
-  const edition = useQuery({
-    queryKey: ["edition"],
-    queryFn: () => readEdition(content),
-  });
+  const edition = useEdition();
   return (
     <Screen subtitle={`Devotional Journal ${version}`} title="About">
       <Text className="px-1 pt-2">{INDEPENDENCE_NOTICE}</Text>

@@ -4,7 +4,7 @@ import { NotInEdition } from "@/components/library/NotInEdition";
 import { Page } from "@/components/ui/page";
 import { QueryState } from "@/components/ui/query-state";
 import { TopBar } from "@/components/ui/top-bar";
-import { useContents } from "@/hooks/library-queries";
+import { useContents } from "@/lib/db/library";
 import type { ScreenProps } from "@/lib/routes";
 import { cn } from "@/lib/theme/cn";
 

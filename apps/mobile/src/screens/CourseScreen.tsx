@@ -2,7 +2,7 @@ import { CourseOutline } from "@/components/study/CourseOutline";
 import { NotInStudy } from "@/components/study/NotInStudy";
 import { QueryState } from "@/components/ui/query-state";
 import { Screen } from "@/components/ui/screen";
-import { useCourses } from "@/hooks/useCourses";
+import { useCourses } from "@/lib/db/courses";
 import type { ScreenProps } from "@/lib/routes";
 
 export function CourseScreen({ route: { params } }: ScreenProps<"Course">) {

@@ -6,9 +6,9 @@ import { JournalGate } from "@/components/journal/JournalGate";
 import { ReadFailure } from "@/components/journal/ReadFailure";
 import { Loading } from "@/components/ui/query-state";
 import { Screen } from "@/components/ui/screen";
-import { useOpenedEntry } from "@/hooks/journal-queries";
 import { useToday } from "@/hooks/useMoment";
-import { useStorage } from "@/hooks/useStorage";
+import { useOpenedEntry } from "@/lib/db/journal";
+import { useStorage } from "@/lib/db/storage";
 import type { ScreenProps } from "@/lib/routes";
 
 const frame = (content: ReactNode) => (

@@ -6,8 +6,8 @@ import { NotInStudy } from "@/components/study/NotInStudy";
 import { QueryState } from "@/components/ui/query-state";
 import { Screen } from "@/components/ui/screen";
 import { Text } from "@/components/ui/text";
-import { useCourses, useLesson } from "@/hooks/useCourses";
 import { useScreenAwake } from "@/hooks/useScreenAwake";
+import { useCourses, useLesson } from "@/lib/db/courses";
 import type { ScreenProps } from "@/lib/routes";
 
 export function LessonScreen({ route: { params } }: ScreenProps<"Lesson">) {

@@ -1,19 +1,19 @@
 import type { MarkKind } from "@devotional/storage";
-import { FlashList } from "@shopify/flash-list";
 import { useState } from "react";
 import { Platform, View } from "react-native";
 import { useMarkListing } from "@/components/library/useMarkListing";
 import { useSearchListing } from "@/components/library/useSearchListing";
 import { useShelfListing } from "@/components/library/useShelfListing";
 import { useMarksSheet } from "@/components/marks/useMarksSheet";
+import { AnimatedList } from "@/components/ui/animated-list";
 import { Page } from "@/components/ui/page";
 import { LargeTitle } from "@/components/ui/screen";
 import { SearchField } from "@/components/ui/search-field";
 import { Segmented } from "@/components/ui/segmented";
 import { Text } from "@/components/ui/text";
 import { TabTopBar } from "@/components/ui/top-bar";
-import { useShelves } from "@/hooks/library-queries";
 import { useTitleOnScroll } from "@/hooks/useTitleOnScroll";
+import { useShelves } from "@/lib/db/library";
 
 const FILTERS = [
   { value: "book", label: "Books" },
@@ -42,7 +42,7 @@ export function LibraryScreen() {
     <Page>
       <TabTopBar title="Library" titleOpacity={titleOpacity} />
       <View className="w-full max-w-page flex-1 self-center">
-        <FlashList
+        <AnimatedList
           contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: 24 }}
           data={rows}
           keyboardDismissMode={DISMISS}

@@ -1,4 +1,3 @@
-import { useQuery } from "@tanstack/react-query";
 import { atom, useAtom } from "jotai";
 import { View } from "react-native";
 import { Citation } from "@/components/scripture/Citation";
@@ -12,8 +11,8 @@ import { Text } from "@/components/ui/text";
 import { useScreenAwake } from "@/hooks/useScreenAwake";
 import {
   type PrayerLength,
-  readObligatoryPrayer,
-} from "@/lib/qiblih/obligatory-prayers";
+  useObligatoryPrayer,
+} from "@/lib/db/obligatory-prayers";
 
 const LENGTHS = [
   { value: "short", label: "Short" },
@@ -26,10 +25,7 @@ const lengthAtom = atom<PrayerLength>("short");
 
 export function ObligatoryPrayersScreen() {
   const [length, setLength] = useAtom(lengthAtom);
-  const query = useQuery({
-    queryKey: ["obligatory-prayer", length],
-    queryFn: () => readObligatoryPrayer(length),
-  });
+  const query = useObligatoryPrayer(length);
   useScreenAwake();
 
   return (

@@ -1,8 +1,8 @@
 import MapPin from "lucide-react-native/icons/map-pin";
 import { Keyboard } from "react-native";
 import { PlaceChooser } from "@/components/place/PlaceChooser";
+import { TravelQuestion } from "@/components/place/TravelQuestion";
 import { Directions, PrayersRow } from "@/components/qiblih/Directions";
-import { TravelQuestion } from "@/components/qiblih/TravelQuestion";
 import { Banner } from "@/components/ui/banner";
 import { AboveKeyboard } from "@/components/ui/keyboard";
 import { Screen } from "@/components/ui/screen";

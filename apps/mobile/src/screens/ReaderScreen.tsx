@@ -6,9 +6,9 @@ import { TextSizeControl } from "@/components/scripture/TextSizeControl";
 import { Page } from "@/components/ui/page";
 import { ErrorState, Loading } from "@/components/ui/query-state";
 import { TopBar } from "@/components/ui/top-bar";
-import { useSection } from "@/hooks/library-queries";
-import { useSectionMarks } from "@/hooks/mark-queries";
 import { useScreenAwake } from "@/hooks/useScreenAwake";
+import { useSection } from "@/lib/db/library";
+import { useSectionMarks } from "@/lib/db/marks";
 import type { ScreenProps } from "@/lib/routes";
 
 export function ReaderScreen({ route, navigation }: ScreenProps<"Reader">) {

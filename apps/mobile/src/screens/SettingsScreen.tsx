@@ -1,9 +1,9 @@
 import { BackupSection } from "@/components/backup/BackupSection";
+import { DevotionTimes } from "@/components/devotion/DevotionTimes";
 import { JournalLockSection } from "@/components/journal/JournalLockSection";
+import { PlaceSettings } from "@/components/place/PlaceSettings";
 import { ReminderSettings } from "@/components/reminders/ReminderSettings";
 import { AppearanceSettings } from "@/components/settings/AppearanceSettings";
-import { DevotionTimes } from "@/components/settings/DevotionTimes";
-import { PlaceSettings } from "@/components/settings/PlaceSettings";
 import { Group } from "@/components/ui/card";
 import { Row } from "@/components/ui/row";
 import { Screen } from "@/components/ui/screen";

@@ -1,7 +1,7 @@
 import { CourseCard } from "@/components/study/CourseCard";
 import { QueryState } from "@/components/ui/query-state";
 import { TabScreen } from "@/components/ui/screen";
-import { useCourses } from "@/hooks/useCourses";
+import { useCourses } from "@/lib/db/courses";
 
 export function StudyScreen() {
   const courses = useCourses();

@@ -3,13 +3,12 @@ import { useNavigation } from "@react-navigation/native";
 import Compass from "lucide-react-native/icons/compass";
 import Settings from "lucide-react-native/icons/settings";
 import { PlaceBanner } from "@/components/place/PlaceBanner";
-import { OnceOpen } from "@/components/start-up/OnceOpen";
 import { DayBanners } from "@/components/today/DayBanners";
 import { MonthStrip } from "@/components/today/MonthStrip";
 import { NightfallLine } from "@/components/today/NightfallLine";
 import { OccasionCards } from "@/components/today/OccasionCards";
 import { PassageCard } from "@/components/today/PassageCard";
-import { StreakChip } from "@/components/today/StreakChip";
+import { StreakCount } from "@/components/today/StreakCount";
 import { useDay } from "@/components/today/useDay";
 import { IconButton } from "@/components/ui/icon-button";
 import { TabScreen } from "@/components/ui/screen";
@@ -24,9 +23,8 @@ export function TodayScreen() {
     <TabScreen
       actions={
         <>
-          <OnceOpen>
-            <StreakChip />
-          </OnceOpen>
+          <StreakCount />
+
           <IconButton
             icon={Compass}
             label="Qiblih compass"
@@ -47,10 +45,9 @@ export function TodayScreen() {
       <DayBanners {...day} />
       <PlaceBanner place={place} />
       <PassageCard date={date} />
-      <OnceOpen>
-        <OccasionCards moment={moment} />
-        <MonthStrip today={date} />
-      </OnceOpen>
+
+      <OccasionCards moment={moment} />
+      <MonthStrip today={date} />
     </TabScreen>
   );
 }

@@ -1,11 +1,11 @@
 import Leaf from "lucide-react-native/icons/leaf";
 import { View } from "react-native";
-import { DevotionTimes } from "@/components/settings/DevotionTimes";
+import { DevotionTimes } from "@/components/devotion/DevotionTimes";
 import { Banner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
 import { Screen } from "@/components/ui/screen";
 import { Text } from "@/components/ui/text";
-import { useSaveSettings } from "@/hooks/useSettings";
+import { useSaveSettings } from "@/lib/db/settings";
 
 export function WelcomeTimesScreen() {
   const save = useSaveSettings();

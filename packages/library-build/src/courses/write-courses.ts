@@ -11,7 +11,7 @@ import {
   readDataFile,
   sourcedParagraph,
 } from "../authored/data-file";
-import type { BuildStep } from "../steps";
+import type { BuildStep } from "../database/build-step";
 
 /** In the Study tab's order. Progress hangs on these ids and the lessons'. */
 const COURSE_IDS = [

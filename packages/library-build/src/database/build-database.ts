@@ -1,6 +1,6 @@
 import sqlite3InitModule from "@sqlite.org/sqlite-wasm";
 import type { Corpus } from "../corpus";
-import type { BuildStep } from "../steps";
+import type { BuildStep } from "./build-step";
 import { writeTexts } from "./write-texts";
 
 /** The content database in memory, and a way to get its file. */

@@ -1,6 +1,6 @@
 import { PLAN_SCHEMA } from "@devotional/library";
 import type { Corpus } from "../corpus";
-import type { BuildStep } from "../steps";
+import type { BuildStep } from "../database/build-step";
 import { checkPlan } from "./check/check-plan";
 import { type PoolEntry, readPools } from "./pools";
 import { type Plan, schedule } from "./schedule";

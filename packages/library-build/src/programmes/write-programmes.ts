@@ -9,7 +9,7 @@ import {
 import { z } from "zod";
 import { type Citer, createCiter, writeCitations } from "../authored/citations";
 import { prose, readDataFile, sourcedParagraph } from "../authored/data-file";
-import type { BuildStep } from "../steps";
+import type { BuildStep } from "../database/build-step";
 import { fastPrayersOf } from "./fast-prayers";
 import { feastReadingsOf } from "./feast-readings";
 import { startOf } from "./reading-start";

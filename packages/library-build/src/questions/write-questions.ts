@@ -2,7 +2,7 @@ import { QUESTIONS_SCHEMA } from "@devotional/library";
 import { ADDED_QUESTION_IDS } from "@devotional/practice";
 import { z } from "zod";
 import { areDistinct, prose, readDataFile } from "../authored/data-file";
-import type { BuildStep } from "../steps";
+import type { BuildStep } from "../database/build-step";
 
 const question = prose.endsWith("?");
 

@@ -4,13 +4,13 @@ import { type LayoutChangeEvent, View } from "react-native";
 import { Group } from "@/components/ui/card";
 import { Row } from "@/components/ui/row";
 import { Text } from "@/components/ui/text";
-import { useMakeBackup } from "@/hooks/useMakeBackup";
-import { useRestore } from "@/hooks/useRestore";
-import { useSettings } from "@/hooks/useSettings";
 import { useSpokenChange } from "@/hooks/useSpokenChange";
+import { useSettings } from "@/lib/db/settings";
 import { zoneAtom } from "@/lib/store/moment";
 import { RestoreReview } from "./RestoreReview";
 import { SetAsideRow } from "./SetAsideRow";
+import { useMakeBackup } from "./useMakeBackup";
+import { useRestore } from "./useRestore";
 
 export function BackupSection({ scrollTo }: { scrollTo: (y: number) => void }) {
   const { lastBackupAt } = useSettings();
@@ -44,7 +44,7 @@ export function BackupSection({ scrollTo }: { scrollTo: (y: number) => void }) {
               : "None made yet"
           }
           disabled={isBusy}
-          onPress={() => making.mutate()}
+          onPress={() => making.write()}
           title="Make a backup"
         />
         {restore.problem ? (

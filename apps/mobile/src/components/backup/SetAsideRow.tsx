@@ -1,10 +1,9 @@
 import { reloadAppAsync } from "expo";
-import { useSetAtom } from "jotai";
 import { confirm } from "@/components/ui/confirm";
 import { Row } from "@/components/ui/row";
+import { useJournalLock } from "@/hooks/useJournalLock";
+import { useWrite } from "@/lib/db/write";
 import { setUserFileAside } from "@/lib/device/user-file";
-import { tryWrite } from "@/lib/notify";
-import { unlockAtom } from "@/lib/store/journal-lock";
 
 const SET_ASIDE = {
   title: "Set the damaged data aside?",
@@ -15,13 +14,13 @@ const SET_ASIDE = {
 
 /** The way out of a database that opens, but is too damaged to merge into. */
 export function SetAsideRow() {
-  const unlock = useSetAtom(unlockAtom);
+  const { unlock } = useJournalLock();
+  const { write } = useWrite({
+    action: "save that change",
+    run: setUserFileAside,
+  });
   async function setAside() {
-    if (
-      (await confirm(SET_ASIDE)) &&
-      (await unlock()) &&
-      (await tryWrite("that change", setUserFileAside))
-    ) {
+    if ((await confirm(SET_ASIDE)) && (await unlock()) && (await write())) {
       await reloadAppAsync();
     }
   }

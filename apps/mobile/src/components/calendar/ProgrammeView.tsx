@@ -1,13 +1,12 @@
 import type { HolyDay } from "@devotional/almanac";
-import { type Programme, readProgramme } from "@devotional/library";
+import type { Programme } from "@devotional/library";
 import { useNavigation } from "@react-navigation/native";
-import { useQuery } from "@tanstack/react-query";
 import { View } from "react-native";
 import { Group } from "@/components/ui/card";
 import { QueryState } from "@/components/ui/query-state";
 import { Row } from "@/components/ui/row";
 import { Text } from "@/components/ui/text";
-import { content } from "@/lib/db/content";
+import { useProgramme } from "@/lib/db/programmes";
 
 const ONLY_IN_FULL = "In the full library";
 
@@ -65,10 +64,7 @@ function Sections({ programme }: { programme: Programme }) {
 }
 
 export function ProgrammeView({ holyDay }: { holyDay: HolyDay }) {
-  const query = useQuery({
-    queryKey: ["programme", holyDay.id],
-    queryFn: () => readProgramme(content, holyDay.id),
-  });
+  const query = useProgramme(holyDay.id);
   return (
     <QueryState query={query} what="this day’s programme">
       {(programme) => <Sections programme={programme} />}

@@ -7,10 +7,10 @@ import { View } from "react-native";
 import { Button } from "@/components/ui/button";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
-import { useCompletion } from "@/hooks/useCompletion";
 import { useMoment } from "@/hooks/useMoment";
 import { useTimeFormat } from "@/hooks/useTimeFormat";
 import { OCCASIONS } from "./occasions";
+import { useCompletion } from "./useCompletion";
 
 interface Props {
   date: CivilDate;

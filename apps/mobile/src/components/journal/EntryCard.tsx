@@ -6,7 +6,7 @@ import { CARD } from "@/components/ui/card";
 import { Chip } from "@/components/ui/chip";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
-import { useDailyQuestion } from "@/hooks/journal-queries";
+import { useDailyQuestion } from "@/lib/db/journal";
 import { cn } from "@/lib/theme/cn";
 
 function Question({ dayIndex }: { dayIndex: number }) {

@@ -16,11 +16,11 @@ import { IconButton } from "@/components/ui/icon-button";
 import { AboveKeyboard } from "@/components/ui/keyboard";
 import { Page } from "@/components/ui/page";
 import { TopBar } from "@/components/ui/top-bar";
-import { useEntryWrites } from "@/hooks/useEntryWrites";
 import { cn } from "@/lib/theme/cn";
 import { useColor } from "@/lib/theme/colors";
 import { EntryHeading } from "./EntryHeading";
 import { EntryStatus } from "./EntryStatus";
+import { useEntryEditing } from "./useEntryEditing";
 
 const DELETE = {
   title: "Delete this entry?",
@@ -52,7 +52,7 @@ export function EntryEditor({ initial, saved }: Props) {
     rules: { validate: canBeSaved },
   });
   const link = useController({ control, name: "questionDayIndex" });
-  const writes = useEntryWrites(initial.id);
+  const writes = useEntryEditing(initial.id);
   const { bottom } = useSafeAreaInsets();
   // From the form, since a blank page's `initial` moves on at midnight.
   const localDate = getValues("localDate");

@@ -2,7 +2,7 @@ import { formatCivil } from "@devotional/almanac";
 import { ScrollView } from "react-native";
 import { SwitchRow } from "@/components/ui/switch-row";
 import { Text } from "@/components/ui/text";
-import { useDailyQuestion } from "@/hooks/journal-queries";
+import { useDailyQuestion } from "@/lib/db/journal";
 
 // Capped, so that large text and a keyboard still leave room to write.
 const CAPPED = {

@@ -1,21 +1,21 @@
 import { type EntrySummary, searchDrafts } from "@devotional/storage/journal";
-import { FlashList } from "@shopify/flash-list";
 import NotebookPen from "lucide-react-native/icons/notebook-pen";
 import SearchX from "lucide-react-native/icons/search-x";
 import Share from "lucide-react-native/icons/share";
 import { useMemo, useState } from "react";
 import { View } from "react-native";
+import { AnimatedList } from "@/components/ui/animated-list";
 import { EmptyState } from "@/components/ui/empty-state";
 import { IconButton } from "@/components/ui/icon-button";
 import { Page } from "@/components/ui/page";
 import { Loading } from "@/components/ui/query-state";
 import { TabTopBar } from "@/components/ui/top-bar";
-import { useDrafts, useEntries } from "@/hooks/journal-queries";
-import { useExportJournal } from "@/hooks/useExportJournal";
 import { useTitleOnScroll } from "@/hooks/useTitleOnScroll";
+import { useDrafts, useEntries } from "@/lib/db/journal";
 import { EntryCard } from "./EntryCard";
 import { JournalHeader } from "./JournalHeader";
 import { ReadFailure } from "./ReadFailure";
+import { useExportJournal } from "./useExportJournal";
 
 const PADDING = { paddingHorizontal: 16, paddingTop: 4, paddingBottom: 12 };
 // New entries and new results arrive at the top, and should be seen there.
@@ -87,14 +87,14 @@ export function EntryList() {
             disabled={exporting.isPending || isEmpty}
             icon={Share}
             label="Export"
-            onPress={() => exporting.mutate()}
+            onPress={() => exporting.write()}
           />
         }
         title="Journal"
         titleOpacity={titleOpacity}
       />
       <View className="w-full max-w-page flex-1 self-center">
-        <FlashList
+        <AnimatedList
           contentContainerStyle={PADDING}
           data={rows}
           keyboardDismissMode="on-drag"

@@ -1,6 +1,4 @@
 import { useFocusEffect } from "@react-navigation/native";
-import { useQueryClient } from "@tanstack/react-query";
-import { useAtomValue, useSetAtom } from "jotai";
 import Lock from "lucide-react-native/icons/lock";
 import { type ReactNode, useCallback, useEffect } from "react";
 import { View } from "react-native";
@@ -8,9 +6,9 @@ import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
 import { Icon } from "@/components/ui/icon";
 import { Loading } from "@/components/ui/query-state";
+import { useJournalLock } from "@/hooks/useJournalLock";
+import { useClearJournalCache } from "@/lib/db/journal";
 import { lockDevice } from "@/lib/device/lock";
-import { JOURNAL_KEY } from "@/lib/store/journal";
-import { lockAtom, unlockAtom } from "@/lib/store/journal-lock";
 
 interface Props {
   children: ReactNode;
@@ -20,9 +18,8 @@ interface Props {
 
 /** Its children exist only while the journal is unlocked. */
 export function JournalGate({ children, frame }: Props) {
-  const { access, isOn } = useAtomValue(lockAtom);
-  const unlock = useSetAtom(unlockAtom);
-  const queryClient = useQueryClient();
+  const { access, isOn, unlock } = useJournalLock();
+  const clearJournalCache = useClearJournalCache();
 
   // Arriving here prompts. Returning to the app does not, or a cancel would loop.
   useFocusEffect(
@@ -36,9 +33,9 @@ export function JournalGate({ children, frame }: Props) {
 
   useEffect(() => {
     if (access === "locked") {
-      queryClient.removeQueries({ queryKey: JOURNAL_KEY });
+      clearJournalCache();
     }
-  }, [access, queryClient]);
+  }, [access, clearJournalCache]);
 
   if (access === "checking") {
     return frame(<Loading />);

@@ -1,11 +1,10 @@
 import type { EntrySummary } from "@devotional/storage/journal";
-import { useAtomValue } from "jotai";
 import LockOpen from "lucide-react-native/icons/lock-open";
 import { View } from "react-native";
 import { Banner } from "@/components/ui/banner";
 import { LargeTitle } from "@/components/ui/screen";
 import { SearchField } from "@/components/ui/search-field";
-import { lockAtom } from "@/lib/store/journal-lock";
+import { useJournalLock } from "@/hooks/useJournalLock";
 import { EntryCard } from "./EntryCard";
 import { QuestionCard } from "./QuestionCard";
 
@@ -18,7 +17,7 @@ interface Props {
 
 /** All that stands above the entries. A search clears the way for its results. */
 export function JournalHeader({ drafts, entries, query, onSearch }: Props) {
-  const { lacksPasscode } = useAtomValue(lockAtom);
+  const { lacksPasscode } = useJournalLock();
   return (
     <View className="gap-3 pb-3">
       <LargeTitle title="Journal" />

@@ -1,6 +1,6 @@
 import { Group } from "@/components/ui/card";
 import { SwitchRow } from "@/components/ui/switch-row";
-import { useLockSetting } from "@/hooks/useLockSetting";
+import { useLockSetting } from "./useLockSetting";
 
 const CAPTIONS = {
   available: "Opens with your face, fingerprint or passcode",

@@ -8,8 +8,8 @@ import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { QueryState } from "@/components/ui/query-state";
 import { Text } from "@/components/ui/text";
-import { useDailyQuestion } from "@/hooks/journal-queries";
 import { useToday } from "@/hooks/useMoment";
+import { useDailyQuestion } from "@/lib/db/journal";
 
 export function QuestionCard({ written }: { written: EntrySummary[] }) {
   const navigation = useNavigation();

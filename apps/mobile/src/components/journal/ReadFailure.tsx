@@ -2,7 +2,7 @@ import { isDamage } from "@devotional/storage";
 import CircleAlert from "lucide-react-native/icons/circle-alert";
 import { EmptyState } from "@/components/ui/empty-state";
 import { ErrorState } from "@/components/ui/query-state";
-import { adviceFor } from "@/lib/notify";
+import { storageErrorHint } from "@/lib/notify";
 
 interface Props {
   query: { error: unknown; refetch: () => void };
@@ -14,7 +14,7 @@ export function ReadFailure({ query: { error, refetch }, what }: Props) {
   return isDamage(error) ? (
     <EmptyState
       icon={CircleAlert}
-      message={adviceFor(error)}
+      message={storageErrorHint(error)}
       title={`Could not open ${what}`}
     />
   ) : (

@@ -6,7 +6,7 @@ import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Banner } from "@/components/ui/banner";
 import { Text } from "@/components/ui/text";
-import { useReadingPosition } from "@/hooks/useReadingPosition";
+import { useReadingPosition } from "@/lib/db/reading-position";
 import { ContentsRow } from "./ContentsRow";
 
 export function ContentsList({ book }: { book: Contents }) {

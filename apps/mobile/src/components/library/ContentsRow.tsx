@@ -1,9 +1,9 @@
 import type { ContentsEntry } from "@devotional/library";
 import { View } from "react-native";
+import { Extract } from "@/components/scripture/Extract";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { cn } from "@/lib/theme/cn";
-import { Extract } from "./Extract";
 
 interface Props {
   /** Named only where it is not the book's. */

@@ -1,11 +1,11 @@
 import { type Hit, type Query, snippetOf } from "@devotional/library/search";
 import { useMemo } from "react";
+import { Extract } from "@/components/scripture/Extract";
+import { MatchedText } from "@/components/scripture/MatchedText";
 import { CARD } from "@/components/ui/card";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { cn } from "@/lib/theme/cn";
-import { Extract } from "./Extract";
-import { MatchedText } from "./MatchedText";
 
 interface Props {
   hit: Hit;

@@ -6,7 +6,7 @@ import PenLine from "lucide-react-native/icons/pen-line";
 import { MarkRow } from "@/components/marks/MarkRow";
 import type { OpenMarks } from "@/components/marks/useMarksSheet";
 import { EmptyState } from "@/components/ui/empty-state";
-import { useMarkList } from "@/hooks/mark-queries";
+import { useMarkList } from "@/lib/db/marks";
 import { type Listing, unready } from "./listing";
 
 const EMPTY = {

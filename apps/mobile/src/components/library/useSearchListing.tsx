@@ -9,7 +9,7 @@ import { useNavigation } from "@react-navigation/native";
 import Search from "lucide-react-native/icons/search";
 import { Keyboard } from "react-native";
 import { EmptyState } from "@/components/ui/empty-state";
-import { useSearch } from "@/hooks/library-queries";
+import { useSearch } from "@/lib/db/search";
 import { HitRow } from "./HitRow";
 import { type Listing, unready } from "./listing";
 

@@ -1,5 +1,5 @@
 import { Text } from "@/components/ui/text";
-import { useShelves } from "@/hooks/library-queries";
+import { useShelves } from "@/lib/db/library";
 import { type Listing, unready } from "./listing";
 import { ShelfGroup } from "./ShelfGroup";
 

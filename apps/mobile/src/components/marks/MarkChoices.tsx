@@ -9,13 +9,13 @@ import Check from "lucide-react-native/icons/check";
 import Eraser from "lucide-react-native/icons/eraser";
 import PenLine from "lucide-react-native/icons/pen-line";
 import { View } from "react-native";
-import { Extract } from "@/components/library/Extract";
+import { Extract } from "@/components/scripture/Extract";
 import { Group } from "@/components/ui/card";
 import { Icon } from "@/components/ui/icon";
 import { Row } from "@/components/ui/row";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
-import type { Marking } from "@/hooks/mark-queries";
+import type { Marking } from "@/lib/db/marks";
 import { cn } from "@/lib/theme/cn";
 import { COLOURS } from "./colours";
 

@@ -1,11 +1,11 @@
 import EllipsisVertical from "lucide-react-native/icons/ellipsis-vertical";
 import { Text as Span, View } from "react-native";
-import { Extract } from "@/components/library/Extract";
+import { Extract } from "@/components/scripture/Extract";
 import { CARD } from "@/components/ui/card";
 import { IconButton } from "@/components/ui/icon-button";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
-import type { ListedMark } from "@/hooks/mark-queries";
+import type { ListedMark } from "@/lib/db/marks";
 import { cn } from "@/lib/theme/cn";
 import { COLOURS } from "./colours";
 

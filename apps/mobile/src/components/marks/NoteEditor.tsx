@@ -4,7 +4,7 @@ import { View } from "react-native";
 import { Button } from "@/components/ui/button";
 import { confirm } from "@/components/ui/confirm";
 import { TextField } from "@/components/ui/text-field";
-import type { Marking } from "@/hooks/mark-queries";
+import type { Marking } from "@/lib/db/marks";
 
 interface Props {
   marking: Marking;

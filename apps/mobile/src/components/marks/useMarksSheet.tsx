@@ -4,7 +4,7 @@ import { useCallback, useState } from "react";
 import { Keyboard } from "react-native";
 import { QueryState } from "@/components/ui/query-state";
 import { Sheet } from "@/components/ui/sheet";
-import { useMarking, useSectionMarks } from "@/hooks/mark-queries";
+import { useMarking, useSectionMarks } from "@/lib/db/marks";
 import { MarkChoices } from "./MarkChoices";
 import { NoteEditor } from "./NoteEditor";
 

@@ -1,5 +1,3 @@
-import { searchCities, suggestCities } from "@devotional/library";
-import { keepPreviousData, useQuery } from "@tanstack/react-query";
 import { useAtomValue } from "jotai";
 import MapPinOff from "lucide-react-native/icons/map-pin-off";
 import { useState } from "react";
@@ -8,7 +6,7 @@ import { EmptyState } from "@/components/ui/empty-state";
 import { QueryState } from "@/components/ui/query-state";
 import { Row } from "@/components/ui/row";
 import { SearchField } from "@/components/ui/search-field";
-import { content } from "@/lib/db/content";
+import { useCitySearch } from "@/lib/db/cities";
 import { type PlaceSettings, settingsFor } from "@/lib/place";
 import { zoneAtom } from "@/lib/store/moment";
 
@@ -19,19 +17,12 @@ export function CitySearch({
 }) {
   const [text, setText] = useState("");
   const zone = useAtomValue(zoneAtom);
-  const query = useQuery({
-    queryKey: ["cities", text, zone],
-    queryFn: async () =>
-      text.trim() === ""
-        ? { title: "Suggestions", cities: await suggestCities(content, zone) }
-        : { cities: await searchCities(content, text) },
-    placeholderData: keepPreviousData,
-  });
+  const query = useCitySearch(text, zone);
   return (
     <>
       <SearchField label="Search cities" onChangeText={setText} value={text} />
       <QueryState query={query} what="the city list">
-        {({ title, cities }) =>
+        {({ areSuggestions, cities }) =>
           cities.length === 0 ? (
             <EmptyState
               icon={MapPinOff}
@@ -39,7 +30,7 @@ export function CitySearch({
               title="No such city"
             />
           ) : (
-            <Group title={title}>
+            <Group title={areSuggestions ? "Suggestions" : undefined}>
               {cities.map((city) => (
                 <Row
                   caption={city.detail}

@@ -1,5 +1,5 @@
 import { clockIn, isKnownZone } from "@devotional/almanac";
-import { nearestCity, parseCoordinates } from "@devotional/library";
+import { parseCoordinates } from "@devotional/library";
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useState } from "react";
 import { Controller, useForm } from "react-hook-form";
@@ -10,7 +10,7 @@ import { Row } from "@/components/ui/row";
 import { Text } from "@/components/ui/text";
 import { TextField } from "@/components/ui/text-field";
 import { useTimeFormat } from "@/hooks/useTimeFormat";
-import { content } from "@/lib/db/content";
+import { findNearestCity } from "@/lib/db/cities";
 import { readMoment } from "@/lib/device/clock";
 import { type PlaceSettings, settingsFor } from "@/lib/place";
 
@@ -42,7 +42,7 @@ async function clocksFor(point: {
     time: moment.time,
     place: settingsFor("manual", { ...moment, ...point, name: null }),
   };
-  const city = await nearestCity(content, point).catch(() => null);
+  const city = await findNearestCity(point);
   if (!(city && isKnownZone(city.zone))) {
     return [phone];
   }

@@ -8,12 +8,12 @@ import { Banner } from "@/components/ui/banner";
 import { CARD } from "@/components/ui/card";
 import { Row } from "@/components/ui/row";
 import { Segmented } from "@/components/ui/segmented";
-import { useSaveSettings } from "@/hooks/useSettings";
 import { useSpokenChange } from "@/hooks/useSpokenChange";
-import { locate } from "@/lib/locate";
+import { useSaveSettings } from "@/lib/db/settings";
 import type { PlaceSettings } from "@/lib/place";
 import { CitySearch } from "./CitySearch";
 import { CoordinatesForm } from "./CoordinatesForm";
+import { locate } from "./locate";
 
 const WAYS = [
   { value: "city", label: "City" },

@@ -11,10 +11,10 @@ import { Circle, Path, Svg } from "react-native-svg";
 import { Group } from "@/components/ui/card";
 import { Row } from "@/components/ui/row";
 import { Text } from "@/components/ui/text";
-import { declinationNote, sunAdviceFor } from "@/lib/qiblih/words";
 import { useColor } from "@/lib/theme/colors";
 import { arc, polar, spokes } from "./shapes";
 import { QiblihMark, SunMark } from "./svg-marks";
+import { declinationNote, sunAdviceFor } from "./words";
 
 const RING = 36;
 

@@ -6,14 +6,14 @@ import Magnet from "lucide-react-native/icons/magnet";
 import MapPin from "lucide-react-native/icons/map-pin";
 import { CARD } from "@/components/ui/card";
 import { Row } from "@/components/ui/row";
-import { useSurroundings } from "@/hooks/useSurroundings";
 import type { NamedPlace } from "@/lib/place";
-import { DOUBTS, NO_BEARING } from "@/lib/qiblih/words";
 import { Checks } from "./Checks";
 import { LiveCompass } from "./LiveCompass";
 import { NoNeedle } from "./NoNeedle";
+import { useSurroundings } from "./useSurroundings";
 import { WayCard } from "./WayCard";
 import { WhyThisWay } from "./WhyThisWay";
+import { DOUBTS, NO_BEARING } from "./words";
 
 export function PrayersRow() {
   const navigation = useNavigation();

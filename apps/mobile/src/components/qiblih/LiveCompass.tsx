@@ -7,13 +7,13 @@ import { useWindowDimensions, View } from "react-native";
 import { Button } from "@/components/ui/button";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
-import { useCompass } from "@/hooks/useCompass";
-import { useSpokenAdvice } from "@/hooks/useSpokenAdvice";
-import { adviceFor } from "@/lib/qiblih/words";
 import { DrawingFrame } from "./DrawingFrame";
 import { SIDE } from "./dial/measures";
 import { Drawings } from "./drawings";
 import { NoNeedle } from "./NoNeedle";
+import { useCompass } from "./useCompass";
+import { useSpokenAdvice } from "./useSpokenAdvice";
+import { compassAdvice } from "./words";
 
 const GUTTERS = 32;
 /** The bar above and the advice below, which must stay in view on a screen turned sideways. */
@@ -30,7 +30,7 @@ export function LiveCompass({ bearing, field, sun }: Props) {
   const { state, headingAtom, unlock } = useCompass({ bearing, field });
   const spoken = useSpokenAdvice(state);
   const { width, height } = useWindowDimensions();
-  const advice = adviceFor(state);
+  const advice = compassAdvice(state);
 
   if (state.kind === "outage") {
     return (

@@ -2,7 +2,7 @@ import type { LucideIcon } from "lucide-react-native";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { EmptyState } from "@/components/ui/empty-state";
-import type { Advice } from "@/lib/qiblih/words";
+import type { Advice } from "./words";
 
 /** Stands where the dial would, without taking the rest of the screen as an empty state does. */
 export function NoNeedle(

@@ -6,7 +6,7 @@ import { Group } from "@/components/ui/card";
 import { Row } from "@/components/ui/row";
 import { Text } from "@/components/ui/text";
 import type { NamedPlace } from "@/lib/place";
-import { formatDistance } from "@/lib/qiblih/distance";
+import { formatDistance } from "./distance";
 
 const CLOSE_BY =
   "This near to Bahjí, the bearing depends on just where you stand. Enter your exact coordinates to be sure of it.";

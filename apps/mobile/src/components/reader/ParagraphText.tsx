@@ -2,9 +2,9 @@ import type { SectionParagraph } from "@devotional/library";
 import { markMatches, type Query } from "@devotional/library/search";
 import type { ParagraphMarks } from "@devotional/storage";
 import { Text as Span } from "react-native";
-import { MatchedText } from "@/components/library/MatchedText";
 import { COLOURS } from "@/components/marks/colours";
 import { linesOf, runsOn } from "@/components/scripture/lines";
+import { MatchedText } from "@/components/scripture/MatchedText";
 import { ScriptureText } from "@/components/scripture/ScriptureText";
 import { cn } from "@/lib/theme/cn";
 

@@ -12,7 +12,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useMarksSheet } from "@/components/marks/useMarksSheet";
 import { ReaderParagraph } from "./ReaderParagraph";
 import { SectionFooter, SectionHeader } from "./section-ends";
-import { usePlaceKeeping } from "./usePlaceKeeping";
+import { useSavedScrollPosition } from "./useSavedScrollPosition";
 
 interface Props {
   isReading: boolean;
@@ -52,7 +52,7 @@ export function SectionView({
     const depth = found ? matchDepth(paragraphs[index]?.text ?? "", found) : 0;
     return { query: found, landing: { index, depth, isReading } };
   }, [search, paragraphs, paragraphId, isReading]);
-  const placeKeeping = usePlaceKeeping({ section, landing, onPlace });
+  const placeKeeping = useSavedScrollPosition({ section, landing, onPlace });
 
   const onMark = useCallback(
     (paragraph: SectionParagraph, view?: "note") =>

@@ -2,6 +2,8 @@ import { parseQuery } from "@devotional/library/search";
 import { render, screen } from "@testing-library/react-native";
 import { ReaderParagraph } from "./ReaderParagraph";
 
+jest.mock("@/lib/db/settings", () => ({ useSettings: () => ({ textSize: 18 }) }));
+
 const SETS_LINE_HEIGHT =
   /(^| )(leading-|text-(label|caption|body|heading|title|figure))/;
 

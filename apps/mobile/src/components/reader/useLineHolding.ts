@@ -2,7 +2,7 @@ import type { SectionParagraph } from "@devotional/library";
 import type { FlashListRef } from "@shopify/flash-list";
 import { type RefObject, useLayoutEffect, useRef } from "react";
 import { useWindowDimensions } from "react-native";
-import { useSettings } from "@/hooks/useSettings";
+import { useSettings } from "@/lib/db/settings";
 
 /** The rows are measured in several rounds, and are done once none has moved for this long. */
 const STILL_MS = 300;

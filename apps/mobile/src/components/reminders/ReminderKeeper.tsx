@@ -1,5 +1,5 @@
-import { useOpenFromReminder } from "@/hooks/useOpenFromReminder";
-import { useReminderUpkeep } from "@/hooks/useReminderUpkeep";
+import { useOpenFromReminder } from "./useOpenFromReminder";
+import { useReminderUpkeep } from "./useReminderUpkeep";
 
 export function ReminderKeeper() {
   useReminderUpkeep();

@@ -1,4 +1,4 @@
-import { useSettings } from "@/hooks/useSettings";
+import { useSettings } from "@/lib/db/settings";
 import { ReminderSwitches } from "./ReminderSwitches";
 import { FEAST_SWITCH, HOLY_DAY_SWITCH } from "./switches";
 

@@ -3,11 +3,11 @@ import { Linking } from "react-native";
 import { Group } from "@/components/ui/card";
 import { Row } from "@/components/ui/row";
 import { SwitchRow } from "@/components/ui/switch-row";
-import { useSaveSettings, useSettings } from "@/hooks/useSettings";
 import { useTimeFormat } from "@/hooks/useTimeFormat";
+import { useSaveSettings, useSettings } from "@/lib/db/settings";
 import { deviceReminders } from "@/lib/device/reminders";
 import { notifyFailure } from "@/lib/notify";
-import { reminderPermissionAtom } from "@/lib/store/reminders";
+import { reminderPermissionAtom } from "./permission";
 import type { ReminderSwitch } from "./switches";
 
 const NEEDS_A_PHONE =

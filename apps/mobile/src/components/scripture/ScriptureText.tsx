@@ -1,6 +1,6 @@
 import type { ParagraphKind } from "@devotional/library";
 import { Text, type TextProps } from "react-native";
-import { useSettings } from "@/hooks/useSettings";
+import { useSettings } from "@/lib/db/settings";
 import { scaledTextSize } from "@/lib/device/appearance";
 import { cn } from "@/lib/theme/cn";
 

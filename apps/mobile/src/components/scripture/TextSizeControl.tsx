@@ -3,7 +3,7 @@ import AArrowDown from "lucide-react-native/icons/a-arrow-down";
 import AArrowUp from "lucide-react-native/icons/a-arrow-up";
 import { View } from "react-native";
 import { IconButton } from "@/components/ui/icon-button";
-import { useSaveSettings, useSettings } from "@/hooks/useSettings";
+import { useSaveSettings, useSettings } from "@/lib/db/settings";
 
 const { min: SMALLEST, max: LARGEST } = TEXT_SIZE_RANGE;
 const STEP = 2;

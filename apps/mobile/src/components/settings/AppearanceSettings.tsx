@@ -2,7 +2,7 @@ import { TextSizeControl } from "@/components/scripture/TextSizeControl";
 import { Group } from "@/components/ui/card";
 import { Row } from "@/components/ui/row";
 import { SelectRow } from "@/components/ui/select-row";
-import { useSaveSettings, useSettings } from "@/hooks/useSettings";
+import { useSaveSettings, useSettings } from "@/lib/db/settings";
 
 const THEMES = [
   { value: "system", label: "System" },

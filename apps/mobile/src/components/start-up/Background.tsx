@@ -2,20 +2,25 @@ import { usePrefetchQuery } from "@tanstack/react-query";
 import { useEffect, useState } from "react";
 import { ErrorBoundary } from "react-error-boundary";
 import { JournalHousekeeping } from "@/components/journal/JournalHousekeeping";
+import { useFollowPosition } from "@/components/place/useFollowPosition";
 import { ReminderKeeper } from "@/components/reminders/ReminderKeeper";
 import { Toaster } from "@/components/ui/toaster";
-import { WidgetSync } from "@/components/widgets/WidgetSync";
-import { useFollowPosition } from "@/hooks/useFollowPosition";
 import { useToday } from "@/hooks/useMoment";
-import { useSettings } from "@/hooks/useSettings";
 import { dayPlanQuery } from "@/lib/db/day-plan";
+import { useSettings } from "@/lib/db/settings";
 import { askToKeepUserFile } from "@/lib/device/user-file";
+import { useWidgetSync } from "@/widgets/useWidgetSync";
 
 /** Long enough for the first screen to paint. */
 const DELAY_MS = 250;
 
 function FollowPosition() {
   useFollowPosition();
+  return null;
+}
+
+function WidgetSync() {
+  useWidgetSync();
   return null;
 }
 

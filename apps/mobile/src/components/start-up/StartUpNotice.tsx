@@ -4,7 +4,7 @@ import { Button } from "@/components/ui/button";
 import { confirm } from "@/components/ui/confirm";
 import { EmptyState } from "@/components/ui/empty-state";
 import { Page, PageScroll } from "@/components/ui/page";
-import type { StartUpProblem } from "@/hooks/useStartUp";
+import type { StartUpProblem } from "./useStartUp";
 
 const NOTICES = {
   "open-elsewhere": {

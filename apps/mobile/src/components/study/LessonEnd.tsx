@@ -5,7 +5,7 @@ import { View } from "react-native";
 import { Button } from "@/components/ui/button";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
-import { useCompleteLesson } from "@/hooks/useCourses";
+import { useCompleteLesson } from "@/lib/db/courses";
 
 interface Props {
   course: CourseStanding;
@@ -25,7 +25,7 @@ export function LessonEnd({ course, lesson }: Props) {
         <Button
           className="min-h-14 rounded-card"
           label="Mark complete"
-          onPress={complete}
+          onPress={() => complete()}
         />
       </View>
     );

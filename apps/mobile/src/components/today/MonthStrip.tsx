@@ -1,12 +1,11 @@
 import { type CivilDate, monthOf, toBadi } from "@devotional/almanac";
 import { monthOfPractice, type PracticeDay } from "@devotional/practice";
-import { useAtomValue } from "jotai";
 import { useMemo } from "react";
 import { View } from "react-native";
 import { Card } from "@/components/ui/card";
 import { Text } from "@/components/ui/text";
 import { countDays } from "@/lib/count-days";
-import { keptDaysAtom } from "@/lib/store/user-data";
+import { useDevotionHistory } from "@/lib/db/devotions";
 
 /** A kept day fills half of its bead and a full day all of it, dusk over dawn. */
 const BEADS: Record<PracticeDay["state"], string> = {
@@ -24,7 +23,7 @@ const Bead = ({ state }: Pick<PracticeDay, "state">) => (
 );
 
 export function MonthStrip({ today }: { today: CivilDate }) {
-  const keptDays = useAtomValue(keptDaysAtom);
+  const { keptDays } = useDevotionHistory();
   const { days, totalKept } = useMemo(
     () => monthOfPractice({ kept: keptDays, today }),
     [keptDays, today]

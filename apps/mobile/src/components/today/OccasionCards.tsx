@@ -7,7 +7,6 @@ import {
   openLastNight,
 } from "@devotional/practice";
 import { useNavigation } from "@react-navigation/native";
-import { useAtomValue } from "jotai";
 import Check from "lucide-react-native/icons/check";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { View } from "react-native";
@@ -17,9 +16,9 @@ import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { Tile } from "@/components/ui/tile";
 import { Touchable } from "@/components/ui/touchable";
-import { useSettings } from "@/hooks/useSettings";
 import { useTimeFormat } from "@/hooks/useTimeFormat";
-import { logsAtom } from "@/lib/store/user-data";
+import { useDevotionHistory } from "@/lib/db/devotions";
+import { useSettings } from "@/lib/db/settings";
 import { cn } from "@/lib/theme/cn";
 import { WASH } from "@/lib/theme/colors";
 
@@ -68,7 +67,7 @@ function OccasionCard({ occasion, date, isDone, isNow, ...text }: CardProps) {
 }
 
 export function OccasionCards({ moment }: { moment: Moment }) {
-  const logs = useAtomValue(logsAtom);
+  const { logs } = useDevotionHistory();
   const { morningTime, eveningTime } = useSettings();
   const showTime = useTimeFormat();
   const { date, time } = moment;

@@ -2,7 +2,7 @@ import type { CivilDate } from "@devotional/almanac";
 import { PieceView } from "@/components/scripture/PieceView";
 import { Card } from "@/components/ui/card";
 import { regionNamed } from "@/components/ui/region";
-import { passageOn } from "@/lib/db/passages";
+import { passageOn } from "@/lib/db/day-plan";
 
 export const PassageCard = ({ date }: { date: CivilDate }) => (
   <Card

@@ -1,10 +1,11 @@
 import type { Ref } from "react";
 import {
-  ScrollView,
+  type ScrollView,
   type ScrollViewProps,
   View,
   type ViewProps,
 } from "react-native";
+import Animated from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { cn } from "@/lib/theme/cn";
 
@@ -35,7 +36,7 @@ export function PageScroll({
   ...rest
 }: Props) {
   return (
-    <ScrollView
+    <Animated.ScrollView
       contentContainerStyle={{ flexGrow: 1, paddingBottom: bottomInset }}
       keyboardShouldPersistTaps="handled"
       scrollEventThrottle={16}
@@ -51,6 +52,6 @@ export function PageScroll({
       >
         {children}
       </View>
-    </ScrollView>
+    </Animated.ScrollView>
   );
 }

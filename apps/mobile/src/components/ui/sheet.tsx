@@ -47,10 +47,10 @@ interface Props {
  */
 export function Sheet({ isOpen, title, onClose, children }: Props) {
   const { top, bottom, left, right } = useSafeAreaInsets();
-  const isStill = useReducedMotion();
+  const reduceMotion = useReducedMotion();
   return (
     <Modal
-      animationType={isStill ? "none" : "fade"}
+      animationType={reduceMotion ? "none" : "fade"}
       aria-label={title}
       navigationBarTranslucent
       onRequestClose={onClose}
@@ -80,7 +80,7 @@ export function Sheet({ isOpen, title, onClose, children }: Props) {
               accessibilityLabel={null}
               accessibilityRole={null}
               accessible={false}
-              animationConfigs={isStill ? APPEAR : RISE}
+              animationConfigs={reduceMotion ? APPEAR : RISE}
               backgroundComponent={Surface}
               enableOverDrag={false}
               enablePanDownToClose

@@ -1,5 +1,6 @@
+import { View } from "react-native";
+import { cn } from "@/lib/theme/cn";
 import { Row } from "./row";
-import { SwitchMark } from "./switch-mark";
 
 interface Props {
   caption?: string;
@@ -7,6 +8,28 @@ interface Props {
   onChange: (value: boolean) => void;
   title: string;
   value: boolean;
+}
+
+function SwitchMark({ value, disabled }: Pick<Props, "disabled" | "value">) {
+  const isLit = value && !disabled;
+  return (
+    <View
+      className={cn(
+        "h-8 w-13 justify-center rounded-full border-2 px-1",
+        value ? "items-end" : "items-start",
+        isLit ? "border-action bg-action" : "border-edge bg-well",
+        disabled && "border-hairline"
+      )}
+    >
+      <View
+        className={cn(
+          "size-5 rounded-full",
+          isLit ? "bg-on-fill" : "bg-edge",
+          disabled && "bg-hairline"
+        )}
+      />
+    </View>
+  );
 }
 
 /** The whole row is the switch, since the system's own is under 48 pt. */

@@ -2,13 +2,14 @@ import { useNavigation } from "@react-navigation/native";
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import X from "lucide-react-native/icons/x";
 import type { ReactNode } from "react";
-import { Animated, View } from "react-native";
+import { View } from "react-native";
+import Animated, { type DerivedValue } from "react-native-reanimated";
 import { cn } from "@/lib/theme/cn";
 import { Divider } from "./card";
 import { IconButton } from "./icon-button";
 import { Text } from "./text";
 
-type Opacity = Animated.AnimatedInterpolation<number>;
+type Opacity = DerivedValue<number>;
 
 /** The bar stays put, so the largest sizes would leave no room to read. */
 const LARGEST_TEXT = 1.35;

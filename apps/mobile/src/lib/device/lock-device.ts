@@ -1,4 +1,4 @@
-import type { PromptResult } from "@/lib/journal/lock-state";
+export type PromptResult = "passed" | "refused" | "no-passcode";
 
 export interface LockDevice {
   /** Never rejects. */

@@ -16,13 +16,13 @@ const FADE_MS = 200;
 /** Follows the heading on the UI thread, with no render for a sample. */
 export function useDialMotion({ bearing, headingAtom, mood }: DialProps) {
   const store = useStore();
-  const isStill = useReducedMotion();
+  const reduceMotion = useReducedMotion();
   /** Bearing minus heading, in degrees, unwound so that it never jumps at north. */
   const needle = useSharedValue(0);
   const presence = useSharedValue(0);
   const facing = useSharedValue(0);
   const doubt = useSharedValue(1);
-  const duration = isStill ? 0 : FADE_MS;
+  const duration = reduceMotion ? 0 : FADE_MS;
 
   useEffect(() => {
     let last: number | null = null;
@@ -35,7 +35,9 @@ export function useDialMotion({ bearing, headingAtom, mood }: DialProps) {
       }
       const from = last ?? 0;
       const angle = from + turnBetween({ from, to: bearing - heading });
-      needle.set(last === null || isStill ? angle : withSpring(angle, SPRING));
+      needle.set(
+        last === null || reduceMotion ? angle : withSpring(angle, SPRING)
+      );
       if (last === null) {
         presence.set(withTiming(1, { duration }));
       }
@@ -43,7 +45,7 @@ export function useDialMotion({ bearing, headingAtom, mood }: DialProps) {
     };
     follow();
     return store.sub(headingAtom, follow);
-  }, [store, headingAtom, bearing, isStill, duration, needle, presence]);
+  }, [store, headingAtom, bearing, reduceMotion, duration, needle, presence]);
 
   useEffect(() => {
     facing.set(withTiming(Number(mood === "facing"), { duration }));

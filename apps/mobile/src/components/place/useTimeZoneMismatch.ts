@@ -1,0 +1,24 @@
+import { clockIn } from "@devotional/almanac";
+import { atom, useAtom } from "jotai";
+import { useMoment } from "@/hooks/useMoment";
+import type { NamedPlace } from "@/lib/place";
+
+/** The disagreement that the user has waved away, until the app is next started. */
+const dismissedAtom = atom<string | null>(null);
+
+const SUMMER_TIME_MINUTES = 60;
+
+/** A phone's clock follows its owner, so one that disagrees with the place hints at a journey. */
+export function useTimeZoneMismatch(place: NamedPlace) {
+  const { instant, utcOffsetMinutes } = useMoment();
+  const [dismissed, setDismissed] = useAtom(dismissedAtom);
+  const apart = Math.abs(
+    clockIn({ instant, zone: place.zone }).utcOffsetMinutes - utcOffsetMinutes
+  );
+  const allowed = place.followsClockChanges ? 0 : SUMMER_TIME_MINUTES;
+  const disagreement = `${place.zone} ${utcOffsetMinutes}`;
+  return {
+    mayHaveTravelled: apart > allowed && dismissed !== disagreement,
+    dismiss: () => setDismissed(disagreement),
+  };
+}

@@ -1,6 +1,0 @@
-import { useWidgetSync } from "@/hooks/useWidgetSync";
-
-export function WidgetSync() {
-  useWidgetSync();
-  return null;
-}

@@ -1,2 +1,0 @@
-/** A browser has no widgets. */
-export const WidgetSync = () => null;

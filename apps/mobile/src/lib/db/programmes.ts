@@ -1,0 +1,10 @@
+import type { HolyDayId } from "@devotional/almanac";
+import { readProgramme } from "@devotional/library";
+import { useQuery } from "@tanstack/react-query";
+import { content } from "./content";
+
+export const useProgramme = (holyDayId: HolyDayId) =>
+  useQuery({
+    queryKey: ["programme", holyDayId],
+    queryFn: () => readProgramme(content, holyDayId),
+  });

@@ -1,0 +1,2 @@
+/** A browser has no widgets. */
+export const useWidgetSync = (): void => undefined;
