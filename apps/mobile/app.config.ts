@@ -117,6 +117,8 @@ const config: ExpoConfig = {
             description: WIDGET_DESCRIPTION,
             minWidth: "110dp",
             minHeight: "110dp",
+            // Android refuses pictures, light and dark together, of over one and a half screens.
+            maxResizeHeight: "420dp",
             targetCellWidth: 4,
             targetCellHeight: 2,
             resizeMode: "horizontal|vertical",

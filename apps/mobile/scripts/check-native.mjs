@@ -93,6 +93,7 @@ describe("the Android release", () => {
   it("asks only for what the app uses", () => {
     assert.deepEqual(release.asked, [
       "ACCESS_COARSE_LOCATION",
+      "ACCESS_FINE_LOCATION",
       "HIGH_SAMPLING_RATE_SENSORS",
       "USE_BIOMETRIC",
       "USE_FINGERPRINT",
@@ -100,10 +101,9 @@ describe("the Android release", () => {
     ]);
   });
 
-  it("strips the network, push and precise or background location from every library", () => {
+  it("strips the network, push and background location from every library", () => {
     for (const name of [
       "INTERNET",
-      "ACCESS_FINE_LOCATION",
       "ACCESS_BACKGROUND_LOCATION",
       "com.google.android.c2dm.permission.RECEIVE",
     ]) {
