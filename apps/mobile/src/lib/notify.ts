@@ -2,9 +2,14 @@ import { isDamage } from "@devotional/storage";
 import { AccessibilityInfo } from "react-native";
 import { toast } from "sonner-native";
 
-export function notify(message: string): void {
+export function notify(
+  message: string,
+  options?: Parameters<typeof toast.success>[1]
+): void {
   // After the next paint: a toast is slow to draw, and would hold up what it confirms.
-  requestAnimationFrame(() => setTimeout(() => toast.success(message)));
+  requestAnimationFrame(() =>
+    setTimeout(() => toast.success(message, options))
+  );
   AccessibilityInfo.announceForAccessibility(message);
 }
 

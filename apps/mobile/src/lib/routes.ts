@@ -19,7 +19,10 @@ export type StackParams = {
   Devotion: { occasion: Occasion; date?: CivilDate };
   Qiblih: undefined;
   ObligatoryPrayers: undefined;
-  Book: { bookId: string };
+  GreatestName: undefined;
+  PrayerBook: { topic?: string } | undefined;
+  /** `part` is a year of the messages. */
+  Book: { bookId: string; part?: string };
   /** `isReading` is unset on a visit to a cited place or a search result. `place` is where reading has got to. */
   Reader: {
     paragraphId: string;
@@ -31,8 +34,10 @@ export type StackParams = {
   Print: { year: number };
   Course: { courseId: string };
   Lesson: { courseId: string; lessonId: string };
-  /** Without an id, a new entry; `answer` links it to today's question. */
-  Entry: { id?: string; answer?: boolean } | undefined;
+  /** Without an id, a new entry, on that passage (a reference) and question (an id). */
+  Entry:
+    | { id?: string; answer?: boolean; passage?: string; question?: number }
+    | undefined;
   Settings: undefined;
   Place: { locate?: boolean } | undefined;
   About: undefined;

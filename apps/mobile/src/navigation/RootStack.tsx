@@ -8,9 +8,11 @@ import { CourseScreen } from "@/screens/CourseScreen";
 import { DayScreen } from "@/screens/DayScreen";
 import { DevotionScreen } from "@/screens/DevotionScreen";
 import { EntryScreen } from "@/screens/EntryScreen";
+import { GreatestNameScreen } from "@/screens/GreatestNameScreen";
 import { LessonScreen } from "@/screens/LessonScreen";
 import { ObligatoryPrayersScreen } from "@/screens/ObligatoryPrayersScreen";
 import { PlaceScreen } from "@/screens/PlaceScreen";
+import { PrayerBookScreen } from "@/screens/PrayerBookScreen";
 import { PrintScreen } from "@/screens/PrintScreen";
 import { QiblihScreen } from "@/screens/QiblihScreen";
 import { ReaderScreen } from "@/screens/ReaderScreen";
@@ -51,6 +53,8 @@ export function RootStack() {
             getComponent={() => ObligatoryPrayersScreen}
             name="ObligatoryPrayers"
           />
+          <Screen getComponent={() => GreatestNameScreen} name="GreatestName" />
+          <Screen getComponent={() => PrayerBookScreen} name="PrayerBook" />
           <Screen getComponent={() => BookScreen} name="Book" />
           <Screen getComponent={() => ReaderScreen} name="Reader" />
           <Screen getComponent={() => DayScreen} name="Day" />

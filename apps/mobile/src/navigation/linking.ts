@@ -29,6 +29,8 @@ export const linking: LinkingOptions<StackParams> = {
       Devotion: "devotion/:occasion",
       Qiblih: "qiblih",
       ObligatoryPrayers: "qiblih/prayers",
+      GreatestName: "greatest-name",
+      PrayerBook: "prayers",
       Book: "library/:bookId",
       // In the query, because a static server takes a dotted path for a file.
       Reader: { path: "read", parse: { isReading: isTrue } },
@@ -36,7 +38,10 @@ export const linking: LinkingOptions<StackParams> = {
       Print: { path: "print/:year", parse: { year: Number } },
       Course: "study/:courseId",
       Lesson: "study/:courseId/:lessonId",
-      Entry: { path: "entry/:id?", parse: { answer: isTrue } },
+      Entry: {
+        path: "entry/:id?",
+        parse: { answer: isTrue, question: Number },
+      },
       Settings: "settings",
       Place: { path: "settings/place", parse: { locate: isTrue } },
       About: "settings/about",

@@ -46,6 +46,8 @@ jest.mock("expo-crypto", () => ({
 }));
 jest.mock("expo-haptics", () => ({
   ImpactFeedbackStyle: { Light: "light" },
+  NotificationFeedbackType: { Success: "success" },
+  notificationAsync: jest.fn(() => Promise.resolve()),
   impactAsync: jest.fn(() => Promise.resolve()),
   selectionAsync: jest.fn(() => Promise.resolve()),
 }));

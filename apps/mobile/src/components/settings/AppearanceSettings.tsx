@@ -2,6 +2,7 @@ import { TextSizeControl } from "@/components/scripture/TextSizeControl";
 import { Group } from "@/components/ui/card";
 import { Row } from "@/components/ui/row";
 import { SelectRow } from "@/components/ui/select-row";
+import { SwitchRow } from "@/components/ui/switch-row";
 import { useSaveSettings, useSettings } from "@/lib/db/settings";
 
 const THEMES = [
@@ -11,7 +12,7 @@ const THEMES = [
 ] as const;
 
 export function AppearanceSettings() {
-  const { theme, textSize } = useSettings();
+  const { theme, textSize, hideStreak } = useSettings();
   const save = useSaveSettings();
   return (
     <Group title="Appearance">
@@ -26,6 +27,12 @@ export function AppearanceSettings() {
         className="pr-1"
         title="Text size"
         trailing={<TextSizeControl />}
+      />
+      <SwitchRow
+        caption="On Today and in widgets"
+        onChange={(isShown) => save({ hideStreak: !isShown })}
+        title="Show the streak"
+        value={!hideStreak}
       />
     </Group>
   );

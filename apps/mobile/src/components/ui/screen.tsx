@@ -1,6 +1,6 @@
 import { useScrollToTop } from "@react-navigation/native";
 import { type ReactNode, type RefObject, useRef } from "react";
-import { type ScrollView, View } from "react-native";
+import { type ScrollView, type ScrollViewProps, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useTitleOnScroll } from "@/hooks/useTitleOnScroll";
 import { Page, PageScroll } from "./page";
@@ -10,6 +10,9 @@ import { TabTopBar, TopBar, type TopBarProps } from "./top-bar";
 interface Props extends Omit<TopBarProps, "edgeOpacity" | "titleOpacity"> {
   children: ReactNode;
   className?: string;
+  /** Called on the JS thread with each new offset. */
+  onScrollOffset?: (y: number) => void;
+  scrollProps?: Pick<ScrollViewProps, "onContentSizeChange" | "onLayout">;
   scrollRef?: RefObject<ScrollView | null>;
   /** Where the page's own large title ends. The bar's title appears once that has scrolled away. */
   titleEnd?: number;
@@ -21,9 +24,14 @@ export function Screen({
   className,
   scrollRef,
   titleEnd,
+  onScrollOffset,
+  scrollProps,
   ...bar
 }: Props) {
-  const { onScroll, edgeOpacity, titleOpacity } = useTitleOnScroll(titleEnd);
+  const { onScroll, edgeOpacity, titleOpacity } = useTitleOnScroll(
+    titleEnd,
+    onScrollOffset
+  );
   const { bottom } = useSafeAreaInsets();
   return (
     <Page>
@@ -37,6 +45,7 @@ export function Screen({
         className={className}
         onScroll={onScroll}
         ref={scrollRef}
+        {...scrollProps}
       >
         {children}
       </PageScroll>
@@ -60,7 +69,11 @@ export function LargeTitle({ title, subtitle }: TitleProps) {
   );
 }
 
-interface TabProps extends Omit<Props, "leading" | "className" | "titleEnd"> {
+interface TabProps
+  extends Pick<
+    Props,
+    "actions" | "children" | "scrollRef" | "subtitle" | "title"
+  > {
   barTitle?: string;
 }
 
