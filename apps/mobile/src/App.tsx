@@ -9,6 +9,7 @@ import {
 import { useUniwind } from "uniwind";
 import { DeviceRoot } from "@/components/start-up/DeviceRoot";
 import { StartUp } from "@/components/start-up/StartUp";
+import { DoubleTapShield } from "@/components/ui/double-tap";
 import { createQueryClient } from "@/lib/db/query-client";
 import { Navigation } from "@/navigation/Navigation";
 
@@ -24,6 +25,7 @@ export function App() {
             <StartUp>
               <Navigation />
             </StartUp>
+            <DoubleTapShield />
           </DeviceRoot>
         </SafeAreaProvider>
       </QueryClientProvider>

@@ -44,6 +44,15 @@ export async function press(name, role = "button") {
   await wait(100);
 }
 
+/** Two taps on one spot, 200 ms apart. The second lands on `second`, which is there by then. */
+export async function doubleTap(name, { role = "button", second = name } = {}) {
+  const event = { nativeEvent: { pageX: 200, pageY: 400 } };
+  for (const target of [name, second]) {
+    fireEvent.press(await screen.findByRole(role, { name: target }), event);
+    await wait(200);
+  }
+}
+
 /**
  * Starts the whole app on the stand-in phone, past onboarding unless `settings`
  * says otherwise. A second call in one test is a relaunch on the same data.

@@ -45,6 +45,7 @@ export function Stepper({ title, caption, unit, canStep, onStep }: Props) {
         icon={ChevronLeft}
         label={`Previous ${unit}`}
         onPress={() => onStep(-1)}
+        repeatable
       />
       {hasLargeText ? null : words("flex-1 py-1")}
       <IconButton
@@ -52,6 +53,7 @@ export function Stepper({ title, caption, unit, canStep, onStep }: Props) {
         icon={ChevronRight}
         label={`Next ${unit}`}
         onPress={() => onStep(1)}
+        repeatable
       />
     </View>
   );

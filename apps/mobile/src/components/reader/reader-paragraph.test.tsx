@@ -2,7 +2,9 @@ import { parseQuery } from "@devotional/library/search";
 import { render, screen } from "@testing-library/react-native";
 import { ReaderParagraph } from "./ReaderParagraph";
 
-jest.mock("@/lib/db/settings", () => ({ useSettings: () => ({ textSize: 18 }) }));
+jest.mock("@/lib/db/settings", () => ({
+  useSettings: () => ({ textSize: 18 }),
+}));
 
 const SETS_LINE_HEIGHT =
   /(^| )(leading-|text-(label|caption|body|heading|title|figure))/;

@@ -18,12 +18,14 @@ export function TextSizeControl() {
         icon={AArrowDown}
         label="Smaller text"
         onPress={() => save({ textSize: Math.max(SMALLEST, textSize - STEP) })}
+        repeatable
       />
       <IconButton
         disabled={textSize >= LARGEST}
         icon={AArrowUp}
         label="Larger text"
         onPress={() => save({ textSize: Math.min(LARGEST, textSize + STEP) })}
+        repeatable
       />
     </View>
   );

@@ -1,10 +1,9 @@
 import { cva } from "class-variance-authority";
 import type { LucideIcon } from "lucide-react-native";
-import type { PressableProps } from "react-native";
 import { cn } from "@/lib/theme/cn";
 import { Icon } from "./icon";
 import { Text, type Tone } from "./text";
-import { Touchable } from "./touchable";
+import { Touchable, type TouchableProps } from "./touchable";
 
 const buttonVariants = cva(
   "flex-row items-center justify-center gap-2 rounded-control px-4 py-2",
@@ -31,7 +30,7 @@ const LABEL_TONES = {
   plain: "action",
 } as const;
 
-interface Props extends Omit<PressableProps, "children"> {
+interface Props extends Omit<TouchableProps, "children"> {
   icon?: LucideIcon;
   label: string;
   tone?: Tone;

@@ -2,6 +2,7 @@ import { createRoot } from "react-dom/client";
 import { Modal, ScrollView, View } from "react-native";
 import { Button } from "./button";
 import { Card } from "./card";
+import { DoubleTapShield } from "./double-tap";
 import type { Question } from "./question";
 import { Text } from "./text";
 
@@ -46,6 +47,7 @@ export const confirm = ({
             </View>
           </Card>
         </ScrollView>
+        <DoubleTapShield />
       </Modal>
     );
   });

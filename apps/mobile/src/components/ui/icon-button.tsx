@@ -1,11 +1,10 @@
 import type { LucideIcon } from "lucide-react-native";
-import type { PressableProps } from "react-native";
 import { cn } from "@/lib/theme/cn";
 import type { ColorToken } from "@/lib/theme/colors";
 import { Icon } from "./icon";
-import { Touchable } from "./touchable";
+import { Touchable, type TouchableProps } from "./touchable";
 
-interface Props extends Omit<PressableProps, "children"> {
+interface Props extends Omit<TouchableProps, "children"> {
   icon: LucideIcon;
   label: string;
   tone?: ColorToken;

@@ -7,6 +7,7 @@ import { ReduceMotion } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useReducedMotion } from "@/hooks/useReducedMotion";
 import { useColor } from "@/lib/theme/colors";
+import { DoubleTapShield } from "./double-tap";
 import { IconButton } from "./icon-button";
 import { AboveKeyboard } from "./keyboard";
 import { Text } from "./text";
@@ -108,6 +109,7 @@ export function Sheet({ isOpen, title, onClose, children }: Props) {
             </BottomSheet>
           </View>
         </AboveKeyboard>
+        <DoubleTapShield />
       </GestureHandlerRootView>
     </Modal>
   );
