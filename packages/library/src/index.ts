@@ -4,6 +4,7 @@ export * from "./courses";
 export * from "./fold";
 export * from "./places";
 export * from "./plan";
+export * from "./prayers";
 export * from "./programmes";
 export * from "./questions";
 export * from "./references";

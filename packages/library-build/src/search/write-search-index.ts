@@ -1,20 +1,22 @@
 import {
   indexColumns,
+  modernForms,
   SEARCH_SCHEMA,
-  STANDING,
-  STANDING_STRIDE,
   spellingsIn,
+  TIER,
+  TIER_STRIDE,
 } from "@devotional/library/search";
 import type { Database } from "@sqlite.org/sqlite-wasm";
 import type { Corpus, CorpusParagraph, CorpusSection } from "../corpus";
 import { ABDUL_BAHA, BAHAULLAH, THE_BAB } from "../sources/authors";
+import { writeReferences } from "./write-references";
 
 const CENTRAL_FIGURES = new Set([BAHAULLAH, THE_BAB, ABDUL_BAHA]);
 
-const standingOf = (section: CorpusSection, { kind }: CorpusParagraph) =>
+const tierOf = (section: CorpusSection, { kind }: CorpusParagraph) =>
   CENTRAL_FIGURES.has(section.author) && (kind === "text" || kind === "verse")
-    ? STANDING.scripture
-    : STANDING.commentary;
+    ? TIER.scripture
+    : TIER.commentary;
 
 /** Where the books divide the same letters in two ways, the commoner one is kept. */
 function writeSpellings(db: Database, texts: string[]): void {
@@ -26,38 +28,57 @@ function writeSpellings(db: Database, texts: string[]): void {
   });
 }
 
+/** An archaic word is also indexed under the stems of its modern forms. */
+function writeVocabulary(db: Database): void {
+  db.createFunction("modern_forms", (_, word) =>
+    modernForms(String(word)).join(" ")
+  );
+  db.exec(`
+    create virtual table temp.vocabulary using fts5vocab(main, search, row);
+    insert into word (text)
+      select term from temp.vocabulary where term not glob '*[^a-z]*' order by doc desc, term;
+    insert into word_stem (rowid, text)
+      select id, text || ' ' || modern_forms(text) from word order by id;
+    insert into word_stem (word_stem) values ('optimize');
+  `);
+}
+
 export function writeSearchIndex(db: Database, corpus: Corpus): void {
   const rowids = new Map(
     db.selectArrays("select id, rowid from paragraph") as [string, number][]
   );
-  const entry = (standing: number, paragraphId: string, text: string) => {
+  const rowOf = (tier: number, paragraphId: string) => {
     const rowid = rowids.get(paragraphId);
-    if (rowid === undefined || rowid >= STANDING_STRIDE) {
+    if (rowid === undefined || rowid >= TIER_STRIDE) {
       throw new Error(`The search index has no place for ${paragraphId}.`);
     }
-    return { id: standing * STANDING_STRIDE + rowid, text };
+    return tier * TIER_STRIDE + rowid;
   };
+  const entry = (tier: number, paragraphId: string, text: string) => ({
+    id: rowOf(tier, paragraphId),
+    text,
+  });
 
   // A title is found at the first paragraph beneath it.
   const titleEntries = (
-    standing: number,
+    tier: number,
     section: CorpusSection | undefined,
     words: (string | null)[]
   ) =>
     (section?.paragraphs ?? [])
       .slice(0, 1)
-      .map(({ id }) => entry(standing, id, words.join(" ")));
+      .map(({ id }) => entry(tier, id, words.join(" ")));
 
   const entries = corpus.books
     .flatMap(({ title, author, sections }) => [
-      ...titleEntries(STANDING.bookTitle, sections[0], [title, author]),
+      ...titleEntries(TIER.bookTitle, sections[0], [title, author]),
       ...sections.flatMap((section) => [
-        ...titleEntries(STANDING.sectionTitle, section, [
+        ...titleEntries(TIER.sectionTitle, section, [
           section.title,
           section.subtitle,
         ]),
         ...section.paragraphs.map((paragraph) =>
-          entry(standingOf(section, paragraph), paragraph.id, paragraph.text)
+          entry(tierOf(section, paragraph), paragraph.id, paragraph.text)
         ),
       ]),
     ])
@@ -77,4 +98,6 @@ export function writeSearchIndex(db: Database, corpus: Corpus): void {
     entries.map(({ text }) => text)
   );
   db.exec("insert into search (search) values ('optimize')");
+  writeVocabulary(db);
+  writeReferences(db, corpus, rowOf);
 }

@@ -1,18 +1,25 @@
 import { fold } from "../fold";
 
 /**
- * Holds folded words only; the verbatim text stays in `paragraph`. `spelling`
- * says how the index divides each word that has a hyphen or an apostrophe.
+ * `search` holds folded words only; the verbatim text stays in `paragraph`.
+ * `spelling` says how it divides each word that has a hyphen or an apostrophe.
+ * `word` is its vocabulary, commonest first, and `word_stem` finds those words
+ * by their stems. `reference` gives the index rows that a name stands for.
  */
 export const SEARCH_SCHEMA = `
 create virtual table search using fts5(
   text, joined, content='', tokenize='unicode61 remove_diacritics 2'
 );
 create table spelling (joined text primary key, parts text not null) without rowid;
+create table word (id integer primary key, text text not null unique);
+create virtual table word_stem using fts5(
+  text, content='', columnsize=0, detail=none, tokenize='porter ascii'
+);
+create table reference (key text primary key, rows text not null) without rowid;
 `;
 
 /** Among equal matches, results come in this order. */
-export const STANDING = {
+export const TIER = {
   scripture: 0,
   bookTitle: 1,
   sectionTitle: 2,
@@ -20,11 +27,11 @@ export const STANDING = {
 } as const;
 
 /**
- * An index row's id is its standing times this, plus its paragraph's rowid. The
+ * An index row's id is its tier times this, plus its paragraph's rowid. The
  * index is thus already in result order, and a common word stops at the cap
  * instead of ranking the whole library.
  */
-export const STANDING_STRIDE = 1_000_000;
+export const TIER_STRIDE = 1_000_000;
 
 const COMPOUND = /[\p{L}\p{N}]+(?:-[\p{L}\p{N}]+)*('s(?![\p{L}\p{N}]))?/gu;
 const GAP = /['-]/g;

@@ -1,3 +1,6 @@
+export { modernForms } from "./archaic";
+export { MAX_HITS } from "./findings";
+export type { Hit } from "./hits";
 export * from "./index-schema";
 export {
   formatQuery,
@@ -6,6 +9,7 @@ export {
   type Query,
   type QueryProblem,
 } from "./query";
+export { parseReferenceName, referenceKey } from "./reference-key";
 export * from "./search";
 export * from "./snippet";
 export { spellingsIn } from "./spelling";

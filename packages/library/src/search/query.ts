@@ -4,43 +4,72 @@ import { COMPOUND } from "./tokens";
 
 /** One typed word, folded. It has several parts if it was hyphenated or possessive. */
 export interface Term {
+  /** The same word in older or newer English: "bestoweth" for "bestows". */
+  archaic?: string[];
   /** The last word may be unfinished. */
   isPrefix: boolean;
   parts: string[];
+  /** Its other forms: "bestowed" for "bestows". */
+  related?: string[];
   /** How else the books divide or spell it. */
   spelling?: string[];
 }
 
 export interface Query {
+  /** The text as it was given, if it is too long to have been typed. */
+  pasted?: string;
   terms: Term[];
 }
 
 export type QueryProblem = "too-short" | "too-long";
 
 const MIN_LETTERS = 2;
-export const MAX_QUERY_LENGTH = 300;
+/** Room for the longest prayer. */
+export const MAX_QUERY_LENGTH = 40_000;
+const MAX_TYPED_WORDS = 40;
+/** A pasted text is known by its opening words. */
+const MAX_WORDS = 120;
+
+function wordsOf(typed: string): string[][] {
+  const words: string[][] = [];
+  let room = MAX_WORDS;
+  for (const [compound] of typed.matchAll(COMPOUND)) {
+    const parts = foldedWords(compound).slice(0, room);
+    words.push(parts);
+    room -= parts.length || 1;
+    if (room === 0) {
+      break;
+    }
+  }
+  return words.filter((parts) => parts.length > 0);
+}
+
+export function termOf(parts: string[], isPrefix = false): Term {
+  const spelling = parts.map(otherSpelling);
+  return {
+    parts,
+    isPrefix,
+    ...(spelling.join("") !== parts.join("") && { spelling }),
+  };
+}
+
+export const finished = (term: Term): Term => ({ ...term, isPrefix: false });
 
 /** Keeps only letters and digits, so nothing typed can reach FTS5 as syntax. */
 export function parseQuery(typed: string): Query | QueryProblem {
   if (typed.length > MAX_QUERY_LENGTH) {
     return "too-long";
   }
-  const words = (typed.match(COMPOUND) ?? [])
-    .map(foldedWords)
-    .filter((parts) => parts.length > 0);
+  const words = wordsOf(typed);
   if (words.flat().join("").length < MIN_LETTERS) {
     return "too-short";
   }
   return {
-    terms: words.map((parts, position) => {
-      const spelling = parts.map(otherSpelling);
-      return {
-        parts,
-        // A single letter would match much of the library, slowly.
-        isPrefix: position === words.length - 1 && parts.at(-1)?.length !== 1,
-        ...(spelling.join("") !== parts.join("") && { spelling }),
-      };
-    }),
+    terms: words.map((parts, position) =>
+      // A single letter would match much of the library, slowly.
+      termOf(parts, position === words.length - 1 && parts.at(-1)?.length !== 1)
+    ),
+    ...(words.length > MAX_TYPED_WORDS && { pasted: typed.trim() }),
   };
 }
 
@@ -60,24 +89,37 @@ export function withoutLoneLetter({ terms }: Query): Query | null {
   return typeof shorter === "string" ? null : shorter;
 }
 
-const LINE_WORDS = { min: 5, max: 24 };
+export const LINE_WORDS = { min: 5, max: 24 };
 const MIN_SHARED_PAIRS = 3;
+const PASTED = { fragmentWords: 6, needed: 2 };
+
+const distinct = (fragments: Term[][]) => [
+  ...new Map(
+    fragments.map((terms) => [formatQuery({ terms }), terms])
+  ).values(),
+];
 
 /**
- * Each two neighbouring words of a query long enough to be a line, and how many
- * such pairs a text must share to resemble it. A wrong word spoils only two.
+ * Short runs of a long query's words, and how many of them a text must hold to
+ * resemble it. A typed line is cut into every pair of neighbours, so that a
+ * wrong word spoils only two. A pasted text has fewer faults, and longer runs.
  */
-export function pairsOf({ terms }: Query): { pairs: Term[][]; needed: number } {
+export function fragmentsOf({ terms, pasted }: Query): {
+  fragments: Term[][];
+  needed: number;
+} {
+  if (pasted) {
+    const size = PASTED.fragmentWords;
+    const runs = Array.from({ length: terms.length / size }, (_, i) =>
+      terms.slice(i * size, (i + 1) * size)
+    );
+    return { fragments: distinct(runs), needed: PASTED.needed };
+  }
   const line =
     terms.length < LINE_WORDS.min ? [] : terms.slice(0, LINE_WORDS.max);
-  const pairs = new Map(
-    line
-      .slice(1)
-      .map((_, i) => line.slice(i, i + 2))
-      .map((pair) => [formatQuery({ terms: pair }), pair])
-  );
+  const fragments = distinct(line.slice(1).map((_, i) => line.slice(i, i + 2)));
   return {
-    pairs: [...pairs.values()],
-    needed: Math.max(MIN_SHARED_PAIRS, Math.ceil(pairs.size / 2)),
+    fragments,
+    needed: Math.max(MIN_SHARED_PAIRS, Math.ceil(fragments.length / 2)),
   };
 }

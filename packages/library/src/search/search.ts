@@ -1,20 +1,24 @@
 import type { ContentDatabase } from "../content-database";
-import { allButOneMatch, everyWordMatch, phraseMatch } from "./expressions";
-import { STANDING, STANDING_STRIDE } from "./index-schema";
-import { pairsOf, type Query, withoutLoneLetter } from "./query";
+import {
+  allButOneMatch,
+  archaicPhraseMatch,
+  everyWordMatch,
+  phraseMatch,
+  relatedPhraseMatch,
+  type WordForm,
+} from "./expressions";
+import { CLOSEST_FIRST, Findings, IN_BOOK_ORDER, MAX_HITS } from "./findings";
+import { type Hit, readHits } from "./hits";
+import { holdsPhrase } from "./matches";
+import { finished, type Query, withoutLoneLetter } from "./query";
+import { findReference } from "./references";
 import { respell } from "./spelling";
-
-export interface Hit {
-  /** Null for an editor's note, and for a book's title, which names its author. */
-  author: string | null;
-  bookTitle: string;
-  paragraphId: string;
-  sectionTitle: string;
-  /** The paragraph, or the section's or book's title if that is what matched. */
-  text: string;
-}
+import { type Correction, correctTypos } from "./typos";
+import { addWordForms } from "./word-forms";
 
 export interface SearchResult {
+  /** The slips that were put right. */
+  corrections: Correction[];
   hits: Hit[];
   /** Nothing holds the words as typed, so the first hits only come close. */
   isApproximate: boolean;
@@ -24,130 +28,112 @@ export interface SearchResult {
   query: Query;
 }
 
-export const MAX_HITS = 200;
-/** A paragraph can be found by its text, its section's title and its book's. */
-const ROWS_PER_PASS = 3 * (MAX_HITS + 1);
+/** A reading of what was typed, and what it has found so far. */
+interface Attempt {
+  corrections: Correction[];
+  found: Findings;
+  /** Its last word is whole, since it names a passage or is an exact phrase. */
+  isFinished: boolean;
+  namedCount: number;
+  query: Query;
+}
+
+const MAX_RELATED_PHRASE_TERMS = 3;
 const ALL_BUT_ONE_TERMS = { min: 3, max: 16 };
-/** Few, so that they never crowd out the paragraphs that hold every word. */
-const MAX_RESEMBLING = 10;
 
-const IN_BOOK_ORDER = "rowid";
-const CLOSEST_FIRST = `rowid / ${STANDING_STRIDE}, rank, rowid`;
-
-/** Index rows in the order found, one for each paragraph. */
-class Findings {
-  private readonly db: ContentDatabase;
-  private readonly byParagraph = new Map<number, number>();
-
-  constructor(db: ContentDatabase) {
-    this.db = db;
-  }
-
-  get rows(): number[] {
-    return [...this.byParagraph.values()];
-  }
-
-  /** Resolves to whether anything is found so far. Past the cap, it asks nothing. */
-  private async add(sql: string, param: string): Promise<boolean> {
-    if (this.byParagraph.size <= MAX_HITS) {
-      for (const { id } of await this.db.all<{ id: number }>(sql, [param])) {
-        if (!this.byParagraph.has(id % STANDING_STRIDE)) {
-          this.byParagraph.set(id % STANDING_STRIDE, id);
-        }
-      }
-    }
-    return this.byParagraph.size > 0;
-  }
-
-  addMatching(match: string, order: string) {
-    return this.add(
-      `select rowid as id from search where search match ?
-       order by ${order} limit ${ROWS_PER_PASS}`,
-      match
-    );
-  }
-
-  /** The rows that share most of a line's pairs of words. Scripture starts one ahead of what quotes it. */
-  async addResembling(query: Query) {
-    const { pairs, needed } = pairsOf(query);
-    return (
-      pairs.length >= needed &&
-      (await this.add(
-        `select search.rowid as id from json_each(?) pair
-         cross join search on search match pair.value
-         group by 1 having count(*) >= ${needed}
-         order by count(*) + (search.rowid / ${STANDING_STRIDE} = ${STANDING.scripture}) desc, 1
-         limit ${MAX_RESEMBLING}`,
-        JSON.stringify(
-          pairs.map((pair) => phraseMatch(pair, pair.at(-1)?.isPrefix === true))
-        )
-      ))
-    );
-  }
+/** What the query names, then its phrase: exact, with the last word unfinished, and in older English. */
+async function findPhrase(
+  db: ContentDatabase,
+  typed: Query,
+  corrections: Correction[] = []
+): Promise<Attempt> {
+  const [named, respelt] = await Promise.all([
+    findReference(db, typed),
+    respell(db, typed),
+  ]);
+  const { terms } = respelt;
+  const found = new Findings(db, named);
+  await found.addMatching(phraseMatch(terms.map(finished)), IN_BOOK_ORDER);
+  const isFinished = !found.isEmpty;
+  await found.addMatching(phraseMatch(terms), IN_BOOK_ORDER);
+  const query = found.isFull ? respelt : await addWordForms(db, respelt);
+  await found.addMatching(archaicPhraseMatch(query.terms), IN_BOOK_ORDER);
+  return { query, found, corrections, isFinished, namedCount: named.length };
 }
 
-const readHits = (db: ContentDatabase, rows: number[]) =>
-  db.all<Hit>(
-    `select p.id as paragraphId, b.title as bookTitle, s.title as sectionTitle,
-       case hit.value / ${STANDING_STRIDE}
-         when ${STANDING.bookTitle} then null
-         when ${STANDING.sectionTitle} then s.author
-         else iif(p.kind in ('text', 'verse'), s.author, null) end as author,
-       case hit.value / ${STANDING_STRIDE}
-         when ${STANDING.bookTitle} then b.title || ' · ' || b.author
-         when ${STANDING.sectionTitle} then concat_ws(' · ', s.title, s.subtitle)
-         else p.text end as text
-     from json_each(?) hit
-     cross join paragraph p on p.rowid = hit.value % ${STANDING_STRIDE}
-     cross join section s on s.id = p.section_id
-     cross join book b on b.id = s.book_id
-     order by hit.key`,
-    [JSON.stringify(rows)]
-  );
+/** The query as typed; failing that, without a last lone letter; failing that, with its slips put right. */
+async function understand(db: ContentDatabase, typed: Query): Promise<Attempt> {
+  const asTyped = await findPhrase(db, typed);
+  const shorter = asTyped.found.isEmpty && withoutLoneLetter(typed);
+  const attempt = shorter ? await findPhrase(db, shorter) : asTyped;
+  const meant =
+    attempt.found.isEmpty && (await correctTypos(db, attempt.query));
+  return meant ? findPhrase(db, meant.query, meant.corrections) : attempt;
+}
 
-/** The exact phrase, then the phrase with its last word unfinished. */
-async function findPhrase(db: ContentDatabase, typed: Query) {
-  const query = await respell(db, typed);
+/** Adds ever looser matches, and resolves to whether the list opens with one that lacks a word. */
+async function addLooserMatches({
+  query,
+  found,
+  isFinished,
+}: Attempt): Promise<boolean> {
+  const terms = isFinished ? query.terms.map(finished) : query.terms;
+  if (terms.length <= MAX_RELATED_PHRASE_TERMS) {
+    await found.addMatching(relatedPhraseMatch(terms), IN_BOOK_ORDER);
+  }
+  if (terms.length === 1) {
+    return false;
+  }
+
+  let isApproximate = false;
+  if (found.isEmpty) {
+    await found.addOneWordOff(query);
+    await found.addResembling(query);
+    isApproximate = !found.isEmpty;
+  }
+  const addScattered = (forms: WordForm[]) =>
+    found.addMatching(everyWordMatch(terms, forms), CLOSEST_FIRST);
+  await addScattered([]);
+  await addScattered(["archaic"]);
+  await addScattered(["archaic", "related"]);
+  if (
+    found.isEmpty &&
+    terms.length >= ALL_BUT_ONE_TERMS.min &&
+    terms.length <= ALL_BUT_ONE_TERMS.max
+  ) {
+    await found.addMatching(allButOneMatch(terms), CLOSEST_FIRST);
+    isApproximate = !found.isEmpty;
+  }
+  return isApproximate;
+}
+
+async function findSource(
+  db: ContentDatabase,
+  query: Query
+): Promise<SearchResult> {
   const found = new Findings(db);
-  await found.addMatching(phraseMatch(query.terms, false), IN_BOOK_ORDER);
-  if (query.terms.at(-1)?.isPrefix) {
-    await found.addMatching(phraseMatch(query.terms, true), IN_BOOK_ORDER);
-  }
-  return { query, found, hasPhrase: found.rows.length > 0 };
+  await found.addResembling(query);
+  const hits = await readHits(db, found.rows, 0);
+  const isApproximate = hits[0] ? !holdsPhrase(hits[0].text, query) : false;
+  return { query, corrections: [], hits, isApproximate, isCapped: false };
 }
 
-/** From the most exact match to the least; scripture before commentary in each. */
+/** What the query names, then from the most exact match to the least; scripture before commentary in each. */
 export async function searchLibrary(
   db: ContentDatabase,
   typed: Query
 ): Promise<SearchResult> {
-  const asTyped = await findPhrase(db, typed);
-  const shorter = !asTyped.hasPhrase && withoutLoneLetter(typed);
-  const { query, found, hasPhrase } = shorter
-    ? await findPhrase(db, shorter)
-    : asTyped;
-  const { terms } = query;
-
-  let isApproximate = !hasPhrase && (await found.addResembling(query));
-  if (terms.length > 1) {
-    await found.addMatching(everyWordMatch(terms), CLOSEST_FIRST);
+  if (typed.pasted) {
+    return findSource(db, typed);
   }
-  if (
-    found.rows.length === 0 &&
-    terms.length >= ALL_BUT_ONE_TERMS.min &&
-    terms.length <= ALL_BUT_ONE_TERMS.max
-  ) {
-    isApproximate = await found.addMatching(
-      allButOneMatch(terms),
-      CLOSEST_FIRST
-    );
-  }
-
-  const { rows } = found;
+  const attempt = await understand(db, typed);
+  const isApproximate = await addLooserMatches(attempt);
+  const { query, corrections, found, namedCount } = attempt;
   return {
     query,
-    hits: await readHits(db, rows.slice(0, MAX_HITS)),
+    corrections,
+    hits: await readHits(db, found.rows.slice(0, MAX_HITS), namedCount),
     isApproximate,
-    isCapped: rows.length > MAX_HITS,
+    isCapped: found.isFull,
   };
 }

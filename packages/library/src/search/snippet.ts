@@ -1,5 +1,5 @@
-import { findMatches, type Match } from "./matches";
-import type { Query } from "./query";
+import { findMatches, isFormOf, type Match } from "./matches";
+import { formatQuery, type Query, termOf } from "./query";
 import { type Token, tokenise } from "./tokens";
 
 /** A stretch of verbatim text. `start` is its offset, and so a stable key. */
@@ -98,4 +98,19 @@ export function matchDepth(text: string, query: Query): number {
   const tokens = tokenise(text);
   const best = bestMatch(findMatches(tokens, query));
   return best ? (tokens[best.from]?.start ?? 0) / text.length : 0;
+}
+
+/** The query in the forms that a text uses, so that `parseQuery` alone can mark it there. */
+export function queryAsFound(text: string, query: Query): string {
+  const tokens = tokenise(text);
+  const matched = findMatches(tokens, query).flatMap(({ from, to }) =>
+    tokens.slice(from, to + 1).map(({ word }) => word)
+  );
+  const terms = query.terms.map((term) => {
+    const form = matched.find((word) => isFormOf(term, word));
+    return form && !matched.includes(term.parts.join(""))
+      ? termOf([form])
+      : term;
+  });
+  return formatQuery({ terms });
 }
