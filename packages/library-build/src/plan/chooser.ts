@@ -6,7 +6,7 @@ import type { Selection } from "./selections";
 import type { Slot, Stock } from "./slots";
 
 /** Fills one slot at a time with the text that costs least, given the rest. */
-export function createChooser({ edition, selections }: Stock) {
+export function createChooser({ edition, required, selections }: Stock) {
   const gaps = GAPS[edition];
   const sameTexts = findSameTexts(selections);
   const echoes = findEchoes(selections);
@@ -14,8 +14,29 @@ export function createChooser({ edition, selections }: Stock) {
   const rivals = new Map(selections.map((text) => [text, new Set<Slot>()]));
   /** Grows each time a choice breaks a rule, so that repairs cannot circle. */
   const strikes = new Map<Slot, Map<Selection, number>>();
+  const needs = required.map(({ holders, times }) => ({
+    holders,
+    times,
+    metBy: new Set<Slot>(),
+  }));
+  const needsMetBy = new Map(
+    selections.map((text) => [
+      text,
+      needs.filter(({ holders }) => holders.has(text)),
+    ])
+  );
+  const needsOf = (selection: Selection | null, { day }: Slot) =>
+    (selection && day.isInEveryYear && needsMetBy.get(selection)) || [];
 
-  function costOf(selection: Selection, slot: Slot, limit: number): number {
+  /** A slot keeps a required text that would otherwise come too seldom. */
+  const isFree = (slot: Slot) =>
+    needsOf(slot.chosen, slot).every(({ metBy, times }) => metBy.size > times);
+
+  function costOf(
+    selection: Selection,
+    slot: Slot,
+    limit = Number.POSITIVE_INFINITY
+  ): number {
     let cost = dayCost(selection, slot);
     for (const rival of rivals.get(selection) ?? []) {
       if (cost >= limit) {
@@ -36,20 +57,29 @@ export function createChooser({ edition, selections }: Stock) {
     for (const text of (slot.chosen && sameTexts.get(slot.chosen)) ?? []) {
       rivals.get(text)?.delete(slot);
     }
+    for (const { metBy } of needsOf(slot.chosen, slot)) {
+      metBy.delete(slot);
+    }
     slot.chosen = null;
   }
 
   function place(slot: Slot, selection: Selection) {
     empty(slot);
     slot.chosen = selection;
+    for (const { metBy } of needsOf(selection, slot)) {
+      metBy.add(slot);
+    }
     for (const text of sameTexts.get(selection) ?? []) {
       rivals.get(text)?.add(slot);
     }
   }
 
   function choose(slot: Slot) {
-    let best: Selection | undefined;
-    let lowest = Number.POSITIVE_INFINITY;
+    if (!isFree(slot)) {
+      return;
+    }
+    let best = slot.chosen;
+    let lowest = best ? costOf(best, slot) : Number.POSITIVE_INFINITY;
     for (const candidate of slot.candidates) {
       const cost = costOf(candidate, slot, lowest);
       if (cost < lowest) {
@@ -59,7 +89,7 @@ export function createChooser({ edition, selections }: Stock) {
     }
     if (!best) {
       throw new Error(
-        `The pools hold nothing for the ${slot.name} of ${slot.day.holyDay ?? "an ordinary day"}.`
+        `The pools hold nothing for the ${slot.name} of ${slot.day.seasons[0] ?? "an ordinary day"}.`
       );
     }
     if (lowest >= BROKEN_RULE) {
@@ -71,12 +101,36 @@ export function createChooser({ edition, selections }: Stock) {
 
   /** Frees a slot from its companions' themes and lengths; they then follow it. */
   function chooseDevotion(slot: Slot) {
-    slot.companions.forEach(empty);
+    slot.companions.filter(isFree).forEach(empty);
     [slot, ...slot.companions].forEach(choose);
+  }
+
+  function cheapestPlaceFor(texts: Set<Selection>, slots: Slot[]) {
+    const [cheapest] = slots
+      .filter((slot) => slot.day.isInEveryYear && isFree(slot))
+      .flatMap((slot) =>
+        [...texts]
+          .filter((text) => slot.candidates.includes(text))
+          .map((text) => ({ slot, text, cost: costOf(text, slot) }))
+      )
+      .sort((one, other) => one.cost - other.cost);
+    return cheapest;
+  }
+
+  /** Puts each required text that is still missing where it fits best. */
+  function placeRequired(slots: Slot[]) {
+    for (const { holders, metBy, times } of needs) {
+      for (let shown = metBy.size; shown < times; shown += 1) {
+        const found = cheapestPlaceFor(holders, slots);
+        if (found) {
+          place(found.slot, found.text);
+        }
+      }
+    }
   }
 
   const breaksRule = (slot: Slot) =>
     !slot.chosen || costOf(slot.chosen, slot, BROKEN_RULE) >= BROKEN_RULE;
 
-  return { choose, chooseDevotion, breaksRule };
+  return { choose, chooseDevotion, placeRequired, breaksRule };
 }

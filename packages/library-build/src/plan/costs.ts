@@ -6,7 +6,6 @@ import {
   type Gaps,
   MANIFESTATIONS,
   requiredGap,
-  SEASONAL_PRAYER_GAP,
 } from "./rules";
 import type { Selection } from "./selections";
 import type { Slot } from "./slots";
@@ -29,10 +28,14 @@ const COST = {
   eachAppearance: 9,
   closeReturn: 80,
   sameCompanion: 20,
-  notOfTheHour: 12,
+  /** Outweighs the many returns of a morning or evening prayer. */
+  notOfTheHour: 600,
+  /** A short passage leaves Today room for the devotion that is due. */
+  eachWordOverLongPassage: 2,
   eachHundredWordsOverLong: 4,
 };
 const COMFORTABLE_WORDS = 600;
+const COMFORTABLE_PASSAGE_WORDS = 45;
 const COMFORTABLE_GAP = 75;
 
 const shareCompanion = (one: Slot, other: Slot) =>
@@ -48,15 +51,12 @@ export function repeatCost(
   rival: Slot,
   gaps: Gaps
 ): number {
-  const gap = gapBetween(slot.day, rival.day);
-  const areSeasonalPrayers =
-    slot.role === "prayer" &&
-    rival.role === "prayer" &&
-    selection.isSeasonOnly &&
-    rival.chosen === selection;
-  const required = areSeasonalPrayers
-    ? SEASONAL_PRAYER_GAP
-    : requiredGap(gaps, slot.role, rival.role);
+  const gap = gapBetween(slot, rival);
+  const required = requiredGap(
+    gaps,
+    { role: slot.role, text: selection },
+    { role: rival.role, text: rival.chosen ?? selection }
+  );
   if (gap < required) {
     return BROKEN_RULE * (2 - gap / required);
   }
@@ -79,17 +79,21 @@ function leaningCost(themes: Theme[], leaning: Theme[]): number {
 }
 
 /** How ill a text suits the day and hour, whatever else is chosen. */
-export function dayCost(selection: Selection, { day, role }: Slot): number {
-  const seasonRank = day.seasons.findIndex((season) =>
-    selection.seasons.includes(season)
-  );
-  const isForAnyHour = role === "prayer" && selection.occasions.length > 1;
+export function dayCost(selection: Selection, slot: Slot): number {
+  const leaning = leaningCost(selection.themes, slot.day.leaning);
+  if (slot.role === "passage") {
+    const wordsOver = Math.max(0, selection.words - COMFORTABLE_PASSAGE_WORDS);
+    return (
+      leaning * COST.passageLeaning + wordsOver * COST.eachWordOverLongPassage
+    );
+  }
+  if (selection.seasons.length > 0) {
+    return leaning;
+  }
   return (
-    COST.borrowedInSeason *
-      (seasonRank === -1 ? day.seasons.length : seasonRank) +
-    leaningCost(selection.themes, day.leaning) *
-      (role === "passage" ? COST.passageLeaning : 1) +
-    (isForAnyHour ? COST.notOfTheHour : 0)
+    leaning +
+    (slot.day.seasons.length > 0 ? COST.borrowedInSeason : 0) +
+    (slot.isForHourPrayer && !selection.isHourPrayer ? COST.notOfTheHour : 0)
   );
 }
 

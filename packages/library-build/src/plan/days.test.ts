@@ -4,15 +4,16 @@ import fc from "fast-check";
 import { describe, expect, it } from "vitest";
 import { DAYS, gapBetween } from "./days";
 
-function dayOn(date: string) {
-  const { dayIndex, holyDayId } = devotionDayOf(date);
+function dayOn(date: string, isEvening = false) {
+  const daylight = devotionDayOf(date);
+  const { dayIndex, holyDayId } = isEvening ? daylight.evening : daylight;
   const day = DAYS.find(({ holyDay, earliest }) =>
     holyDayId ? holyDay === holyDayId : !holyDay && earliest === dayIndex
   );
   if (!day) {
     throw new Error(`No day is planned for ${date}.`);
   }
-  return day;
+  return { day, isEvening };
 }
 
 describe("the gap between two planned days", () => {
@@ -21,11 +22,16 @@ describe("the gap between two planned days", () => {
     fc.assert(
       fc.property(
         fc.nat(30_000),
-        fc.integer({ min: 1, max: 180 }),
-        (from, gap) => {
+        fc.integer({ min: 0, max: 180 }),
+        fc.boolean(),
+        fc.boolean(),
+        (from, gap, fromEvening, toEvening) => {
           const date = addDays(first, from);
           expect(
-            gapBetween(dayOn(date), dayOn(addDays(date, gap)))
+            gapBetween(
+              dayOn(date, fromEvening),
+              dayOn(addDays(date, gap), toEvening)
+            )
           ).toBeLessThanOrEqual(gap);
         }
       ),

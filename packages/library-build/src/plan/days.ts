@@ -1,12 +1,14 @@
 import type { HolyDayId } from "@devotional/almanac";
-import { MONTH_THEMES } from "./rules";
+import { MONTHS } from "./rules";
 import type { Season, Theme } from "./tags";
 
-/** A day to be filled: a day index, or a Holy Day. */
+/** A Badí‘ day to be filled, from its eve to its sunset: a day index, or a Holy Day. */
 export interface Day {
   /** The indexes it can fall on; several only for the Twin Birthdays. */
   earliest: number;
   holyDay: HolyDayId | null;
+  /** False where a Birthday may take its place, or the year may skip it. */
+  isInEveryYear: boolean;
   latest: number;
   leaning: Theme[];
   /** Whose texts it takes, the most particular first; none on an ordinary day. */
@@ -46,12 +48,14 @@ function monthAt(index: number): number {
 
 function seasonsAt(index: number): Season[] {
   if (index >= FAST) {
-    return index === FAST ? ["fast-first-day", "fast"] : ["fast"];
+    const feast: Season[] = index === FAST ? ["feast-19"] : [];
+    return [...feast, `fast-${index - FAST + 1}`, "fast"];
   }
   if (index >= AYYAM_I_HA) {
-    return index === AYYAM_I_HA
-      ? ["ayyam-i-ha-first-day", "ayyam-i-ha"]
-      : ["ayyam-i-ha"];
+    return [`ayyam-i-ha-${index - AYYAM_I_HA + 1}`, "ayyam-i-ha"];
+  }
+  if (index % MONTH_LENGTH === 0) {
+    return [`feast-${monthAt(index)}`];
   }
   return index > RIDVAN.first && index < RIDVAN.last ? ["ridvan"] : [];
 }
@@ -62,8 +66,11 @@ function dayAt(index: number): Day {
     earliest: index,
     latest: index,
     holyDay,
+    isInEveryYear:
+      index !== FIFTH_OF_AYYAM_I_HA &&
+      (index < BIRTHDAY_SPAN.earliest || index > BIRTHDAY_SPAN.latest),
     seasons: holyDay ? [holyDay] : seasonsAt(index),
-    leaning: holyDay ? [] : (MONTH_THEMES[monthAt(index)] ?? []),
+    leaning: holyDay ? [] : (MONTHS[monthAt(index) - 1]?.themes ?? []),
   };
 }
 
@@ -72,6 +79,7 @@ export const DAYS: Day[] = [
   ...TWIN_BIRTHDAYS.map((holyDay) => ({
     ...BIRTHDAY_SPAN,
     holyDay,
+    isInEveryYear: true,
     seasons: [holyDay],
     leaning: [],
   })),
@@ -84,16 +92,26 @@ function daysForward(from: number, to: number): number {
   return toSkipped > 0 && toSkipped < span ? span - 1 : span;
 }
 
-/** The closest that two days ever come, across the turn of the year too. */
-export function gapBetween(one: Day, other: Day): number {
-  if (one === other) {
+interface Time {
+  day: Day;
+  isEvening: boolean;
+}
+
+/**
+ * The fewest civil dates that ever lie between two times, across the turn of
+ * the year too; none within one Badí‘ day. An evening falls on its day's eve.
+ */
+export function gapBetween(one: Time, other: Time): number {
+  const [from, to] = [one.day, other.day];
+  if (from === to) {
     return 0;
   }
-  if (one.earliest <= other.latest && other.earliest <= one.latest) {
-    return 1;
+  const shift = Number(one.isEvening) - Number(other.isEvening);
+  if (from.earliest <= to.latest && to.earliest <= from.latest) {
+    return shift === 0 ? 1 : 0;
   }
   return Math.min(
-    daysForward(one.latest, other.earliest),
-    daysForward(other.latest, one.earliest)
+    daysForward(from.latest, to.earliest) + shift,
+    daysForward(to.latest, from.earliest) - shift
   );
 }

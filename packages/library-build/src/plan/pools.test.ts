@@ -82,26 +82,32 @@ describe("resolving the pools", () => {
     ["gleanings.114.15:4-8 reading love", "in the middle of an argument"],
     ["prayers-meditations.56.4 reading mercy", "in the middle of an argument"],
     ["gleanings.79.1 reading eternity", "it answers a letter"],
+    ["gleanings.135.5:4 quote power", 'it never says who "He" is'],
+    ["gleanings.76.4 reading revelation", "does not say of Whom it speaks"],
+    ["gleanings.14.1-2 reading revelation", "ends on a rebuke"],
+    ["prayers-meditations.19 prayer mercy", "a prayer for the sick"],
   ])("refuses %j for its wording", (text, fault) => {
     expect(() => resolve(text)).toThrow(fault);
   });
 
-  it.runIf(hasFullSources)("refuses one item of a numbered series", () => {
-    const pool = parse("[reading virtue]\ntablets.4.13\ntablets.6.26");
-
-    expect(() => resolvePools(loadCorpus("full"), pool)).toThrow(
-      /4.13: it is labelled as one of a series.*\n.*6.26: it is labelled/
-    );
-  });
-
-  it.runIf(hasFullSources)("refuses a text for the eve of a Holy Day", () => {
-    const pool = parse(
-      "[reading revelation evening birth-of-the-bab]\ndays-remembrance.40.5\ndays-remembrance.42.2"
-    );
-
-    expect(() => resolvePools(loadCorpus("full"), pool)).toThrow(
-      /40.5: it is for the eve of.*\n.*42.2: it is for the eve of/
-    );
+  it.runIf(hasFullSources).each([
+    ["tablets.4.13 reading virtue", "one of a series"],
+    ["tablets.6.26 reading virtue", "one of a series"],
+    ["days-remembrance.40.5 reading light morning", "for the evening alone"],
+    ["days-remembrance.42.2 reading light", "for the evening alone"],
+    ["aqdas.text.11:1 passage obedience", "a law without its exemption"],
+    ["aqdas.text.17:1 passage obedience", "a law without its exemption"],
+    ["aqdas.text.17:1-6 reading obedience", "a law without its exemption"],
+    ["aqdas.text.18 reading obedience", "a law without its exemption"],
+    ["selections-bab.bayan-27.2:4-5 reading word", "of Whom it speaks"],
+    ["days-remembrance.35.7-8 reading tests", "of Whom it speaks"],
+    ["days-remembrance.29.7:1 quote praise", "of Whom it speaks"],
+    ["days-remembrance.29.9:1-2 quote praise", "of Whom it speaks"],
+    ["some-answered-questions.8.2 reading tests", "of Whom it speaks"],
+    ["prayers.unity-2 prayer unity", "a prayer for a gathering"],
+    ["paris-talks.1.7 passage unity", "never the day's passage"],
+  ])("refuses %j in the full edition", (text, fault) => {
+    expect(() => resolvePools(loadCorpus("full"), parse(text))).toThrow(fault);
   });
 
   it("refuses a text with a rubric inside it", () => {

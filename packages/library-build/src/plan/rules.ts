@@ -17,44 +17,71 @@ export const GAPS: Record<Edition, Gaps> = {
 
 const isQuoteOrReading = (role: Role) => role === "quote" || role === "reading";
 
+/** Prayers that are few, and meant to be said often, return sooner. */
+export const PRAYER_GAPS = { ofTheHour: 19, ofTheSeason: 2 };
+
+interface Showing {
+  role: Role;
+  text: { prayerGap: number | null };
+}
+
 /** Quotes and readings are kept apart from each other; other roles only by a day. */
-export function requiredGap(gaps: Gaps, one: Role, other: Role): number {
-  return one === other || (isQuoteOrReading(one) && isQuoteOrReading(other))
-    ? Math.min(gaps[one], gaps[other])
+export function requiredGap(gaps: Gaps, one: Showing, other: Showing): number {
+  if (one.role === "prayer" && other.role === "prayer") {
+    return Math.max(
+      one.text.prayerGap ?? gaps.prayer,
+      other.text.prayerGap ?? gaps.prayer
+    );
+  }
+  return one.role === other.role ||
+    (isQuoteOrReading(one.role) && isQuoteOrReading(other.role))
+    ? Math.min(gaps[one.role], gaps[other.role])
     : 1;
 }
 
-/** The roles for which a season, never a Holy Day, may use an ordinary day's text. */
+/** The roles for which a season, never a Holy Day or a Feast, may use an ordinary day's text. */
 export const MAY_BORROW: Record<Edition, Role[]> = {
   full: ["prayer"],
   starter: ["prayer", "quote"],
 };
 
-/** A season has few prayers of its own, so each may come every other day. */
-export const SEASONAL_PRAYER_GAP = 2;
+/** The prayers of the Fast in Prayers and Meditations, which has no categories. */
+export const FAST_MEDITATIONS = [7, 56, 85, 177, 178];
 
-/** What each month leans toward, nearest its name first. Month 0 is Ayyám-i-Há. */
-export const MONTH_THEMES: Theme[][] = [
-  ["service", "unity", "praise"],
-  ["revelation", "light"], // Splendour
-  ["praise", "revelation"], // Glory
-  ["beauty", "love"], // Beauty
-  ["praise", "power"], // Grandeur
-  ["light"], // Light
-  ["mercy", "forgiveness"], // Mercy
-  ["word", "remembrance"], // Words
-  ["virtue", "nobility"], // Perfection
-  ["names", "praise"], // Names
-  ["power", "steadfastness"], // Might
-  ["trust", "obedience", "tests"], // Will
-  ["knowledge"], // Knowledge
-  ["power", "protection"], // Power
-  ["speech", "word"], // Speech
-  ["search", "knowledge"], // Questions
-  ["nobility", "service"], // Honour
-  ["power", "justice"], // Sovereignty
-  ["eternity", "unity"], // Dominion
-  ["detachment", "remembrance"], // Loftiness
+/** The most slots in a year that recorded talks may fill. */
+export const MAX_TALKS = 70;
+
+interface Month {
+  /** What it leans toward, nearest its name first. */
+  themes: Theme[];
+  /** Its name, as its Feast's passage, quotes and readings must say it. */
+  word: RegExp;
+}
+
+/** Months 1 to 19. */
+export const MONTHS: Month[] = [
+  { word: /splendou?r/i, themes: ["revelation", "light"] },
+  { word: /glory/i, themes: ["praise", "revelation"] },
+  { word: /beaut/i, themes: ["beauty", "love"] },
+  { word: /grandeur|greatness|majesty/i, themes: ["praise", "power"] },
+  { word: /\blight/i, themes: ["light"] },
+  { word: /\bmerc[yi]/i, themes: ["mercy", "forgiveness"] },
+  { word: /\bword/i, themes: ["word", "remembrance"] },
+  { word: /\bperfect/i, themes: ["virtue", "nobility"] },
+  { word: /\bnames/i, themes: ["names", "praise"] },
+  { word: /\bmight/i, themes: ["power", "steadfastness"] },
+  {
+    word: /\bWill\b|(?:My|Thy) will\b/,
+    themes: ["trust", "obedience", "tests"],
+  },
+  { word: /\bknowledge/i, themes: ["knowledge"] },
+  { word: /\bpower\b/i, themes: ["power", "protection"] },
+  { word: /speech|tongue|utterance/i, themes: ["speech", "word"] },
+  { word: /question|\bask|search|seek/i, themes: ["search", "knowledge"] },
+  { word: /\bhonou?r|\bnoble/i, themes: ["nobility", "service"] },
+  { word: /sovereign/i, themes: ["power", "justice"] },
+  { word: /dominion/i, themes: ["eternity", "unity"] },
+  { word: /\bloft/i, themes: ["detachment", "remembrance"] },
 ];
 
 /** The least share of a month's ordinary texts that touch its themes. */

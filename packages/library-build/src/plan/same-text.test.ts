@@ -14,9 +14,7 @@ const SIGN_OFF = "With every good wish to you and yours as ever.";
 function areSame(one: string, other: string, otherId = "b.1.1") {
   const itemOf = (id: string, text: string) => ({
     piece: {
-      author: "",
-      citation: "",
-      isExcerpt: false,
+      reference: id,
       paragraphs: [{ id, text, kind: "text" as const }],
     },
   });
@@ -27,6 +25,12 @@ function areSame(one: string, other: string, otherId = "b.1.1") {
 }
 
 describe("the same text", () => {
+  it("is not two stanzas of one section that share a refrain", () => {
+    const [first, second] = [`${FERRY} ${ORCHARD}`, `${GULLS} ${ORCHARD}`];
+    expect(areSame(first, second, "a.1.2")).toBe(false);
+    expect(areSame(first, second, "b.1.2")).toBe(true);
+  });
+
   it("is found in another book's printing", () => {
     const reprinted = `${FERRY} ${GULLS}`.replace("harbour", "Harbor,");
     expect(areSame(`${FERRY} ${GULLS}`, reprinted)).toBe(true);

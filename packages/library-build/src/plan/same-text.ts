@@ -1,4 +1,4 @@
-import type { Piece } from "@devotional/library";
+import { type Piece, referencedSectionId } from "@devotional/library";
 import { textOf } from "../references";
 
 const RUN_LENGTH = 8;
@@ -34,7 +34,14 @@ export function findSameTexts<Item extends { piece: Piece }>(
   const texts = items.map((item) => {
     const words = wordsOf(item.piece);
     const line = ` ${words.join(" ")} `;
-    return { item, line, runs: runsOf(words), same: new Set([item]) };
+    const sectionId = referencedSectionId(item.piece.reference);
+    return {
+      item,
+      line,
+      sectionId,
+      runs: runsOf(words),
+      same: new Set([item]),
+    };
   });
   type Text = (typeof texts)[number];
   const link = (one: Text, other: Text) => {
@@ -55,10 +62,12 @@ export function findSameTexts<Item extends { piece: Piece }>(
     }
     for (const [other, count] of shared) {
       const shorter = Math.min(text.runs.size, other.runs.size);
-      if (
-        count >= Math.min(MANY_RUNS, shorter * SHARE_OF_SHORTER) ||
-        shareParagraph(text.item.piece, other.item.piece)
-      ) {
+      // What two parts of one section have in common is a refrain.
+      const isSame =
+        text.sectionId === other.sectionId
+          ? shareParagraph(text.item.piece, other.item.piece)
+          : count >= Math.min(MANY_RUNS, shorter * SHARE_OF_SHORTER);
+      if (isSame) {
         link(text, other);
       }
     }

@@ -1,25 +1,24 @@
-import type { PlanSlot } from "@devotional/library";
+import { type PlanSlot, planKeyOf } from "@devotional/library";
 import { createChooser } from "./chooser";
 import { DAY_COUNT, DAYS, type Day } from "./days";
 import type { Selection } from "./selections";
-import { createSlots, type Slot, type Stock } from "./slots";
+import { createSlots, type Slot, type Stock, takesOnlyItsOwn } from "./slots";
 import type { Role } from "./tags";
 
 /** Keyed as the content database is: by day index, or by a Holy Day's id. */
 export type Plan = Map<string, Map<PlanSlot, Selection>>;
 
-const REFINING_SWEEPS = 3;
 const REPAIR_SWEEPS = 200;
 /** About the golden section of a year, which scatters days evenly. */
 const STRIDE = 139;
 /** Prayers are scarcest, so they choose first. */
 const ROLE_ORDER: Role[] = ["prayer", "reading", "quote", "passage"];
 
-/** Seasons go first; other days are scattered, so that no month gets the leavings. */
+/** Holy Days and Feasts go first, then seasons; other days are scattered, so that no month gets the leavings. */
 function inFillingOrder(slots: Slot[]): Slot[] {
   const turnOf = (day: Day) =>
     day.seasons.length > 0
-      ? day.earliest - (day.holyDay ? 2 : 1) * DAY_COUNT
+      ? day.earliest - (takesOnlyItsOwn(day) ? 2 : 1) * DAY_COUNT
       : (day.earliest * STRIDE) % DAY_COUNT;
   return slots.toSorted(
     (one, other) =>
@@ -31,30 +30,29 @@ function inFillingOrder(slots: Slot[]): Slot[] {
 function toPlan(slots: Slot[]): Plan {
   const plan: Plan = new Map();
   for (const { day, name, chosen } of slots) {
-    // A fixed Holy Day answers to its index as well as to its id.
-    const index = day.earliest === day.latest ? String(day.earliest) : null;
-    for (const key of [index, day.holyDay]) {
-      if (key && chosen) {
-        plan.set(key, (plan.get(key) ?? new Map()).set(name, chosen));
-      }
+    const key = planKeyOf({ dayIndex: day.earliest, holyDayId: day.holyDay });
+    if (chosen) {
+      plan.set(key, (plan.get(key) ?? new Map()).set(name, chosen));
     }
   }
   return plan;
 }
 
 /**
- * Every slot chooses in turn, over several sweeps; then those that still break
+ * Every slot chooses in turn, over three sweeps; then those that still break
  * a rule choose again. Nothing is random, so the same pools give the same plan.
  * `checkPlan` judges the result.
  */
 export function schedule(stock: Stock): Plan {
   const slots = DAYS.flatMap((day) => createSlots(day, stock));
   const order = inFillingOrder(slots);
-  const { choose, chooseDevotion, breaksRule } = createChooser(stock);
+  const { choose, chooseDevotion, placeRequired, breaksRule } =
+    createChooser(stock);
 
-  for (let sweep = 0; sweep <= REFINING_SWEEPS; sweep += 1) {
-    order.forEach(choose);
-  }
+  order.forEach(choose);
+  order.forEach(choose);
+  placeRequired(order);
+  order.forEach(choose);
   for (let sweep = 0; sweep < REPAIR_SWEEPS; sweep += 1) {
     const broken = order.filter(breaksRule);
     if (broken.length === 0) {

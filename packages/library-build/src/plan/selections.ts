@@ -1,14 +1,21 @@
 import type { Piece } from "@devotional/library";
 import type { Corpus } from "../corpus";
-import { countWords, resolveScripture, textOf } from "../references";
+import {
+  checkContext,
+  countWords,
+  resolveScripture,
+  textOf,
+} from "../references";
 import type { PoolEntry } from "./pools";
-import { MAX_WORDS } from "./rules";
+import { MAX_WORDS, PRAYER_GAPS } from "./rules";
 import { faultOfWording } from "./wording";
 
 export interface Selection extends PoolEntry {
-  /** No ordinary day's pool has it too. */
-  isSeasonOnly: boolean;
+  /** An ordinary day's prayer for the morning alone, or the evening. */
+  isHourPrayer: boolean;
   piece: Piece;
+  /** The days until it may return as a prayer, if fewer than the edition's. */
+  prayerGap: number | null;
   words: number;
 }
 
@@ -17,10 +24,14 @@ function select(corpus: Corpus, entry: PoolEntry) {
   if (!piece) {
     return null;
   }
+  checkContext(corpus, piece);
   const text = textOf(piece);
   const fault = faultOfWording(text, entry);
   if (fault) {
     throw new Error(fault);
+  }
+  if (piece.isTalk && entry.roles.includes("passage")) {
+    throw new Error("a recorded talk is never the day's passage");
   }
   const words = countWords(text);
   const tooLongFor = (["passage", "quote"] as const).filter(
@@ -58,8 +69,14 @@ export function resolvePools(corpus: Corpus, pools: PoolEntry[]): Selection[] {
       .filter(({ seasons }) => seasons.length === 0)
       .map(({ reference }) => reference)
   );
-  return selections.map((selection) => ({
-    ...selection,
-    isSeasonOnly: !ordinary.has(selection.reference),
-  }));
+  return selections.map((selection) => {
+    const { occasions, reference, roles, seasons } = selection;
+    const isHourPrayer =
+      roles.includes("prayer") &&
+      seasons.length === 0 &&
+      occasions.length === 1;
+    const seasonGap = ordinary.has(reference) ? null : PRAYER_GAPS.ofTheSeason;
+    const prayerGap = isHourPrayer ? PRAYER_GAPS.ofTheHour : seasonGap;
+    return { ...selection, isHourPrayer, prayerGap };
+  });
 }

@@ -1,4 +1,4 @@
-import type { HolyDayId } from "@devotional/almanac";
+import { type HolyDayId, holyDaysOf } from "@devotional/almanac";
 
 export const ROLES = ["passage", "quote", "reading", "prayer"] as const;
 export type Role = (typeof ROLES)[number];
@@ -6,56 +6,59 @@ export type Role = (typeof ROLES)[number];
 export const OCCASIONS = ["morning", "evening"] as const;
 export type Occasion = (typeof OCCASIONS)[number];
 
-export const THEMES = [
-  "praise", // God's glory and transcendence; thanksgiving
-  "revelation", // this Day, the Manifestations, glad tidings
-  "beauty", // the Beloved's beauty; longing, nearness and reunion
-  "love", // God's love for us and ours for Him
-  "light", // illumination, guidance, radiance of heart
-  "mercy", // grace, bounty, compassion
-  "forgiveness", // repentance and pardon
-  "word", // the Word of God and its power
-  "remembrance", // prayer, meditation, worship
-  "virtue", // character, purity, deeds, growth
-  "names", // God's names, and His signs in creation
-  "power", // God's might and sovereignty; strength from Him
-  "trust", // His will; reliance and contentment
-  "obedience", // His laws and commandments
-  "knowledge", // knowing God; wisdom and learning
-  "search", // the seeker; asking, reflecting, seeing for oneself
-  "speech", // teaching the Cause; a truthful and kindly tongue
-  "nobility", // the station and honour of the human soul
-  "detachment", // from the world, wealth and self; humility
-  "unity", // fellowship, kindness, peace, one human family
-  "service", // to the Cause and to others; generosity
-  "justice", // fairness, trustworthiness
-  "steadfastness", // firmness, faithfulness, courage, the Covenant
-  "tests", // hardship, patience, comfort
-  "protection", // refuge, help and healing
-  "eternity", // the soul's life, the worlds of God, His Kingdom
-] as const;
-export type Theme = (typeof THEMES)[number];
+/** Each theme, and the words in which a devotion's card names it. */
+export const THEME_TITLES = {
+  praise: "Praise of God",
+  revelation: "The Day of God",
+  beauty: "Nearness to God",
+  love: "Love",
+  light: "Light and guidance",
+  mercy: "Mercy and grace",
+  forgiveness: "Forgiveness",
+  word: "The Word of God",
+  remembrance: "Remembrance of God",
+  virtue: "Character and deeds",
+  names: "The signs of God",
+  power: "The power of God",
+  trust: "Trust in God",
+  obedience: "Walking in His ways",
+  knowledge: "Knowledge",
+  search: "The search for truth",
+  speech: "Speech and teaching",
+  nobility: "The soul’s nobility",
+  detachment: "Detachment",
+  unity: "Unity",
+  service: "Service",
+  justice: "Justice",
+  steadfastness: "Steadfastness",
+  tests: "Tests and patience",
+  protection: "Refuge in God",
+  eternity: "Eternal life",
+};
+export type Theme = keyof typeof THEME_TITLES;
+export const THEMES = Object.keys(THEME_TITLES) as Theme[];
 
-const HOLY_DAYS: HolyDayId[] = [
-  "naw-ruz",
-  "ridvan-first",
-  "ridvan-ninth",
-  "ridvan-twelfth",
-  "declaration-of-the-bab",
-  "ascension-of-bahaullah",
-  "martyrdom-of-the-bab",
-  "birth-of-the-bab",
-  "birth-of-bahaullah",
-  "day-of-the-covenant",
-  "ascension-of-abdul-baha",
+/** Seasons of several days, which share their texts. */
+export const PERIODS = ["ayyam-i-ha", "fast", "ridvan"] as const;
+
+export type Season =
+  | (typeof PERIODS)[number]
+  | HolyDayId
+  | `${"ayyam-i-ha" | "fast" | "feast"}-${number}`;
+
+export const isPeriod = (season: Season) =>
+  PERIODS.some((period) => period === season);
+
+const upTo = (last: number) =>
+  Array.from({ length: last }, (_, index) => index + 1);
+
+/** Every year has the same eleven. */
+export const HOLY_DAYS = holyDaysOf(183);
+
+/** `fast-3` is the Fast's third day, and `feast-3` the third month's Feast. */
+export const SEASONS: Season[] = [
+  ...PERIODS,
+  ...HOLY_DAYS.map(({ id }) => id),
+  ...upTo(5).map((day) => `ayyam-i-ha-${day}` as const),
+  ...upTo(19).flatMap((n) => [`fast-${n}`, `feast-${n}`] as const),
 ];
-
-export const SEASONS = [
-  "ayyam-i-ha",
-  "ayyam-i-ha-first-day",
-  "fast",
-  "fast-first-day",
-  "ridvan",
-  ...HOLY_DAYS,
-] as const;
-export type Season = (typeof SEASONS)[number];

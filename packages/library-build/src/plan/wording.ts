@@ -1,3 +1,4 @@
+import { splitSentences } from "@devotional/library";
 import type { PoolEntry } from "./pools";
 import { OCCASIONS, type Occasion } from "./tags";
 
@@ -26,23 +27,45 @@ const HOURS: Record<Occasion, RegExp> = {
   morning:
     /\b(?:this (?:morning|dawntide)|is (?:daybreak|early morning)|morning light of Thy favor|wakened me (?:from|out of) my sleep)\b/i,
   evening:
-    /\b(?:this (?:blessed night|evening)|(?:seeketh|choose) to sleep|broken my fast|break it now)\b/i,
+    /\b(?:this (?:evening|(?:is th(?:e|at) |is a )?(?:\w+ )?night)|(?:seeketh|choose) to sleep|broken my fast|break it now)\b/i,
 };
 
-/** A Holy Day's night comes before its date, whose evening devotion is a day late for it. */
-const HOLY_NIGHT = /\bThis is th(?:e|at) (?:\w+ )?night\b/;
+/** Words that a devotee alone, and in good health, could not say as their own. */
+const PARTICULAR_PRAYERS: [sign: RegExp, fault: string][] = [
+  [
+    /\b(?:I am (?:sore )?sick|this ailing one|ocean of Thy healing)\b/,
+    "it is a prayer for the sick",
+  ],
+  [
+    /\b(?:these (?:are )?(?:Thy )?(?:feeble )?(?:faces|servants|souls)|this (?:assemblage|gathering|meeting))\b/i,
+    "it is a prayer for a gathering",
+  ],
+];
+
+/** A capital inside a sentence, or a first word, that is not the head of "He Who…". */
+const PRONOUN =
+  /(?:^|[\p{L},;] )(?:He|His|Him|Himself)\b(?!,? (?:[Ww]ho|that\b|is My))/u;
+/** A name or title; a text about creation can mean only its Creator. */
+const NAMED =
+  /\b(?:God|Lord|King|[Cc]reat|handiwork|Most High|Son of Him|Beloved|Báb|Bahá|Beauty|Almighty|All-\p{Lu}|Self-Su|Manifestation|Ancient of Days|Desire of|Who(?:m|se)? \p{Ll}+ (?!it that))/u;
+
+function hasDanglingPronoun(text: string): boolean {
+  const [opening = ""] = splitSentences(text);
+  return PRONOUN.test(opening) && !NAMED.test(text);
+}
 
 /** The weaknesses that a text's own words betray. The rest take reading. */
 export function faultOfWording(
   text: string,
   { occasions, roles }: PoolEntry
 ): string | undefined {
-  const leaning = LEANINGS.find(([sign]) => sign.test(text));
-  if (leaning) {
-    return leaning[1];
+  const signs = roles.includes("prayer") ? PARTICULAR_PRAYERS : LEANINGS;
+  const [, fault] = signs.find(([sign]) => sign.test(text)) ?? [];
+  if (fault) {
+    return fault;
   }
-  if (HOLY_NIGHT.test(text)) {
-    return "it is for the eve of a Holy Day, and devotions follow the civil date";
+  if (hasDanglingPronoun(text)) {
+    return 'it never says who "He" is';
   }
   const hour = OCCASIONS.find((occasion) => HOURS[occasion].test(text));
   if (hour && occasions.some((occasion) => occasion !== hour)) {

@@ -1,10 +1,18 @@
-import { type ContentDatabase, readDayPlan } from "@devotional/library";
+import {
+  type ContentDatabase,
+  PASSAGES_QUERY,
+  readCitedText,
+  readDayPlan,
+  textOf,
+} from "@devotional/library";
+import { devotionDayOf } from "@devotional/practice";
 import { beforeAll, describe, expect, it } from "vitest";
 import { loadCorpus } from "../sources/load-corpus";
 import { buildContent, hasFullSources } from "../test/build-content";
 import { readPools } from "./pools";
 import { parseYear, printYear } from "./print-year";
 import { makePlan, writePlan } from "./write-plan";
+import { datesOfYear } from "./year-dates";
 
 const SLOW = 120_000;
 const FASTING = /\bfast(ed|ing|s)?\b/i;
@@ -12,6 +20,12 @@ const FASTING = /\bfast(ed|ing|s)?\b/i;
 async function yearOf(db: ContentDatabase, year: number) {
   return (await printYear(db, year)).map((line) => JSON.parse(line));
 }
+
+const piecesOf = ({ passage, morning, evening }) => [
+  passage,
+  ...Object.values(morning),
+  ...Object.values(evening),
+];
 
 for (const edition of ["starter", "full"] as const) {
   describe.skipIf(edition === "full" && !hasFullSources)(
@@ -21,6 +35,9 @@ for (const edition of ["starter", "full"] as const) {
       beforeAll(async () => {
         db = await buildContent(edition, [writePlan]);
       }, SLOW);
+      const planOn = (date: string) => readDayPlan(db, devotionDayOf(date));
+      const plansOf = (year: number) =>
+        Promise.all(datesOfYear(year).map(planOn));
 
       it("prints seven cited pieces for each day from Naw-Rúz to Naw-Rúz", async () => {
         const days = await yearOf(db, 184);
@@ -71,6 +88,86 @@ for (const edition of ["starter", "full"] as const) {
         }
       );
 
+      it("speaks of the Báb on the night of His Declaration, and not the next", async () => {
+        const own =
+          edition === "full"
+            ? "days-remembrance.28.3-4"
+            : "prayers-meditations.56.11";
+
+        expect((await planOn("2027-05-23")).evening.reading.reference).toBe(
+          own
+        );
+        expect((await planOn("2027-05-24")).evening.reading.reference).not.toBe(
+          own
+        );
+      });
+
+      it("opens the Feast of Jalál on its eve, with texts on glory", async () => {
+        const { evening } = await planOn("2027-04-08");
+        const { passage, morning } = await planOn("2027-04-09");
+
+        for (const piece of piecesOf({ passage, morning, evening })) {
+          expect(textOf(piece)).toMatch(/glory/i);
+        }
+      });
+
+      it("gives the long Fast prayer whole and in order", async () => {
+        const section = "prayers-meditations.177.";
+        const shown = (await plansOf(184))
+          .flatMap(piecesOf)
+          .flatMap(({ paragraphs }) => paragraphs.map(({ id }) => id))
+          .filter((id) => id.startsWith(section));
+
+        expect(shown).toEqual(
+          Array.from({ length: 14 }, (_, index) => `${section}${index + 1}`)
+        );
+      });
+
+      it.each([
+        ["morning", /\.(128|144|156|158|175)$/, 40],
+        ["evening", /\.17[12]$|evening-3/, edition === "full" ? 40 : 30],
+      ])("has a prayer of the %s in most weeks", async (hour, kind, least) => {
+        const days = (await plansOf(184)).filter((plan) =>
+          kind.test(plan[hour].prayer.reference)
+        );
+
+        expect(days.length).toBeGreaterThanOrEqual(least);
+      });
+
+      it.runIf(edition === "full")("labels every recorded talk", async () => {
+        const talks = (await yearOf(db, 184))
+          .flatMap(piecesOf)
+          .filter(({ citation }) => citation.startsWith("Paris Talks"));
+
+        expect(talks.length).toBeGreaterThan(0);
+        for (const { citation } of talks) {
+          expect(citation).toMatch(/ \(recorded talk\)$/);
+        }
+      });
+
+      it("reads every piece back from its reference", async () => {
+        for (const piece of (await plansOf(184)).flatMap(piecesOf)) {
+          expect((await readCitedText(db, piece.reference))?.piece).toEqual(
+            piece
+          );
+        }
+      });
+
+      it("outlines each day for Today's cards", async () => {
+        const [row] = await db.all(PASSAGES_QUERY);
+        const outlines = JSON.parse(Object.values(row)[0]);
+
+        expect(outlines["19"].passage).toEqual(
+          (await planOn("2027-04-09")).passage
+        );
+        expect(outlines["19"].evening.subject).toBe("Feast of Jalál");
+        expect(outlines["347"].morning.subject).toBe("Detachment");
+        expect(outlines["ascension-of-bahaullah"].morning).toEqual({
+          minutes: 6,
+          subject: "Ascension of Bahá’u’lláh",
+        });
+      });
+
       it("gives a Birthday the same texts wherever it falls", async () => {
         const on = (dayIndex: number, holyDayId: string | null) =>
           readDayPlan(db, {
@@ -116,7 +213,7 @@ describe("making a plan", { timeout: SLOW }, () => {
 
   it("fails when a wrong tag would serve a prayer for the dead", () => {
     const pools = readPools().map((entry) =>
-      entry.reference === "prayers-meditations.155"
+      entry.reference === "prayers-meditations.159"
         ? { ...entry, reference: "prayers-meditations.169" }
         : entry
     );

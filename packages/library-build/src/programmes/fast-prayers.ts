@@ -1,9 +1,7 @@
 import type { Piece } from "@devotional/library";
 import type { Corpus } from "../corpus";
+import { FAST_MEDITATIONS } from "../plan/rules";
 import { resolveScripture } from "../references";
-
-/** Sections of Prayers and Meditations, which has no categories. */
-export const FAST_MEDITATIONS = [7, 56, 85, 177, 178];
 
 /** The prayer book's; where there is none, those of Prayers and Meditations. */
 export function fastPrayersOf(corpus: Corpus): Piece[] {

@@ -6,13 +6,15 @@ import { resolveScripture } from "../references";
 
 const ORDINALS = ["First", "Second", "Third", "Fourth"];
 
+/** The one prayer for gatherings that the starter's books print. */
+const STARTER_PRAYER = "prayers-meditations.23";
+
 const feastsSchema = z
   .array(
     z.strictObject({
       month: prose,
       readings: z.array(prose).min(1).max(ORDINALS.length),
-      /** The first that the edition holds is used. */
-      prayers: z.array(prose),
+      prayer: prose,
     })
   )
   .length(19);
@@ -32,19 +34,13 @@ export function feastReadingsOf(corpus: Corpus): ProgrammeReading[][] {
       (reference) => resolveScripture(corpus, reference) ?? []
     );
   return readDataFile("programmes/feasts.json", feastsSchema).map(
-    ({ month, readings, prayers }) => {
-      const [prayer] = held(prayers);
-      if (!prayer) {
-        throw new Error(
-          `The Feast of ${month} has no prayer in the ${corpus.edition} edition.`
-        );
-      }
-      return [
-        ...held(readings).map((piece, index) =>
-          titled(`${ORDINALS[index]} reading`, piece)
-        ),
-        titled("A prayer for the gathering", prayer),
-      ];
-    }
+    ({ readings, prayer }) => [
+      ...held(readings).map((piece, index) =>
+        titled(`${ORDINALS[index]} reading`, piece)
+      ),
+      ...held([corpus.edition === "full" ? prayer : STARTER_PRAYER]).map(
+        (piece) => titled("A prayer for the gathering", piece)
+      ),
+    ]
   );
 }

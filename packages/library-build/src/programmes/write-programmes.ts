@@ -1,4 +1,3 @@
-import { holyDaysOf } from "@devotional/almanac";
 import {
   FAST_PRAYERS_ID,
   feastIdOf,
@@ -9,13 +8,13 @@ import {
 import { z } from "zod";
 import { type Citer, createCiter, writeCitations } from "../authored/citations";
 import { prose, readDataFile, sourcedParagraph } from "../authored/data-file";
+import type { Corpus } from "../corpus";
 import type { BuildStep } from "../database/build-step";
+import { HOLY_DAYS } from "../plan/tags";
+import { checkContext } from "../references";
 import { fastPrayersOf } from "./fast-prayers";
 import { feastReadingsOf } from "./feast-readings";
 import { startOf } from "./reading-start";
-
-/** Every year has the same eleven Holy Days. */
-const ANY_YEAR = 183;
 
 const programmeSchema = z.strictObject({
   history: z
@@ -48,6 +47,12 @@ function programmeOf(holyDayId: string, citer: Citer): Programme {
   };
 }
 
+function checkReadings(corpus: Corpus, readings: ProgrammeReading[]) {
+  for (const piece of readings.flatMap((reading) => reading.piece ?? [])) {
+    checkContext(corpus, piece);
+  }
+}
+
 export const writeProgrammes: BuildStep = (db, corpus) => {
   db.exec(PROGRAMMES_SCHEMA);
   const store = (id: string, value: object) =>
@@ -55,10 +60,13 @@ export const writeProgrammes: BuildStep = (db, corpus) => {
       bind: [id, JSON.stringify(value)],
     });
   const citer = createCiter(corpus);
-  for (const { id } of holyDaysOf(ANY_YEAR)) {
-    store(id, programmeOf(id, citer));
+  for (const { id } of HOLY_DAYS) {
+    const programme = programmeOf(id, citer);
+    checkReadings(corpus, programme.readings);
+    store(id, programme);
   }
   for (const [index, readings] of feastReadingsOf(corpus).entries()) {
+    checkReadings(corpus, readings);
     store(feastIdOf(index + 1), readings);
   }
   store(FAST_PRAYERS_ID, fastPrayersOf(corpus));

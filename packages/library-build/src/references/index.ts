@@ -1,2 +1,8 @@
 export { countWords, textOf } from "@devotional/library";
-export { isScripture, resolveReference, resolveScripture } from "./resolve";
+export { checkContext } from "./context";
+export {
+  holds,
+  isScripture,
+  resolveReference,
+  resolveScripture,
+} from "./resolve";

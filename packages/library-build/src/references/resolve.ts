@@ -65,3 +65,9 @@ export function resolveScripture(
   }
   return trimmed;
 }
+
+/** Whether a piece includes the whole of another. */
+export const holds = (piece: Piece, part: Piece): boolean =>
+  part.paragraphs.every(({ id, text }) =>
+    piece.paragraphs.some((one) => one.id === id && one.text.includes(text))
+  );

@@ -23,21 +23,25 @@ export interface PlanDay {
 export const planKeyOf = ({ dayIndex, holyDayId }: PlanDay): string =>
   holyDayId ?? String(dayIndex);
 
-/** A civil date's texts: its own day's, but for the Evening, which opens the next. */
+/** A civil date: the Badí‘ day of its daylight, and the one that its sunset begins. */
+type PlanDate = PlanDay & { evening: PlanDay };
+
+export const slotKeyOf = (date: PlanDate, slot: PlanSlot): string =>
+  planKeyOf(slot.startsWith("evening") ? date.evening : date);
+
 export async function readDayPlan(
   db: ContentDatabase,
-  day: PlanDay & { evening: PlanDay }
+  date: PlanDate
 ): Promise<DayPlan> {
-  const [dayKey, eveningKey] = [planKeyOf(day), planKeyOf(day.evening)];
   const rows = await db.all<{ day: string; slot: PlanSlot; piece: string }>(
     `select day, slot, piece from plan_slot
      join plan_piece on plan_piece.id = piece_id
      where day in (?, ?)`,
-    [dayKey, eveningKey]
+    [planKeyOf(date), planKeyOf(date.evening)]
   );
 
   const pieceIn = (slot: PlanSlot): Piece => {
-    const key = slot.startsWith("evening") ? eveningKey : dayKey;
+    const key = slotKeyOf(date, slot);
     const row = rows.find((one) => one.day === key && one.slot === slot);
     if (!row) {
       throw new Error(`The library has no ${slot} for day "${key}".`);

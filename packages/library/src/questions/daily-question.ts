@@ -17,3 +17,6 @@ export async function readDailyQuestion(
   }
   return row.text;
 }
+
+export const listDailyQuestions = (db: ContentDatabase) =>
+  db.all<{ id: number; text: string }>("select id, text from daily_question");

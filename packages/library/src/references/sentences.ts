@@ -40,3 +40,9 @@ export function splitSentences(text: string): string[] {
 export function countWords(text: string): number {
   return text.match(WORD)?.length ?? 0;
 }
+
+const WORDS_A_MINUTE = 150;
+
+/** At the unhurried pace of prayer. */
+export const readingMinutes = (wordCount: number): number =>
+  Math.max(1, Math.round(wordCount / WORDS_A_MINUTE));

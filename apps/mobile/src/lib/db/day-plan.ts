@@ -1,9 +1,17 @@
 import type { CivilDate } from "@devotional/almanac";
-import { type Piece, planKeyOf, readDayPlan } from "@devotional/library";
-import { devotionDayOf } from "@devotional/practice";
+import {
+  type DayOutline,
+  type DevotionPreview,
+  type Piece,
+  type PlanSlot,
+  readCitedText,
+  readDayPlan,
+  slotKeyOf,
+} from "@devotional/library";
+import { devotionDayOf, type Occasion } from "@devotional/practice";
 import { queryOptions } from "@tanstack/react-query";
 // `npm run library` writes this file.
-import passages from "../../../assets/library/passages.json";
+import outlines from "../../../assets/library/passages.json";
 import { content } from "./content";
 
 export const dayPlanQuery = (date: CivilDate) =>
@@ -12,12 +20,26 @@ export const dayPlanQuery = (date: CivilDate) =>
     queryFn: () => readDayPlan(content, devotionDayOf(date)),
   });
 
-/** The passage of the day. It is in the bundle, so it never waits for the library. */
-export function passageOn(date: CivilDate): Piece {
-  const key = planKeyOf(devotionDayOf(date));
-  const passage = (passages as Record<string, Piece>)[key];
-  if (!passage) {
-    throw new Error(`The library has no passage for day "${key}".`);
+export const citedTextQuery = (reference: string) =>
+  queryOptions({
+    queryKey: ["cited-text", reference],
+    queryFn: () => readCitedText(content, reference),
+  });
+
+/** From the bundle, so it never waits for the library. */
+function outlineFor(date: CivilDate, slot: PlanSlot): DayOutline {
+  const key = slotKeyOf(devotionDayOf(date), slot);
+  const outline = (outlines as Record<string, DayOutline>)[key];
+  if (!outline) {
+    throw new Error(`The library has no day "${key}".`);
   }
-  return passage;
+  return outline;
 }
+
+export const passageOn = (date: CivilDate): Piece =>
+  outlineFor(date, "passage").passage;
+
+export const previewOf = (
+  date: CivilDate,
+  occasion: Occasion
+): DevotionPreview => outlineFor(date, `${occasion}.prayer`)[occasion];

@@ -117,7 +117,70 @@ describe("the checker", { timeout: 30_000 }, () => {
         ["100", "passage", line("gleanings.5.2:1 passage love")],
         ["100", "evening.reading", line("gleanings.5.1-2 reading love")]
       )
-    ).toContain("gleanings.5.1-2 repeats the passage gleanings.5.2:1");
+    ).toContain("gleanings.5.2:1 repeats the evening.reading gleanings.5.1-2");
+  });
+
+  it("finds a morning's text again on the Evening of the same date", () => {
+    const quote = at("100", "passage");
+    expect(faultsAfter(["101", "evening.quote", quote])).toContain(
+      `the evening.quote ${quote?.reference} repeats the passage`
+    );
+  });
+
+  it.each([
+    ["declaration-of-the-bab", "65"],
+    ["19", "20"],
+    ["365", "naw-ruz"],
+  ])("finds the Evening of day %s a night late", (day, next) => {
+    const reading = at(day, "evening.reading");
+    expect(faultsAfter([next, "evening.reading", reading])).toContain(
+      `the evening.reading ${reading?.reference} is out of season`
+    );
+  });
+
+  it("keeps a Feast to its own texts, on its month's name", () => {
+    const faults = faultsAfter(
+      ["76", "passage", line("hidden-words.arabic-22 passage light feast-5")],
+      ["76", "evening.prayer", at("150", "morning.prayer")]
+    );
+
+    expect(faults).toContain("does not speak of its month's name");
+    expect(faults).toContain("is not one of the texts for feast-5");
+  });
+
+  it("finds the portions of a Fast prayer out of order", () => {
+    expect(
+      faultsAfter(
+        ["348", "morning.reading", at("349", "morning.reading")],
+        ["349", "morning.reading", at("348", "morning.reading")]
+      )
+    ).toContain("177.1-2 after prayers-meditations.177.3-4");
+  });
+
+  it("finds a best-loved text that only the longer years show", () => {
+    const reference = "hidden-words.arabic-27";
+    const removals = [...plan].flatMap(([day, pieces]) =>
+      [...pieces]
+        .filter(([, text]) => text.reference === reference)
+        .map(([slot]): Change => [day, slot, undefined])
+    );
+    const quote = line(`${reference} quote speech`);
+
+    expect(faultsAfter(...removals, ["346", "morning.quote", quote])).toContain(
+      `the year from 2026-03-21: ${reference} (best loved) comes 0 times`
+    );
+  });
+
+  it("lets an evening prayer return after 19 days, and no sooner", () => {
+    const prayer = line("prayers-meditations.23 prayer mercy evening");
+    const after = (days: number) =>
+      faultsAfter(
+        ["100", "evening.prayer", prayer],
+        [String(100 + days), "evening.prayer", prayer]
+      );
+
+    expect(after(18)).toContain("prayers-meditations.23 repeats");
+    expect(after(19)).not.toContain("prayers-meditations.23 repeats");
   });
 
   it("finds a repeat across the turn of the year", () => {
@@ -157,6 +220,6 @@ describe("the checker", { timeout: 30_000 }, () => {
     const faults = faultsAfter(...changes);
 
     expect(faults).toContain("the morning lacks a theme");
-    expect(faults).toContain("month 5: only 0 of 133 texts are on light");
+    expect(faults).toContain("month 5: only 0 of 126 texts are on light");
   });
 });

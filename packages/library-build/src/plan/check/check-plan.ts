@@ -1,4 +1,5 @@
 import type { Corpus } from "../../corpus";
+import { requiredTexts } from "../required";
 import { GAPS } from "../rules";
 import { findSameTexts } from "../same-text";
 import type { Plan } from "../schedule";
@@ -6,18 +7,21 @@ import type { Selection } from "../selections";
 import { faultsOfDay } from "./day-rules";
 import { findRepeats } from "./repeats";
 import { restrictedPrayers } from "./restricted-prayers";
-import { showYears } from "./shown-days";
+import { showYear } from "./shown-days";
 import { faultsOfTheme } from "./themes";
+import { faultsOfYears } from "./year-rules";
 
 /** The year table: both lengths of Ayyám-i-Há, and the Birthdays' whole range. */
 const TABLE_YEARS = Array.from({ length: 85 }, (_, index) => 172 + index);
 
+const textsIn = (plan: Plan) => [
+  ...new Set([...plan.values()].flatMap((pieces) => [...pieces.values()])),
+];
+
 function restrictionsIn(corpus: Corpus, plan: Plan) {
-  const prayers = [...plan.values()]
-    .flatMap((pieces) => [...pieces.values()])
-    .filter(({ roles }) => roles.includes("prayer"));
+  const prayers = textsIn(plan).filter(({ roles }) => roles.includes("prayer"));
   const restricted = restrictedPrayers(corpus);
-  const sameTexts = findSameTexts([...new Set(prayers), ...restricted]);
+  const sameTexts = findSameTexts([...prayers, ...restricted]);
   return (prayer: Selection) =>
     restricted.filter((other) => sameTexts.get(prayer)?.has(other));
 }
@@ -28,7 +32,8 @@ export function checkPlan(
   corpus: Corpus,
   years = TABLE_YEARS
 ): string[] {
-  const days = showYears(plan, years);
+  const shownYears = years.map((year) => showYear(plan, year));
+  const days = shownYears.flat();
   const distinctDays = [
     ...new Map(
       days.toReversed().map((day) => [`${day.key} ${day.seasons}`, day])
@@ -38,6 +43,7 @@ export function checkPlan(
   return [
     ...distinctDays.flatMap((day) => faultsOfDay(day, context)),
     ...findRepeats(days, GAPS[corpus.edition]),
+    ...faultsOfYears(shownYears, requiredTexts(corpus, textsIn(plan))),
     ...faultsOfTheme(distinctDays, corpus.edition),
   ];
 }

@@ -6,10 +6,11 @@ import {
   MANIFESTATIONS,
   MAX_WORDS,
   MAY_BORROW,
+  MONTHS,
 } from "../rules";
 import type { Selection } from "../selections";
 import { roleOf } from "../slots";
-import { OCCASIONS, type Occasion } from "../tags";
+import { isPeriod, OCCASIONS, type Occasion } from "../tags";
 import type { RestrictedPrayer } from "./restricted-prayers";
 import type { ShownDay } from "./shown-days";
 
@@ -94,20 +95,35 @@ function devotionRules(
 }
 
 function seasonRules(day: ShownDay, { corpus }: DayContext): Rule[] {
-  const mayBorrow = MAY_BORROW[corpus.edition];
-  return [...day.pieces].map(([slot, { seasons, reference }]): Rule => {
-    if (seasons.some((season) => day.seasons.includes(season))) {
-      return [false, ""];
-    }
-    if (seasons.length > 0) {
-      return [true, `${reference} is out of season`];
-    }
-    return [
-      day.isHolyDay ||
-        (day.seasons.length > 0 && !mayBorrow.includes(roleOf(slot))),
-      `the ${slot} is not one of the texts for ${day.seasons[0]}`,
-    ];
-  });
+  const mayBorrow = day.seasons.some(isPeriod)
+    ? MAY_BORROW[corpus.edition]
+    : [];
+  return [...day.pieces].map(
+    ([slot, { seasons, reference }]): Rule =>
+      seasons.length > 0
+        ? [
+            !seasons.some((season) => day.seasons.includes(season)),
+            `the ${slot} ${reference} is out of season`,
+          ]
+        : [
+            day.seasons.length > 0 && !mayBorrow.includes(roleOf(slot)),
+            `the ${slot} is not one of the texts for ${day.seasons[0]}`,
+          ]
+  );
+}
+
+/** The last month's Feast keeps only its evening; the day is the Fast's first. */
+function feastRules({ month, pieces, seasons }: ShownDay): Rule[] {
+  const word = MONTHS[month - 1]?.word;
+  if (!(word && seasons.includes(`feast-${month}`))) {
+    return [];
+  }
+  return [...pieces]
+    .filter(([slot]) => slot.startsWith("evening") || !seasons.includes("fast"))
+    .map(([slot, { piece, reference }]) => [
+      roleOf(slot) !== "prayer" && !word.test(textOf(piece)),
+      `the Feast's ${slot} ${reference} does not speak of its month's name`,
+    ]);
 }
 
 /** The faults that one day shows by itself. */
@@ -120,6 +136,7 @@ export function faultsOfDay(day: ShownDay, context: DayContext): string[] {
       `the passage ${passage?.reference} is too long`,
     ],
     ...seasonRules(day, context),
+    ...feastRules(day),
     ...devotionsOf(day).flatMap((devotion) =>
       devotionRules(devotion, day, context)
     ),

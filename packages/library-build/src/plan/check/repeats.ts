@@ -1,5 +1,5 @@
 import type { PlanSlot } from "@devotional/library";
-import { type Gaps, requiredGap, SEASONAL_PRAYER_GAP } from "../rules";
+import { type Gaps, requiredGap } from "../rules";
 import { findSameTexts } from "../same-text";
 import type { Selection } from "../selections";
 import { roleOf } from "../slots";
@@ -7,8 +7,9 @@ import type { Role } from "../tags";
 import type { ShownDay } from "./shown-days";
 
 interface Showing {
+  /** Counts civil dates, so an evening has one less than its day. */
+  dateNumber: number;
   day: ShownDay;
-  dayNumber: number;
   role: Role;
   slot: PlanSlot;
   text: Selection;
@@ -19,14 +20,9 @@ function isTooSoon(earlier: Showing, later: Showing, gaps: Gaps): boolean {
   if (earlier.day.key === later.day.key && earlier.slot === later.slot) {
     return false;
   }
-  const isSeasonalPrayer =
-    earlier.text === later.text &&
-    later.text.isSeasonOnly &&
-    later.role === "prayer";
-  const required = isSeasonalPrayer
-    ? SEASONAL_PRAYER_GAP
-    : requiredGap(gaps, earlier.role, later.role);
-  return later.dayNumber - earlier.dayNumber < required;
+  const gap =
+    earlier.day === later.day ? 0 : later.dateNumber - earlier.dateNumber;
+  return gap < requiredGap(gaps, earlier, later);
 }
 
 /** Walks consecutive dates and names each text that returns too soon, once. */
@@ -42,9 +38,11 @@ export function findRepeats(days: ShownDay[], gaps: Gaps): string[] {
       ...(lastShown.get(text)?.values() ?? []),
     ]);
     for (const then of earlier.filter((one) => isTooSoon(one, now, gaps))) {
+      const pair = [then.day.key, then.slot, now.day.key, now.slot].join();
       faults.set(
-        [then.day.key, then.slot, now.day.key, now.slot].join(),
-        `${now.day.date}: the ${now.slot} ${now.text.reference} repeats the ${then.slot} ${then.text.reference} of ${then.day.date}`
+        pair,
+        faults.get(pair) ??
+          `${now.day.date}: the ${now.slot} ${now.text.reference} repeats the ${then.slot} ${then.text.reference} of ${then.day.date}`
       );
     }
     const byRole = lastShown.get(now.text) ?? new Map<Role, Showing>();
@@ -53,7 +51,8 @@ export function findRepeats(days: ShownDay[], gaps: Gaps): string[] {
 
   for (const [dayNumber, day] of days.entries()) {
     for (const [slot, text] of day.pieces) {
-      show({ day, dayNumber, slot, text, role: roleOf(slot) });
+      const dateNumber = dayNumber - Number(slot.startsWith("evening"));
+      show({ day, dateNumber, slot, text, role: roleOf(slot) });
     }
   }
   return [...faults.values()];

@@ -1,6 +1,7 @@
 import type { Piece } from "@devotional/library";
 import type { Corpus } from "../../corpus";
 import { resolveReference } from "../../references";
+import { FAST_MEDITATIONS } from "../rules";
 import type { Occasion, Season } from "../tags";
 
 /** A prayer that may come only at these times; never, if there are none. */
@@ -26,7 +27,6 @@ const RESTRICTIONS: Restriction[] = [
       "America",
       "Children",
       "The Departed",
-      "Midnight",
       "Husbands",
       "The Fund",
       "For Women",
@@ -40,9 +40,10 @@ const RESTRICTIONS: Restriction[] = [
       "Martyrs and Their Families",
       "Spiritual Assembly",
       "Gatherings",
-      "Special Tablets",
+      "Fire Tablet",
+      "Tablet of the Holy Mariner",
     ],
-    meditations: [146, 147, 164, 167, 169, 181, 182, 183],
+    meditations: [19, 146, 147, 164, 167, 169, 174, 181, 182, 183],
   },
   {
     only: ["morning"],
@@ -53,7 +54,7 @@ const RESTRICTIONS: Restriction[] = [
   {
     only: ["fast"],
     categories: ["The Fast"],
-    meditations: [7, 56, 85, 177, 178],
+    meditations: FAST_MEDITATIONS,
   },
   { only: ["ayyam-i-ha"], categories: ["Intercalary Days"], meditations: [45] },
   { only: ["naw-ruz"], categories: ["Naw-Rúz"], meditations: [46, 57, 58] },

@@ -1,5 +1,5 @@
 import type { Edition } from "@devotional/library";
-import { belongTogether, MONTH_LEAN, MONTH_THEMES } from "../rules";
+import { belongTogether, MONTH_LEAN, MONTHS } from "../rules";
 import { devotionsOf } from "./day-rules";
 import type { ShownDay } from "./shown-days";
 
@@ -14,7 +14,8 @@ export function faultsOfTheme(days: ShownDay[], edition: Edition): string[] {
       )
       .map(({ occasion }) => `${day.date}: the ${occasion} lacks a theme`)
   );
-  const strayMonths = MONTH_THEMES.flatMap((leaning, month) => {
+  const strayMonths = MONTHS.flatMap(({ themes: leaning }, index) => {
+    const month = index + 1;
     const texts = ordinary
       .filter((day) => day.month === month)
       .flatMap(({ pieces }) => [...pieces.values()]);
