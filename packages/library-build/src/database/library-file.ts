@@ -4,6 +4,7 @@ import {
   readdirSync,
   readFileSync,
   renameSync,
+  statSync,
   writeFileSync,
 } from "node:fs";
 import { join } from "node:path";
@@ -37,21 +38,27 @@ const NOT_INPUT = /\.test\.ts$|node_modules|\.turbo/;
 
 const hashOf = (bytes: Uint8Array) => sha256(bytes).slice(0, HASH_LENGTH);
 
-/** The sources need no reading: their checksums are among these files. */
-export function fingerprintInputs(edition: Edition) {
-  const files = INPUT_PACKAGES.flatMap((name) =>
-    readdirSync(join(ROOT, "packages", name), {
-      recursive: true,
-      withFileTypes: true,
-    })
-      .filter((entry) => entry.isFile())
-      .map((entry) => join(entry.parentPath, entry.name))
-  ).filter((path) => !NOT_INPUT.test(path.slice(ROOT.length)));
+const filesAt = (path: string) =>
+  statSync(path).isFile()
+    ? [path]
+    : readdirSync(path, { recursive: true, withFileTypes: true })
+        .filter((entry) => entry.isFile())
+        .map((entry) => join(entry.parentPath, entry.name));
+
+/** A digest of the lockfile, and of these files and folders under packages/. */
+export function fingerprintOf(inputs: string[]) {
+  const files = inputs
+    .flatMap((input) => filesAt(join(ROOT, "packages", input)))
+    .filter((path) => !NOT_INPUT.test(path.slice(ROOT.length)));
   const digests = [...files.sort(), join(ROOT, "pnpm-lock.yaml")].map(
     (path) => `${path.slice(ROOT.length)} ${sha256(readFileSync(path))}`
   );
-  return sha256([edition, ...digests].join("\n"));
+  return sha256(digests.join("\n"));
 }
+
+/** The sources need no reading: their checksums are among these files. */
+export const fingerprintInputs = (edition: Edition) =>
+  sha256(`${edition} ${fingerprintOf(INPUT_PACKAGES)}`);
 
 function manifestOf({ bytes, edition, inputs, passages }: Built) {
   const manifest: Manifest = {
@@ -81,7 +88,7 @@ export function isUpToDate(dir: string, edition: Edition, inputs: string) {
   );
 }
 
-function replaceFile(path: string, content: Uint8Array | string) {
+export function replaceFile(path: string, content: Uint8Array | string) {
   const temporary = `${path}.${process.pid}.tmp`;
   writeFileSync(temporary, content);
   renameSync(temporary, path);

@@ -1,4 +1,4 @@
-import { foldedWords } from "@devotional/library";
+import { foldedWords, nameToken } from "@devotional/library";
 import type { Place } from "./gazetteer";
 
 /** Other names that people type, by country and GeoNames' name. */
@@ -54,55 +54,91 @@ const COUNTRY_ALIASES: Record<string, string> = {
   US: "USA of America",
 };
 
+/** Postal abbreviations, where GeoNames' own code for a region is a number. */
+const REGION_ABBREVIATIONS: Record<string, string> = {
+  "AU Australian Capital Territory": "ACT",
+  "AU New South Wales": "NSW",
+  "AU Northern Territory": "NT",
+  "AU Queensland": "QLD",
+  "AU South Australia": "SA",
+  "AU Western Australia": "WA",
+  "BR Amapá": "AP",
+  "BR Federal District": "DF",
+  "BR Mato Grosso": "MT",
+  "BR Mato Grosso do Sul": "MS",
+  "BR Minas Gerais": "MG",
+  "BR Paraíba": "PB",
+  "BR Paraná": "PR",
+  "BR Rio de Janeiro": "RJ",
+  "BR Rio Grande do Norte": "RN",
+  "BR Rio Grande do Sul": "RS",
+  "BR Roraima": "RR",
+  "BR Santa Catarina": "SC",
+  "BR São Paulo": "SP",
+  "CA Alberta": "AB",
+  "CA British Columbia": "BC",
+  "CA Manitoba": "MB",
+  "CA New Brunswick": "NB",
+  "CA Newfoundland and Labrador": "NL",
+  "CA Northwest Territories": "NT NWT",
+  "CA Nova Scotia": "NS",
+  "CA Nunavut": "NU",
+  "CA Ontario": "ON",
+  "CA Prince Edward Island": "PE PEI",
+  "CA Quebec": "QC",
+  "CA Saskatchewan": "SK",
+  "CA Yukon": "YT",
+};
+
 const SAME_WORDS = [
   ["saint", "st", "sankt"],
   ["sainte", "ste"],
   ["mount", "mt"],
   ["fort", "ft"],
 ];
-const UMLAUT = /([aou])\u0308/gi;
-const LONE_S = / s\b/g;
+const OTHER_FORMS = new Map(
+  SAME_WORDS.flatMap((same) =>
+    same.map((word) => [word, same.filter((other) => other !== word)])
+  )
+);
+const UMLAUT = /([äöü])/gi;
+const POSSESSIVE = /['’]s\b/g;
 const LETTERS = /^[A-Z]+$/;
 
-/** A name, folded, in each form that it is typed: St or Saint, ü or ue, with or without its gaps. */
-function formsOf(name: string): string[] {
-  const decomposed = name.normalize("NFD");
-  return [...new Set([decomposed, decomposed.replace(UMLAUT, "$1e")])]
-    .map(foldedWords)
-    .flatMap((words) => [
-      words,
-      ...SAME_WORDS.filter((same) =>
-        same.some((form) => words.includes(form))
-      ).flatMap((same) =>
-        same.map((form) =>
-          words.map((word) => (same.includes(word) ? form : word))
-        )
-      ),
-    ])
-    .map((words) => words.join(" "))
-    .flatMap((form) => [form, form.replace(LONE_S, "s")]);
+/** A name's folded words, in each form that it is typed: St or Saint, ü or ue, John’s or Johns. */
+function formsOf(name: string): string[][] {
+  const spellings = new Set([
+    name,
+    name.replace(UMLAUT, "$1e").replace(POSSESSIVE, "s"),
+  ]);
+  const forms = [...spellings].map(foldedWords);
+  for (const words of [...forms]) {
+    for (const [index, word] of words.entries()) {
+      for (const other of OTHER_FORMS.get(word) ?? []) {
+        forms.push(words.with(index, other));
+      }
+    }
+  }
+  return forms;
 }
 
-/** The `names` and `terms` columns of a city; see CITIES_SCHEMA. */
-export function spellingsOf(place: Place, detail: string) {
-  const { country, name, region = "", regionCode = "" } = place;
-  const names = new Set(
-    [name, ...(CITY_ALIASES[`${country} ${name}`] ?? [])]
-      .flatMap(formsOf)
-      .flatMap((form) => [form, form.replaceAll(" ", "")])
-  );
-  const whereabouts = [
-    detail,
+/** What the search index holds of a place's names; see CITIES_SCHEMA. */
+export const nameWords = ({ country, name }: Place): string =>
+  [name, ...(CITY_ALIASES[`${country} ${name}`] ?? [])]
+    .flatMap(formsOf)
+    .flatMap((words) => [nameToken(words), ...(words.length > 1 ? words : [])])
+    .join(" ");
+
+/** What the search index holds of a place's region and country. */
+export function areaWords(place: Place, countryName: string): string {
+  const { country, region = "", regionCode = "" } = place;
+  const names = [
     region,
-    country,
-    COUNTRY_ALIASES[country] ?? "",
     LETTERS.test(regionCode) ? regionCode : "",
-  ].join(" ");
-  const terms = new Set(
-    [...names, ...formsOf(whereabouts)].flatMap((form) => form.split(" "))
-  );
-  return {
-    names: `|${[...names].join("|")}|`,
-    terms: ` ${[...terms].join(" ")}`,
-  };
+    REGION_ABBREVIATIONS[`${country} ${region}`],
+    countryName,
+    country,
+    COUNTRY_ALIASES[country],
+  ];
+  return [...new Set(formsOf(names.join(" ")).flat())].join(" ");
 }

@@ -1,62 +1,105 @@
-import { CITIES_SCHEMA, fold } from "@devotional/library";
+import { CITIES_SCHEMA, foldedWords, toVector } from "@devotional/library";
 import type { Database } from "@sqlite.org/sqlite-wasm";
+import { cached } from "../database/cached";
+import { insertRows } from "../database/insert-rows";
 import { groupBy, listPlaces, type Place } from "./gazetteer";
-import { spellingsOf } from "./spellings";
-import { standardOffset, withZones } from "./zones";
+import { areaWords, nameWords } from "./spellings";
+import { standardOffset, withZones, type ZonedPlace } from "./zones";
 
 const COUNTRIES = new Intl.DisplayNames("en", { type: "region" });
 
+const CACHE = {
+  name: "cities",
+  inputs: [
+    "library-build/src/places",
+    "library/src/places",
+    "library/src/fold.ts",
+  ],
+};
+
 const position = ({ lat, lon }: Place) =>
   `${Math.abs(lat).toFixed(2)}°${lat < 0 ? "S" : "N"} ${Math.abs(lon).toFixed(2)}°${lon < 0 ? "W" : "E"}`;
-
-const labelOf = (place: Place) =>
-  fold(`${place.name}|${place.region}|${place.country}`);
-
-/** Region and country; namesakes within one region add their district or, failing that, their position. */
-function detailOf(place: Place, namesakes: Place[]): string {
-  const country = COUNTRIES.of(place.country)?.replace(" & ", " and ");
-  const others = namesakes.filter(({ id }) => id !== place.id);
-  const hasOwnDistrict =
-    place.district &&
-    others.every((other) => other.district !== place.district);
-  const distinction = hasOwnDistrict ? place.district : position(place);
-  const repeatsName = place.region && fold(place.region) === fold(place.name);
-  return [
-    others.length > 0 && distinction,
-    !repeatsName && place.region !== country && place.region,
-    country,
-  ]
-    .filter(Boolean)
-    .join(", ");
-}
 
 /** GeoNames lists a few towns twice, a street or two apart. */
 const isSameTown = (a: Place, b: Place) =>
   Math.hypot(a.lat - b.lat, a.lon - b.lon) < 0.05;
 
-export function writeCities(db: Database): void {
-  const listed = listPlaces();
-  const listings = groupBy(listed, labelOf);
-  const places = listed.filter(
-    (place) =>
-      listings
-        .get(labelOf(place))
-        ?.find((other) => isSameTown(other, place)) === place
+/** Drops repeated towns, and tells namesakes in a region apart by district or, failing that, position. */
+function resolveNamesakes(listed: Place[]) {
+  const repeats = new Set<Place>();
+  const qualifiers = new Map<Place, string>();
+  const groups = groupBy(
+    listed,
+    ({ name, region, country }) => `${name}|${region}|${country}`
   );
-  const namesakes = groupBy(places, labelOf);
-
-  db.exec(CITIES_SCHEMA);
-  const insert = db.prepare(
-    "insert into city values (?, ?, ?, ?, ?, ?, ?, ?, ?)"
-  );
-  for (const place of withZones(places)) {
-    const { id, name, lat, lon, zone } = place;
-    const detail = detailOf(place, namesakes.get(labelOf(place)) ?? []);
-    const { names, terms } = spellingsOf(place, detail);
-    const offset = standardOffset(zone);
-    insert
-      .bind([id, name, detail, lat, lon, zone, offset, names, terms])
-      .stepReset();
+  for (const group of [...groups.values()].filter(({ length }) => length > 1)) {
+    const towns = group.filter(
+      (place) => group.find((other) => isSameTown(other, place)) === place
+    );
+    for (const place of group) {
+      const { district } = place;
+      const sharing = towns.filter((other) => other.district === district);
+      if (!towns.includes(place)) {
+        repeats.add(place);
+      } else if (towns.length > 1) {
+        qualifiers.set(
+          place,
+          district && sharing.length === 1 ? district : position(place)
+        );
+      }
+    }
   }
-  insert.finalize();
+  return { places: listed.filter((place) => !repeats.has(place)), qualifiers };
+}
+
+function createArea({ place, zone }: ZonedPlace, id: number) {
+  const country = `${COUNTRIES.of(place.country)}`.replace(" & ", " and ");
+  return {
+    words: areaWords(place, country),
+    row: {
+      id,
+      region: place.region ?? null,
+      country,
+      zone,
+      utc_offset_minutes: standardOffset(zone),
+    },
+  };
+}
+
+function listRows() {
+  const { places, qualifiers } = resolveNamesakes(listPlaces());
+  const areas = new Map<string, ReturnType<typeof createArea>>();
+  const ranked = withZones(places).sort(
+    (a, b) => b.place.population - a.place.population
+  );
+  const cities = ranked.map(({ place, zone }, index) => {
+    const key = `${place.country} ${place.region} ${zone}`;
+    const area = areas.get(key) ?? createArea({ place, zone }, areas.size + 1);
+    areas.set(key, area);
+    return { id: index + 1, place, area, qualifier: qualifiers.get(place) };
+  });
+  return {
+    city_area: [...areas.values()].map(({ row }) => row),
+    city: cities.map(({ id, place, area, qualifier = null }) => {
+      const { x, y, z } = toVector(place);
+      const { name, population } = place;
+      return { id, x, y, z, area_id: area.row.id, population, name, qualifier };
+    }),
+    city_search: cities.map(({ id, place, area, qualifier }) => ({
+      rowid: id,
+      words: [
+        nameWords(place),
+        area.words,
+        ...(qualifier ? foldedWords(qualifier) : []),
+      ].join(" "),
+    })),
+  };
+}
+
+export function writeCities(db: Database): void {
+  db.exec(CITIES_SCHEMA);
+  for (const [table, rows] of Object.entries(cached(CACHE, listRows))) {
+    insertRows(db, table, rows);
+  }
+  db.exec("insert into city_search (city_search) values ('optimize')");
 }

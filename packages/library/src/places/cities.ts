@@ -1,13 +1,12 @@
 import type { ContentDatabase } from "../content-database";
-import { foldedWords } from "../fold";
+import { fold } from "../fold";
+import { type Point, toPoint, type Vector } from "./sphere";
 
-export interface City {
+export interface City extends Point {
   /** Region and country, such as "Illinois, United States". */
   detail: string;
-  /** The GeoNames id. */
+  /** Its rank by population. */
   id: number;
-  lat: number;
-  lon: number;
   name: string;
   /** Standard time, east positive, for a phone that does not know the zone. */
   utcOffsetMinutes: number;
@@ -15,118 +14,85 @@ export interface City {
 }
 
 /**
- * Rowids run from the biggest city down. `names` holds each folded spelling
- * between bars; `terms` holds each word of those, the region and the country
- * after a space.
+ * An area is the part of a region that lies in one zone. City ids run from the
+ * biggest down, and `qualifier` tells namesakes in one region apart. The index
+ * holds the words of a city's names and area, and each name as `nameToken` gives it.
  */
 export const CITIES_SCHEMA = `
-create table city (
-  id integer not null,
-  name text not null,
-  detail text not null,
-  lat real not null,
-  lon real not null,
+create table city_area (
+  id integer primary key,
+  region text,
+  country text not null,
   zone text not null,
-  utc_offset_minutes integer not null,
-  names text not null,
-  terms text not null
+  utc_offset_minutes integer not null
+);
+create table city (
+  id integer primary key,
+  x integer not null,
+  y integer not null,
+  z integer not null,
+  area_id integer not null references city_area (id),
+  population integer not null,
+  name text not null,
+  qualifier text
+);
+create virtual table city_search using fts5(
+  words, content='', detail=none, columnsize=0, tokenize="ascii tokenchars '_'"
 );
 `;
 
-const COLUMNS =
-  "id, name, detail, lat, lon, zone, utc_offset_minutes as utcOffsetMinutes";
-const MAX_CITIES = 50;
-const MAX_SUGGESTIONS = 20;
-const MAX_QUERY_LENGTH = 120;
+/** A whole name as one word of the index, so that gaps and hyphens don't matter. */
+export const nameToken = (words: string[]): string => `_${words.join("")}`;
 
-/** What to offer before anything is typed: the biggest cities on this clock, then the biggest of all. */
-export const suggestCities = (
+interface CityRow extends Vector, Omit<City, "detail" | keyof Point> {
+  country: string;
+  qualifier: string | null;
+  region: string | null;
+}
+
+function cityOf(row: CityRow): City {
+  const { id, name, qualifier, region, country, zone, utcOffsetMinutes } = row;
+  const addsNothing = region === country || fold(region ?? "") === fold(name);
+  const detail = [qualifier, addsNothing ? null : region, country]
+    .filter(Boolean)
+    .join(", ");
+  return { id, name, detail, ...toPoint(row), zone, utcOffsetMinutes };
+}
+
+/** The cities whose ids `idsSql` selects, the biggest first. */
+export async function readCities(
+  db: ContentDatabase,
+  idsSql: string,
+  params: (string | number)[] = []
+): Promise<City[]> {
+  const rows = await db.all<CityRow>(
+    `select c.id, name, qualifier, x, y, z, region, country, zone,
+       utc_offset_minutes as utcOffsetMinutes
+     from city c join city_area a on a.id = c.area_id
+     where c.id in (${idsSql}) order by c.id`,
+    params
+  );
+  return rows.map(cityOf);
+}
+
+const MAX_SUGGESTIONS = 20;
+
+/** What to offer before anything is typed: the biggest cities in this zone or, if it has none, of all. */
+export async function suggestCities(
   db: ContentDatabase,
   zone: string
-): Promise<City[]> =>
-  db.all<City>(
-    `select ${COLUMNS} from city order by zone = ? desc, rowid limit ${MAX_SUGGESTIONS}`,
+): Promise<City[]> {
+  const local = await readCities(
+    db,
+    `select id from city
+     where area_id in (select id from city_area where zone = ?)
+     order by id limit ${MAX_SUGGESTIONS}`,
     [zone]
   );
-
-/** Exact names, then names that the query begins or is begun by, then regions and countries; the biggest first in each. */
-export async function searchCities(
-  db: ContentDatabase,
-  query: string
-): Promise<City[]> {
-  const words = query.length > MAX_QUERY_LENGTH ? [] : foldedWords(query);
-  if (words.length === 0) {
-    return [];
-  }
-  const phrase = words.join(" ");
-  // "portland maine": any leading run of words may be the whole name.
-  const leads = words.map((_, i) => `|${words.slice(0, i + 1).join(" ")}|`);
-  return await db.all<City>(
-    `select ${COLUMNS} from city
-     where ${words.map(() => "instr(terms, ?)").join(" and ")}
-     order by case
-       when instr(names, ?) then 0
-       when ${[phrase, ...leads].map(() => "instr(names, ?)").join(" or ")} then 1
-       else 2 end, rowid
-     limit ${MAX_CITIES}`,
-    [...words.map((word) => ` ${word}`), `|${phrase}|`, `|${phrase}`, ...leads]
-  );
+  return local.length > 0
+    ? local
+    : readCities(
+        db,
+        `select id from city order by id limit ${MAX_SUGGESTIONS}`
+      );
 }
-
-interface Point {
-  lat: number;
-  lon: number;
-}
-
-const RADIANS = Math.PI / 180;
-const EARTH_RADIUS_KM = 6371.0088;
-/** Radii, in degrees of arc, of the circles searched in turn. */
-const RADII = [0.25, 2, 16, 180];
-
-function kilometresBetween(a: Point, b: Point): number {
-  const haversine =
-    Math.sin(((b.lat - a.lat) * RADIANS) / 2) ** 2 +
-    Math.cos(a.lat * RADIANS) *
-      Math.cos(b.lat * RADIANS) *
-      Math.sin(((b.lon - a.lon) * RADIANS) / 2) ** 2;
-  return 2 * EARTH_RADIUS_KM * Math.asin(Math.min(1, Math.sqrt(haversine)));
-}
-
-/** How far east or west a circle of this radius reaches, in degrees. */
-const longitudeReach = (lat: number, radius: number): number =>
-  Math.abs(lat) + radius >= 90
-    ? 180
-    : Math.asin(Math.sin(radius * RADIANS) / Math.cos(lat * RADIANS)) / RADIANS;
-
-export type NearestCity = City & { distanceKm: number };
-
-async function nearestWithin(
-  db: ContentDatabase,
-  point: Point,
-  [radius, ...wider]: number[]
-): Promise<NearestCity | null> {
-  if (radius === undefined) {
-    return null;
-  }
-  const cities = await db.all<City>(
-    `select ${COLUMNS} from city
-     where abs(lat - ?) <= ? and 180 - abs(180 - abs(lon - ?)) <= ?`,
-    [point.lat, radius, point.lon, longitudeReach(point.lat, radius)]
-  );
-  let nearest: NearestCity | null = null;
-  let limitKm = radius * RADIANS * EARTH_RADIUS_KM;
-  for (const city of cities) {
-    const distanceKm = kilometresBetween(point, city);
-    if (distanceKm < limitKm) {
-      nearest = { ...city, distanceKm };
-      limitKm = distanceKm;
-    }
-  }
-  return nearest ?? nearestWithin(db, point, wider);
-}
-
-/** The closest listed city by great circle, however far that is. */
-export const nearestCity = (
-  db: ContentDatabase,
-  point: Point
-): Promise<NearestCity | null> => nearestWithin(db, point, RADII);
