@@ -1,4 +1,4 @@
-import type { Edition, Paragraph } from "@devotional/library";
+import type { Edition, Footnote, Paragraph } from "@devotional/library";
 
 export interface CorpusParagraph extends Paragraph {
   /** The publisher's permanent id, where the source has one. */
@@ -27,6 +27,7 @@ export interface CorpusSection {
 
 export interface CorpusBook {
   author: string;
+  footnotes?: Footnote[];
   id: string;
   sections: CorpusSection[];
   title: string;

@@ -2,6 +2,7 @@ export * from "./books";
 export * from "./content-database";
 export * from "./courses";
 export * from "./fold";
+export * from "./footnotes";
 export * from "./places";
 export * from "./plan";
 export * from "./prayers";

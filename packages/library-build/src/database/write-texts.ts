@@ -1,55 +1,58 @@
-import { TEXTS_SCHEMA } from "@devotional/library";
-import type { Database, SqlValue } from "@sqlite.org/sqlite-wasm";
+import { FOOTNOTES_SCHEMA, TEXTS_SCHEMA } from "@devotional/library";
+import type { Database } from "@sqlite.org/sqlite-wasm";
 import type { Corpus } from "../corpus";
-
-function insertRows(db: Database, sql: string, rows: SqlValue[][]) {
-  const statement = db.prepare(sql);
-  try {
-    for (const row of rows) {
-      statement.bind(row).stepReset();
-    }
-  } finally {
-    statement.finalize();
-  }
-}
+import { insertRows } from "./insert-rows";
 
 export function writeTexts(db: Database, { books, edition }: Corpus) {
   const sections = books.flatMap((book) => book.sections);
-  db.exec(TEXTS_SCHEMA);
-  db.exec("insert into meta values ('edition', ?)", { bind: [edition] });
+  db.exec(TEXTS_SCHEMA + FOOTNOTES_SCHEMA);
+  insertRows(db, "meta", [{ key: "edition", value: edition }]);
   insertRows(
     db,
-    "insert into book (id, title, author, sort_order) values (?, ?, ?, ?)",
-    books.map((book, index) => [book.id, book.title, book.author, index + 1])
+    "book",
+    books.map(({ id, title, author }, index) => ({
+      id,
+      title,
+      author,
+      sort_order: index + 1,
+    }))
   );
   insertRows(
     db,
-    `insert into section (id, book_id, ordinal, part, title, subtitle, author, citation)
-     values (?, ?, ?, ?, ?, ?, ?, ?)`,
-    sections.map((s) => [
-      s.id,
-      s.bookId,
-      s.ordinal,
-      s.part,
-      s.title,
-      s.subtitle,
-      s.author,
-      s.citation,
-    ])
+    "section",
+    sections.map((s) => ({
+      id: s.id,
+      book_id: s.bookId,
+      ordinal: s.ordinal,
+      part: s.part,
+      title: s.title,
+      subtitle: s.subtitle,
+      author: s.author,
+      citation: s.citation,
+    }))
   );
   insertRows(
     db,
-    `insert into paragraph (id, section_id, ordinal, kind, printed_number, text)
-     values (?, ?, ?, ?, ?, ?)`,
+    "paragraph",
     sections
       .flatMap((section) => section.paragraphs)
-      .map((p) => [
-        p.id,
-        p.sectionId,
-        p.ordinal,
-        p.kind,
-        p.printedNumber,
-        p.text,
-      ])
+      .map((p) => ({
+        id: p.id,
+        section_id: p.sectionId,
+        ordinal: p.ordinal,
+        kind: p.kind,
+        printed_number: p.printedNumber,
+        text: p.text,
+      }))
+  );
+  insertRows(
+    db,
+    "footnote",
+    books
+      .flatMap((book) => book.footnotes ?? [])
+      .map(({ paragraphId, ...note }) => ({
+        paragraph_id: paragraphId,
+        ...note,
+      }))
   );
 }

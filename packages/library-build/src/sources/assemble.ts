@@ -24,7 +24,7 @@ export interface SectionDraft extends SectionName {
   paragraphs: ParagraphDraft[];
 }
 
-export type BookName = Omit<CorpusBook, "sections">;
+export type BookName = Pick<CorpusBook, "author" | "id" | "title">;
 
 function assembleSection(
   book: BookName,

@@ -75,6 +75,14 @@ describe.skipIf(!hasFullSources)(
       ).toEqual([]);
     });
 
+    it("keeps the prayer book's thirteen footnotes", () => {
+      const { footnotes } = full.book("prayers");
+      expect(footnotes.map(({ number }) => number)).toEqual(
+        Array.from({ length: 13 }, (_, index) => index + 1)
+      );
+      expect(footnotes[0].paragraphId).toBe("prayers.obligatory-3.12");
+    });
+
     it("gives ids that can be typed", () => {
       const ids = full.books.flatMap((book) => book.sections).map((s) => s.id);
       expect(ids.filter((id) => /[^a-z0-9._-]/.test(id))).toEqual([]);

@@ -57,6 +57,7 @@ export const PRAYER_BOOK: BookFacts = {
   author: `${BAHAULLAH}, the Báb and ${ABDUL_BAHA}`,
   file: "bahai-prayers.xhtml",
   sectionCount: 225,
+  keepsFootnotes: true,
   roles: [
     [EDITORS_NOTES, "note"],
     [`p.l:contains('${VISITATION}')`, "part"],

@@ -33,6 +33,7 @@ export interface BookFacts extends BookName {
   /** The first line of the back matter: footnotes and keys to translations. */
   end?: string;
   file: string;
+  keepsFootnotes?: boolean;
   /** Lines that stand before the head of the section they belong to. */
   leadIn?: string;
   name: (section: PrintedSection, placement: Placement) => SectionName;

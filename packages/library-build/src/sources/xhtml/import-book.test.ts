@@ -7,7 +7,7 @@ const page = (body, trailer = '<div class="wf"><p>Downloaded.</p></div>') =>
 
 const chapter = (number, body) => `<p class="c q">– ${number} –</p>${body}`;
 
-function sectionsOf(xhtml, facts = {}) {
+function bookOf(xhtml, facts = {}) {
   return importBook(
     {
       id: "garden",
@@ -19,8 +19,10 @@ function sectionsOf(xhtml, facts = {}) {
       ...facts,
     },
     xhtml
-  ).sections;
+  );
 }
+
+const sectionsOf = (xhtml, facts) => bookOf(xhtml, facts).sections;
 
 const linesOf = (section) =>
   section.paragraphs.map(({ kind, text }) => [kind, text]);
@@ -49,6 +51,26 @@ describe("importing a publisher's page", () => {
         text: "Shade & rain suit á seed.",
       },
     ]);
+  });
+
+  it("keeps footnotes beside the paragraphs, which stay as they were", () => {
+    const body = chapter(
+      1,
+      `<p>Dig.</p><p><a class="sf" id="02"></a>Then sow the “early peas.”<sup><a href="#09">4</a></sup> Water them.</p>`
+    );
+    const notes = `<div class="bf"><a class="td jf">4</a><p> <a class="sf" id="09"></a>In March. </p></div>`;
+    const facts = { keepsFootnotes: true };
+    const book = bookOf(page(body + notes), facts);
+    expect(book.footnotes).toEqual([
+      {
+        paragraphId: "garden.1.2",
+        number: 4,
+        lemma: "the early peas",
+        text: "In March.",
+      },
+    ]);
+    expect(book.sections).toEqual(sectionsOf(page(body + notes)));
+    expect(() => bookOf(page(body), facts)).toThrow("Footnote 4 lacks");
   });
 
   it("tells headings, rubrics, verse and attributions from text", () => {

@@ -3,6 +3,7 @@ import type { CorpusBook } from "../../corpus";
 import { assembleBook, type ParagraphDraft } from "../assemble";
 import type { BookFacts, HeadRole } from "./facts";
 import { bodyText, proveFidelity } from "./fidelity";
+import { importFootnotes } from "./footnotes";
 import { parsePage, readLines } from "./lines";
 import { type Cue, gatherSections } from "./sections";
 
@@ -57,10 +58,9 @@ export function importBook(facts: BookFacts, xhtml: string): CorpusBook {
       liftTrailingNote(paragraph, facts.trailingNote)
     ),
   }));
-  proveFidelity(
-    facts.file,
-    bodyText($, lines),
-    drafts.flatMap(({ paragraphs }) => paragraphs)
-  );
-  return assembleBook(facts, drafts);
+  const book = assembleBook(facts, drafts);
+  const paragraphs = book.sections.flatMap((section) => section.paragraphs);
+  const footnotes = facts.keepsFootnotes ? importFootnotes($, paragraphs) : [];
+  proveFidelity(facts.file, bodyText($, lines), paragraphs);
+  return { ...book, footnotes };
 }
