@@ -10,9 +10,11 @@ import {
 import { createServer, type Server, type ServerResponse } from "node:http";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
+import { PassThrough } from "node:stream";
 import { afterEach, beforeEach, describe, expect, it } from "vitest";
 import { downloadSources } from "./download";
-import { listDownloads } from "./origins";
+import { offerDownload } from "./offer-download";
+import { listDownloads, TERMS } from "./origins";
 import { sha256 } from "./source-files";
 
 const FILES = { "one.xhtml": "<p>first</p>", "two.txt": "second" };
@@ -46,17 +48,20 @@ afterEach(() => {
   rmSync(root, { recursive: true });
 });
 
+const downloadsOf = (files) =>
+  Object.entries(files).map(([file, content]) => ({
+    file,
+    sha256: sha256(content),
+    url: `http://127.0.0.1:${server.address().port}/${file}`,
+  }));
+
 async function download({ files = FILES, timeLimitMs } = {}) {
   const progress: string[] = [];
   await downloadSources({
     dir,
     timeLimitMs,
     onProgress: (line) => progress.push(line),
-    downloads: Object.entries(files).map(([file, content]) => ({
-      file,
-      sha256: sha256(content),
-      url: `http://127.0.0.1:${server.address().port}/${file}`,
-    })),
+    downloads: downloadsOf(files),
   });
   return progress;
 }
@@ -121,5 +126,58 @@ describe("downloading the sources", () => {
     for (const { file, url } of listDownloads("http://127.0.0.1/texts/")) {
       expect(url).toBe(`http://127.0.0.1/texts/${file}`);
     }
+  });
+});
+
+describe("the offer at the first start", () => {
+  /** Resolves to all that was printed. */
+  async function offer(respond, { isTTY = true, env = {} } = {}) {
+    const input = Object.assign(new PassThrough(), { isTTY });
+    const output = Object.assign(new PassThrough(), { isTTY });
+    respond(input);
+    const downloads = downloadsOf(FILES);
+    await offerDownload({
+      dir,
+      downloads,
+      env,
+      input,
+      output,
+      answerTimeMs: 50,
+    });
+    return String(output.read() ?? "");
+  }
+  const sayYes = (input) => input.write("Yes\n");
+
+  it("shows the terms, and downloads on a yes", async () => {
+    expect(await offer(sayYes)).toContain(TERMS);
+    expect(readdirSync(dir)).toEqual(Object.keys(FILES));
+  });
+
+  it.each([
+    ["a no", (input) => input.write("n\n")],
+    ["Enter alone", (input) => input.write("\n")],
+    ["the end of input", (input) => input.end()],
+    ["silence", () => undefined],
+  ])("downloads nothing on %s, and never asks again", async (_, respond) => {
+    expect(await offer(respond)).toContain("Download the full library");
+    expect(await offer(sayYes)).toBe("");
+    expect(requested).toEqual([]);
+  });
+
+  it("goes on with the starter when the download fails", async () => {
+    answerSecond = (response) => response.writeHead(503).end();
+    expect(await offer(sayYes)).toMatch(/503.*\nGoing on with the starter/);
+    expect(existsSync(dir)).toBe(false);
+  });
+
+  it.each([
+    ["without a terminal", { isTTY: false }],
+    ["in CI", { env: { CI: "true" } }],
+    ["once an edition is named", { env: { LIBRARY_EDITION: "starter" } }],
+    ["when the sources are at hand", { env: { WRITINGS_DIR: "texts" } }],
+  ])("saves its question %s", async (_, options) => {
+    expect(await offer(sayYes, options)).toBe("");
+    expect(requested).toEqual([]);
+    expect(await offer(sayYes)).toContain(TERMS);
   });
 });

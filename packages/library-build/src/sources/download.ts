@@ -9,21 +9,34 @@ export interface Download {
   url: string;
 }
 
-const TIME_LIMIT_MS = 120_000;
+const TIME_LIMIT_MS = 15_000;
 
 async function isCached(dir: string, download: Download) {
   const path = join(dir, download.file);
   return existsSync(path) && sha256(await readFile(path)) === download.sha256;
 }
 
+/** A slow connection may take its time, but a silent one is given up. */
 async function request(url: string, timeLimitMs: number) {
-  const response = await fetch(url, {
-    signal: AbortSignal.timeout(timeLimitMs),
-  });
-  if (!response.ok) {
-    throw new Error(`the server answered ${response.status}`);
+  const controller = new AbortController();
+  const silence = setTimeout(
+    () => controller.abort(new Error("timeout: the server fell silent")),
+    timeLimitMs
+  );
+  try {
+    const response = await fetch(url, { signal: controller.signal });
+    if (!(response.ok && response.body)) {
+      throw new Error(`the server answered ${response.status}`);
+    }
+    const chunks: Uint8Array[] = [];
+    for await (const chunk of response.body) {
+      silence.refresh();
+      chunks.push(chunk);
+    }
+    return Buffer.concat(chunks);
+  } finally {
+    clearTimeout(silence);
   }
-  return new Uint8Array(await response.arrayBuffer());
 }
 
 async function fetchChecked(download: Download, timeLimitMs: number) {
