@@ -1,0 +1,2 @@
+export * from "./greatest-name";
+export * from "./hours";
