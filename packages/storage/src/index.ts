@@ -9,6 +9,7 @@ export {
 } from "./devotions";
 export { createDraftQueue, type DraftQueue } from "./draft-queue";
 export type { SqlDriver, SqlParam } from "./driver";
+export * from "./greatest-name";
 export * from "./marks";
 export { NewerDatabaseError } from "./migrate";
 export * from "./progress";

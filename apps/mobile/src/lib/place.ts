@@ -2,11 +2,16 @@ import { fixedZone, isKnownZone, type Place } from "@devotional/almanac";
 import type { City } from "@devotional/library";
 import type { Settings } from "@devotional/storage";
 
-export interface NamedPlace extends Place {
+export interface StoredPlace extends Place {
   /** False where the phone lacks the zone's rules and a fixed offset stands in. */
   followsClockChanges: boolean;
   mode: "device" | "manual";
   name: string;
+}
+
+export interface NamedPlace extends StoredPlace {
+  /** A device position that neither a fix nor the user has vouched for lately. Claim nothing from it. */
+  isOld: boolean;
 }
 
 export type PlaceSettings = Pick<
@@ -32,7 +37,7 @@ export function formatCoordinates({
   return `${north}, ${east}`;
 }
 
-export function placeOf(settings: PlaceSettings): NamedPlace | null {
+export function placeOf(settings: PlaceSettings): StoredPlace | null {
   const { locationMode: mode, lat, lon, tz } = settings;
   if (mode === "none" || lat === null || lon === null) {
     return null;
@@ -51,7 +56,7 @@ export function placeOf(settings: PlaceSettings): NamedPlace | null {
 }
 
 export const settingsFor = (
-  locationMode: NamedPlace["mode"],
+  locationMode: StoredPlace["mode"],
   place: Pick<City, "lat" | "lon" | "zone" | "utcOffsetMinutes"> & {
     name: string | null;
   }

@@ -26,7 +26,7 @@ export function CitySearch({
           cities.length === 0 ? (
             <EmptyState
               icon={MapPinOff}
-              message="The list holds places of 15,000 people or more. Try a larger town nearby, or enter coordinates."
+              message="The list holds places of 1,000 people or more. Try a larger town nearby, or enter coordinates."
               title="No such city"
             />
           ) : (

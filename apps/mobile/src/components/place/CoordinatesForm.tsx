@@ -1,5 +1,4 @@
-import { clockIn, isKnownZone } from "@devotional/almanac";
-import { parseCoordinates } from "@devotional/library";
+import { type Point, parseCoordinates } from "@devotional/library";
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useState } from "react";
 import { Controller, useForm } from "react-hook-form";
@@ -10,9 +9,10 @@ import { Row } from "@/components/ui/row";
 import { Text } from "@/components/ui/text";
 import { TextField } from "@/components/ui/text-field";
 import { useTimeFormat } from "@/hooks/useTimeFormat";
-import { findNearestCity } from "@/lib/db/cities";
+import { findNearbyCities } from "@/lib/db/cities";
 import { readMoment } from "@/lib/device/clock";
 import { type PlaceSettings, settingsFor } from "@/lib/place";
+import { type ZoneChoice, zoneChoices } from "./zone-choices";
 
 const schema = z.object({
   point: z.string().transform((text, context) => {
@@ -25,52 +25,29 @@ const schema = z.object({
   }),
 });
 
-interface ClockChoice {
-  name: string;
-  place: PlaceSettings;
-  time: string;
-}
-
-/** Coordinates carry no zone: it is the phone's, or that of the nearest city. */
-async function clocksFor(point: {
-  lat: number;
-  lon: number;
-}): Promise<[ClockChoice, ...ClockChoice[]]> {
-  const moment = readMoment();
-  const phone = {
-    name: "This device’s clock",
-    time: moment.time,
-    place: settingsFor("manual", { ...moment, ...point, name: null }),
-  };
-  const city = await findNearestCity(point);
-  if (!(city && isKnownZone(city.zone))) {
-    return [phone];
-  }
-  const { time } = clockIn({ instant: moment.instant, zone: city.zone });
-  const nearest = {
-    name: `As in ${city.name}`,
-    time,
-    place: settingsFor("manual", { ...city, ...point, name: null }),
-  };
-  return time === moment.time ? [nearest] : [nearest, phone];
-}
-
 export function CoordinatesForm({
   onChoose,
 }: {
   onChoose: (place: PlaceSettings) => void;
 }) {
-  const [clocks, setClocks] = useState<ClockChoice[]>([]);
+  const [clocks, setClocks] = useState<(ZoneChoice & Point)[]>([]);
   const showTime = useTimeFormat();
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(schema),
     defaultValues: { point: "" },
   });
 
+  const choose = (choice: ZoneChoice & Point) =>
+    onChoose(settingsFor("manual", { ...choice, name: null }));
+
   const submit = handleSubmit(async ({ point }) => {
-    const choices = await clocksFor(point);
-    if (choices.length === 1) {
-      onChoose(choices[0].place);
+    const choices = zoneChoices(
+      await findNearbyCities(point),
+      readMoment()
+    ).map((choice) => ({ ...choice, ...point }));
+    const [first, second] = choices;
+    if (first && !second) {
+      choose(first);
     } else {
       setClocks(choices);
     }
@@ -102,13 +79,13 @@ export function CoordinatesForm({
       {clocks.length === 0 ? (
         <Button label="Use these coordinates" onPress={() => submit()} />
       ) : (
-        <Group title="What time is it there now?">
-          {clocks.map(({ name, time, place }) => (
+        <Group title="Which clock is kept there?">
+          {clocks.map((choice) => (
             <Row
-              caption={name}
-              key={name}
-              onPress={() => onChoose(place)}
-              title={showTime(time)}
+              caption={choice.description}
+              key={choice.zone}
+              onPress={() => choose(choice)}
+              title={showTime(choice.time)}
             />
           ))}
         </Group>

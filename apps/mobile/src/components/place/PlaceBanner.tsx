@@ -3,8 +3,9 @@ import Clock from "lucide-react-native/icons/clock";
 import MapPin from "lucide-react-native/icons/map-pin";
 import { Banner } from "@/components/ui/banner";
 import type { NamedPlace } from "@/lib/place";
+import { OldPlaceNotice } from "./OldPlaceNotice";
 
-/** Speaks up wherever the times shown may not be those on the user's own clock. */
+/** Shows wherever the times shown may not be the user's own. */
 export function PlaceBanner({ place }: { place: NamedPlace | null }) {
   const navigation = useNavigation();
   if (!place) {
@@ -16,6 +17,9 @@ export function PlaceBanner({ place }: { place: NamedPlace | null }) {
         title="Times are shown for Ṭihrán"
       />
     );
+  }
+  if (place.isOld) {
+    return <OldPlaceNotice place={place} />;
   }
   return place.followsClockChanges ? null : (
     <Banner

@@ -1,39 +1,34 @@
 import { useNavigation } from "@react-navigation/native";
-import { View } from "react-native";
-import { Button } from "@/components/ui/button";
-import { Text } from "@/components/ui/text";
+import { useEffect } from "react";
+import { useUpdatePosition } from "@/hooks/useUpdatePosition";
 import type { NamedPlace } from "@/lib/place";
+import { OldPlaceNotice } from "./OldPlaceNotice";
+import { PlaceQuestion } from "./PlaceQuestion";
 import { useTimeZoneMismatch } from "./useTimeZoneMismatch";
 
+/** Checks the place before a bearing is given from it, and asks if it is old or on another clock. */
 export function TravelQuestion({ place }: { place: NamedPlace }) {
   const navigation = useNavigation();
+  const updatePosition = useUpdatePosition();
   const { mayHaveTravelled, dismiss } = useTimeZoneMismatch(place);
-  if (!mayHaveTravelled) {
-    return null;
+
+  useEffect(() => {
+    updatePosition({ ask: false });
+  }, [updatePosition]);
+
+  if (place.isOld || !mayHaveTravelled) {
+    return <OldPlaceNotice place={place} />;
   }
   return (
-    <View className="gap-1 rounded-card bg-dawn-wash p-4">
-      <Text level={2} variant="heading">
-        Have you travelled?
-      </Text>
-      <Text variant="caption">
-        This device’s clock is not on {place.name} time. The direction below is
-        right only from there.
-      </Text>
-      <View className="mt-2 flex-row flex-wrap gap-2">
-        <Button
-          className="grow"
-          label="Change place"
-          onPress={() => navigation.navigate("Place")}
-          variant="dawn"
-        />
-        <Button
-          className="grow"
-          label="I am still there"
-          onPress={dismiss}
-          variant="outline"
-        />
-      </View>
-    </View>
+    <PlaceQuestion
+      action={{
+        label: "Change place",
+        onPress: () => navigation.navigate("Place"),
+      }}
+      confirmLabel="I am still there"
+      message={`This device’s clock is not on ${place.name} time. The direction below is right only from there.`}
+      onConfirm={dismiss}
+      title="Have you travelled?"
+    />
   );
 }

@@ -1,27 +1,21 @@
 import { useCallback, useEffect } from "react";
 import { useForeground } from "@/hooks/useForeground";
-import { useLatestSettings, useSaveSettings } from "@/lib/db/settings";
-import { locate } from "./locate";
+import { useUpdatePosition } from "@/hooks/useUpdatePosition";
 
-/** Keeps a device location current, so that a traveller's times and bearing follow. */
+const REFRESH_INTERVAL_MS = 10 * 60_000;
+
+/** Keeps a device position current, so that a traveller's times and bearing follow. */
 export function useFollowPosition(): void {
-  const latestSettings = useLatestSettings();
-  const save = useSaveSettings({ toast: "none" });
-
-  const follow = useCallback(async () => {
-    const isFollowing = async () =>
-      (await latestSettings()).locationMode === "device";
-    if (await isFollowing()) {
-      const located = await locate({ ask: false });
-      // A fix can take seconds, and a city may have been chosen meanwhile.
-      if (located.tag === "found" && (await isFollowing())) {
-        await save(located.place);
-      }
-    }
-  }, [latestSettings, save]);
+  const updatePosition = useUpdatePosition();
+  const follow = useCallback(
+    () => updatePosition({ ask: false }),
+    [updatePosition]
+  );
 
   useEffect(() => {
     follow();
+    const timer = setInterval(follow, REFRESH_INTERVAL_MS);
+    return () => clearInterval(timer);
   }, [follow]);
   useForeground(follow);
 }

@@ -3,12 +3,12 @@ import { atom, useAtom } from "jotai";
 import { useMoment } from "@/hooks/useMoment";
 import type { NamedPlace } from "@/lib/place";
 
-/** The disagreement that the user has waved away, until the app is next started. */
+/** The mismatch that the user has dismissed, until the app is next started. */
 const dismissedAtom = atom<string | null>(null);
 
 const SUMMER_TIME_MINUTES = 60;
 
-/** A phone's clock follows its owner, so one that disagrees with the place hints at a journey. */
+/** A phone on another clock than the place suggests that the user has travelled. */
 export function useTimeZoneMismatch(place: NamedPlace) {
   const { instant, utcOffsetMinutes } = useMoment();
   const [dismissed, setDismissed] = useAtom(dismissedAtom);

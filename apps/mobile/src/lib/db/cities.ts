@@ -1,8 +1,14 @@
-import { nearestCity, searchCities, suggestCities } from "@devotional/library";
+import {
+  nearestCities,
+  type Point,
+  placeNameAt,
+  searchCities,
+  suggestCities,
+} from "@devotional/library";
 import { keepPreviousData, useQuery } from "@tanstack/react-query";
 import { content } from "./content";
 
-/** With nothing typed, the largest cities on the zone's clock. */
+/** With nothing typed, the largest cities in the zone. */
 export const useCitySearch = (text: string, zone: string) =>
   useQuery({
     queryKey: ["cities", text, zone],
@@ -13,6 +19,12 @@ export const useCitySearch = (text: string, zone: string) =>
     placeholderData: keepPreviousData,
   });
 
-/** Null if the library will not open: a place works without a name. */
-export const findNearestCity = (point: { lat: number; lon: number }) =>
-  nearestCity(content, point).catch(() => null);
+/** Null also if the library will not open: a place works without a name. */
+export const findPlaceName = (point: Point) =>
+  placeNameAt(content, point).catch(() => null);
+
+/** Enough to meet the zone on the other side of a border. */
+const NEARBY_COUNT = 6;
+
+export const findNearbyCities = (point: Point) =>
+  nearestCities(content, point, NEARBY_COUNT).catch(() => []);
