@@ -28,6 +28,7 @@ jest.mock("@react-native-community/datetimepicker", () => ({
 
 // Class names and theme variables are Metro's work, and are checked in the browser.
 jest.mock("uniwind", () => ({
+  ScopedTheme: ({ children }) => children,
   Uniwind: { setTheme: jest.fn() },
   useUniwind: () => ({ theme: "light" }),
   useCSSVariable: () => "black",
