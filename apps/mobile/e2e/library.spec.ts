@@ -144,7 +144,7 @@ test("odd input gives hits or a calm message", async ({ page }) => {
     ["--", /at least two/],
     ["*", /at least two/],
     ["🙏", /at least two/],
-    ["love ".repeat(1000), /A few words are enough/],
+    ["love ".repeat(10_000), /One paragraph is enough/],
   ] as const) {
     await search(page, typed);
     await expect(page.getByRole("status").getByText(message)).toBeVisible();

@@ -19,6 +19,7 @@ create table prayer_topic (
 
 export interface Prayer {
   author: string;
+  citation: string;
   firstLine: string;
   firstParagraphId: string;
   /** Its section's id. */
@@ -45,7 +46,7 @@ export const listPrayerTopics = (db: ContentDatabase): Promise<PrayerTopic[]> =>
 
 const readPrayersById = (db: ContentDatabase, idsJson: string) =>
   db.all<Prayer>(
-    `select p.id, p.id || '.1' as firstParagraphId, p.name, s.author,
+    `select p.id, p.id || '.1' as firstParagraphId, p.name, s.author, s.citation,
        p.first_line as firstLine, p.word_count as wordCount
      from json_each(?) wanted
      cross join prayer p on p.id = wanted.value
@@ -77,3 +78,9 @@ export const readPrayers = (
     db,
     JSON.stringify([...new Set(paragraphIds.map(sectionIdOf))])
   );
+
+/** An unhurried pace, aloud. */
+const WORDS_A_MINUTE = 150;
+
+export const readingMinutes = (wordCount: number): number =>
+  Math.max(1, Math.round(wordCount / WORDS_A_MINUTE));

@@ -1,6 +1,8 @@
+import { PRAYER_BOOK_ID } from "@devotional/library";
 import { View } from "react-native";
 import { ContentsList } from "@/components/library/ContentsList";
 import { NotInEdition } from "@/components/library/NotInEdition";
+import { PrayerTopics } from "@/components/prayer-book/PrayerTopics";
 import { Page } from "@/components/ui/page";
 import { QueryState } from "@/components/ui/query-state";
 import { TopBar } from "@/components/ui/top-bar";
@@ -8,11 +10,11 @@ import { useContents } from "@/lib/db/library";
 import type { ScreenProps } from "@/lib/routes";
 import { cn } from "@/lib/theme/cn";
 
-export function BookScreen({ route }: ScreenProps<"Book">) {
-  const contents = useContents(route.params.bookId);
+function BookContents({ bookId, part }: { bookId: string; part?: string }) {
+  const contents = useContents(bookId);
   return (
     <Page>
-      <TopBar title="Contents" />
+      <TopBar title={part ?? "Contents"} />
       <View
         className={cn(
           "w-full max-w-page flex-1 self-center",
@@ -21,10 +23,21 @@ export function BookScreen({ route }: ScreenProps<"Book">) {
       >
         <QueryState query={contents} what="this book">
           {(book) =>
-            book ? <ContentsList book={book} /> : <NotInEdition what="book" />
+            book ? (
+              <ContentsList book={book} part={part} />
+            ) : (
+              <NotInEdition what="book" />
+            )
           }
         </QueryState>
       </View>
     </Page>
   );
 }
+
+export const BookScreen = ({ route: { params } }: ScreenProps<"Book">) =>
+  params.bookId === PRAYER_BOOK_ID ? (
+    <PrayerTopics />
+  ) : (
+    <BookContents {...params} />
+  );

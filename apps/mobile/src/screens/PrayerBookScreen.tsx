@@ -1,3 +1,8 @@
-import { Page } from "@/components/ui/page";
+import { PrayerTopics } from "@/components/prayer-book/PrayerTopics";
+import { TopicPrayers } from "@/components/prayer-book/TopicPrayers";
+import type { ScreenProps } from "@/lib/routes";
 
-export const PrayerBookScreen = () => <Page />;
+export function PrayerBookScreen({ route }: ScreenProps<"PrayerBook">) {
+  const topic = route.params?.topic;
+  return topic ? <TopicPrayers topicId={topic} /> : <PrayerTopics />;
+}

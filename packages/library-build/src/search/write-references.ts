@@ -1,4 +1,4 @@
-import { foldedWords } from "@devotional/library";
+import { foldedWords, MESSAGES_ID } from "@devotional/library";
 import {
   parseReferenceName,
   referenceKey,
@@ -12,7 +12,6 @@ import { PRAYER_BOOK } from "../sources/books/prayer-book";
 /** Any of the names stands for the sections. */
 type Naming = [names: string[], sections: CorpusSection[]];
 
-const MESSAGES = "messages";
 /** Their sections are known without the book: "Fire Tablet", "Ishráqát", "Arabic 12". */
 const KNOWN_BY_TITLE = new Set([
   PRAYER_BOOK.id,
@@ -66,7 +65,7 @@ function namesOfMessage({ id, title, subtitle }: CorpusSection): string[] {
 }
 
 function namingsOfBook(book: CorpusBook): Naming[] {
-  const isMessages = book.id === MESSAGES;
+  const isMessages = book.id === MESSAGES_ID;
   // Oldest first, since the message to the whole world is its day's first.
   const sections = isMessages ? book.sections.toReversed() : book.sections;
   return [
@@ -113,14 +112,14 @@ function listNamings(corpus: Corpus): Naming[] {
     ...corpus.books.flatMap(namingsOfBook),
     // These two titles reduce to the plain words "prayer" and "message".
     ...corpus.books
-      .filter(({ id }) => id !== PRAYER_BOOK.id && id !== MESSAGES)
+      .filter(({ id }) => id !== PRAYER_BOOK.id && id !== MESSAGES_ID)
       .map(({ title, sections }): Naming => [[title], sections.slice(0, 1)]),
   ];
 }
 
 /** A section is shown by its title, unless it opens on words that say more. */
 function tierOf({ bookId, paragraphs: [first] }: CorpusSection): number {
-  const isTitled = bookId === MESSAGES || bookId === PRAYER_BOOK.id;
+  const isTitled = bookId === MESSAGES_ID || bookId === PRAYER_BOOK.id;
   return isTitled || first?.kind !== "text"
     ? TIER.sectionTitle
     : TIER.scripture;

@@ -11,6 +11,9 @@ export async function readEdition(db: ContentDatabase): Promise<Edition> {
   return row.value;
 }
 
+export const PRAYER_BOOK_ID = "prayers";
+export const MESSAGES_ID = "messages";
+
 export interface Book {
   author: string;
   id: string;

@@ -6,9 +6,9 @@ export interface ContentsEntry {
   author: string;
   firstParagraphId: string;
   id: string;
-  /** Given for every prayer, and wherever a number is all there is to go by. */
+  /** Given wherever a number is all there is to go by. */
   openingWords: string | null;
-  /** A part of a book, a category of prayers or a year of messages. */
+  /** A part of a book, or a year of messages. */
   part: string | null;
   subtitle: string | null;
   title: string;
@@ -18,7 +18,6 @@ export interface Contents extends Book {
   sections: ContentsEntry[];
 }
 
-const PRAYER_BOOK = "prayers";
 /** "XIV", "119" or "Arabic 3", but not a date. */
 const NUMBERED = /^[IVXLC]+$|(?:^| )\d{1,3}$/;
 
@@ -36,7 +35,7 @@ export async function readContents(
            as firstParagraphId,
          (select coalesce(group_concat(opening, ' '), '') from (
            select substr(text, 1, 240) as opening from paragraph
-           where section_id = s.id and kind in ('text', 'verse')
+           where section_id = s.id and s.subtitle is null and kind in ('text', 'verse')
            order by ordinal limit 2
          )) as openingWords
        from section s where s.book_id = ? order by s.ordinal`,
@@ -49,8 +48,7 @@ export async function readContents(
         sections: sections.map((section) => ({
           ...section,
           openingWords:
-            bookId === PRAYER_BOOK ||
-            (!section.subtitle && NUMBERED.test(section.title))
+            !section.subtitle && NUMBERED.test(section.title)
               ? openingWordsOf(section.openingWords)
               : null,
         })),

@@ -1,4 +1,4 @@
-import { type Contents, sectionIdOf } from "@devotional/library";
+import { type Contents, MESSAGES_ID, sectionIdOf } from "@devotional/library";
 import { useNavigation } from "@react-navigation/native";
 import { FlashList } from "@shopify/flash-list";
 import BookOpen from "lucide-react-native/icons/book-open";
@@ -8,14 +8,24 @@ import { Banner } from "@/components/ui/banner";
 import { Text } from "@/components/ui/text";
 import { useReadingPosition } from "@/lib/db/reading-position";
 import { ContentsRow } from "./ContentsRow";
+import { YearGrid } from "./YearGrid";
 
-export function ContentsList({ book }: { book: Contents }) {
-  const { sections } = book;
+interface Props {
+  book: Contents;
+  /** The year whose messages to list. Without one that has any, the years are listed. */
+  part?: string;
+}
+
+export function ContentsList({ book, part }: Props) {
+  const sections =
+    book.id === MESSAGES_ID
+      ? book.sections.filter((section) => section.part === part)
+      : book.sections;
   const navigation = useNavigation();
   const { bottom } = useSafeAreaInsets();
   const position = useReadingPosition(book.id).data;
   const current =
-    position && sections.find(({ id }) => id === sectionIdOf(position));
+    position && book.sections.find(({ id }) => id === sectionIdOf(position));
   const read = (paragraphId: string) =>
     navigation.navigate("Reader", { paragraphId, isReading: true });
 
@@ -27,6 +37,7 @@ export function ContentsList({ book }: { book: Contents }) {
       }}
       data={sections}
       keyExtractor={({ id }) => id}
+      ListEmptyComponent={<YearGrid book={book} />}
       ListHeaderComponent={
         <View className="gap-3 pt-4 pb-3">
           <View className="gap-0.5">

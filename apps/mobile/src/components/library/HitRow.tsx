@@ -1,5 +1,15 @@
-import { type Hit, type Query, snippetOf } from "@devotional/library/search";
-import { useMemo } from "react";
+import type { Prayer } from "@devotional/library";
+import {
+  type Hit,
+  markMatches,
+  type Query,
+  queryAsFound,
+  snippetOf,
+} from "@devotional/library/search";
+import { useNavigation } from "@react-navigation/native";
+import { memo } from "react";
+import { Keyboard } from "react-native";
+import { authorAndLength } from "@/components/prayer-book/PrayerRow";
 import { Extract } from "@/components/scripture/Extract";
 import { MatchedText } from "@/components/scripture/MatchedText";
 import { CARD } from "@/components/ui/card";
@@ -9,25 +19,44 @@ import { cn } from "@/lib/theme/cn";
 
 interface Props {
   hit: Hit;
-  onPress: () => void;
+  /** Given if the hit stands for a whole prayer. */
+  prayer?: Prayer;
   query: Query;
 }
 
-export function HitRow({ hit, query, onPress }: Props) {
-  const runs = useMemo(() => snippetOf(hit.text, query), [hit.text, query]);
+const NO_WORDS: Query = { terms: [] };
+
+export const HitRow = memo(({ hit, prayer, query }: Props) => {
+  const navigation = useNavigation();
+  // The "for" of "prayer for healing" is not something to point out.
+  const marked = hit.isNamed && query.terms.length > 1 ? NO_WORDS : query;
+  const caption = prayer ? authorAndLength(prayer) : hit.author;
+
+  function read() {
+    Keyboard.dismiss();
+    navigation.navigate("Reader", {
+      paragraphId: hit.paragraphId,
+      search: queryAsFound(hit.text, marked) || undefined,
+    });
+  }
+
   return (
     <Touchable
       className={cn(CARD, "mb-3 gap-1 px-4 py-3")}
-      onPress={onPress}
+      onPress={read}
       testID="hit"
     >
       <Text className="font-medium" tone="ink" variant="caption">
-        {[...new Set([hit.bookTitle, hit.sectionTitle])].join(" · ")}
+        {prayer ? (
+          <MatchedText runs={markMatches(prayer.citation, marked)} />
+        ) : (
+          [...new Set([hit.bookTitle, hit.sectionTitle])].join(" · ")
+        )}
       </Text>
       <Extract>
-        <MatchedText runs={runs} />
+        <MatchedText runs={snippetOf(prayer?.firstLine ?? hit.text, marked)} />
       </Extract>
-      {hit.author ? <Text variant="caption">{hit.author}</Text> : null}
+      {caption ? <Text variant="caption">{caption}</Text> : null}
     </Touchable>
   );
-}
+});

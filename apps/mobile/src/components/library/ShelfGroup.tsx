@@ -1,4 +1,4 @@
-import type { Shelf } from "@devotional/library";
+import { PRAYER_BOOK_ID, type Shelf } from "@devotional/library";
 import { useNavigation } from "@react-navigation/native";
 import { View } from "react-native";
 import { Group } from "@/components/ui/card";
@@ -12,7 +12,11 @@ export function ShelfGroup({ shelf }: { shelf: Shelf }) {
         {shelf.books.map(({ id, title }) => (
           <Row
             key={id}
-            onPress={() => navigation.navigate("Book", { bookId: id })}
+            onPress={() =>
+              id === PRAYER_BOOK_ID
+                ? navigation.navigate("PrayerBook")
+                : navigation.navigate("Book", { bookId: id })
+            }
             title={title}
           />
         ))}

@@ -1,39 +1,48 @@
 import {
-  formatQuery,
   MAX_HITS,
-  MAX_QUERY_LENGTH,
   parseQuery,
   type SearchResult,
 } from "@devotional/library/search";
-import { useNavigation } from "@react-navigation/native";
 import Search from "lucide-react-native/icons/search";
-import { Keyboard } from "react-native";
+import { useMemo } from "react";
 import { EmptyState } from "@/components/ui/empty-state";
+import { useEdition } from "@/lib/db/library";
 import { useSearch } from "@/lib/db/search";
 import { HitRow } from "./HitRow";
 import { type Listing, unready } from "./listing";
 
 const PROBLEMS = {
   "too-short": "Type at least two letters or digits to search.",
-  "too-long": `That is more than ${MAX_QUERY_LENGTH} characters. A few words are enough.`,
+  "too-long": "That is too long to search for. One paragraph is enough.",
 };
 
-function summaryOf({ hits, isCapped, isApproximate }: SearchResult): string {
+const NOTHING_FOUND =
+  "Try fewer words, a reference such as “Gleanings 27”, or a need such as “prayer for healing”.";
+const ONLY_THREE_BOOKS =
+  "Only the starter edition’s three books were searched: The Hidden Words, Gleanings, and Prayers and Meditations.";
+
+function summaryOf(result: SearchResult): string {
+  const { hits, corrections, isCapped, isApproximate } = result;
   if (hits.length === 0) {
     return "";
   }
   const count = hits.length === 1 ? "1 result" : `${hits.length} results`;
-  const summary = isCapped
-    ? `Showing the first ${MAX_HITS}. Add a word to refine your search.`
-    : count;
-  return isApproximate
-    ? `No passage has those exact words; these come closest. ${summary}`
-    : summary;
+  return [
+    ...corrections.map(
+      ({ typed, meant }) => `Searched for “${meant}” instead of “${typed}”.`
+    ),
+    ...(isApproximate
+      ? ["No passage has those exact words; these come closest."]
+      : []),
+    isCapped
+      ? `Showing the first ${MAX_HITS}. Add a word to refine your search.`
+      : count,
+  ].join(" ");
 }
 
 export function useSearchListing(typed: string): Listing | null {
-  const navigation = useNavigation();
-  const parsed = parseQuery(typed);
+  const isStarter = useEdition().data === "starter";
+  const parsed = useMemo(() => parseQuery(typed), [typed]);
   const search = useSearch(typeof parsed === "string" ? null : parsed);
   if (typed.trim() === "") {
     return null;
@@ -44,27 +53,25 @@ export function useSearchListing(typed: string): Listing | null {
   if (!search.data) {
     return unready(search, "the library");
   }
-  const { hits, query } = search.data;
+  const { hits, prayers, query } = search.data;
   return {
     status: summaryOf(search.data),
     rows: hits.map((hit) => (
       <HitRow
         hit={hit}
         key={hit.paragraphId}
-        onPress={() => {
-          Keyboard.dismiss();
-          navigation.navigate("Reader", {
-            paragraphId: hit.paragraphId,
-            search: formatQuery(query),
-          });
-        }}
+        prayer={prayers.find(
+          ({ firstParagraphId }) => firstParagraphId === hit.paragraphId
+        )}
         query={query}
       />
     )),
     empty: (
       <EmptyState
         icon={Search}
-        message="Try fewer words, or another spelling. Accents and apostrophes do not matter."
+        message={
+          isStarter ? `${ONLY_THREE_BOOKS} ${NOTHING_FOUND}` : NOTHING_FOUND
+        }
         title="Nothing found"
       />
     ),

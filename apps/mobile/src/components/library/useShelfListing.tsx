@@ -1,7 +1,14 @@
+import { PRAYER_BOOK_ID, type Shelf } from "@devotional/library";
 import { Text } from "@/components/ui/text";
 import { useShelves } from "@/lib/db/library";
 import { type Listing, unready } from "./listing";
 import { ShelfGroup } from "./ShelfGroup";
+
+/** The starter has no prayer book on its shelves, but has its topics. */
+const STARTER_PRAYERS: Shelf = {
+  author: "Prayers",
+  books: [{ id: PRAYER_BOOK_ID, title: "Prayers by topic", author: "" }],
+};
 
 export function useShelfListing(): Listing {
   const library = useShelves();
@@ -10,9 +17,9 @@ export function useShelfListing(): Listing {
   }
   const { shelves, edition } = library.data;
   return {
-    rows: shelves.map((shelf) => (
-      <ShelfGroup key={shelf.author} shelf={shelf} />
-    )),
+    rows: (edition === "starter" ? [STARTER_PRAYERS, ...shelves] : shelves).map(
+      (shelf) => <ShelfGroup key={shelf.author} shelf={shelf} />
+    ),
     footer:
       edition === "starter" ? (
         <Text className="px-1" variant="caption">
