@@ -14,8 +14,7 @@ import { View } from "react-native";
 import { NotInCalendar } from "@/components/calendar/NotInCalendar";
 import { ProgrammeView } from "@/components/calendar/ProgrammeView";
 import { SunTimes } from "@/components/calendar/SunTimes";
-import { ReminderSwitches } from "@/components/reminders/ReminderSwitches";
-import { switchesFor } from "@/components/reminders/switches";
+import { DayReminderSwitches } from "@/components/reminders/ReminderSettings";
 import { Screen } from "@/components/ui/screen";
 import { Text } from "@/components/ui/text";
 import type { ScreenProps } from "@/lib/routes";
@@ -30,7 +29,6 @@ function Day({ date }: { date: CivilDate }) {
     (holyDay.workSuspended ? "Work is suspended" : "Work is not suspended");
   const details = [...others, work].filter(Boolean).join(" · ");
   const caution = cautionFor(badi.year);
-  const switches = switchesFor(day);
 
   return (
     <Screen subtitle={formatCivil(date)} title={formatBadi(badi)}>
@@ -47,12 +45,7 @@ function Day({ date }: { date: CivilDate }) {
       ) : null}
       <SunTimes day={day} />
       {holyDay ? <ProgrammeView holyDay={holyDay} /> : null}
-      {switches.length > 0 && (
-        <ReminderSwitches
-          note="This sets the reminder for every day of this kind, as in Settings."
-          switches={switches}
-        />
-      )}
+      <DayReminderSwitches date={date} />
     </Screen>
   );
 }

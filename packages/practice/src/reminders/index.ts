@@ -1,10 +1,11 @@
-export { createMemoryScheduler } from "./memory-scheduler";
 export {
-  FEAST_TIME,
-  HOLY_DAY_TIME,
-  type ReminderContext,
-  type ReminderSettings,
-} from "./plan";
+  kindsSwitchedOn,
+  REMINDER_KINDS,
+  type ReminderKind,
+  type ReminderSwitches,
+} from "./kinds";
+export { createMemoryScheduler } from "./memory-scheduler";
+export { planReminders } from "./plan";
 export { createRebuilder } from "./rebuild";
 export type {
   DailyReminder,

@@ -1,4 +1,13 @@
-import type { CivilDate } from "@devotional/almanac";
+import type { CivilDate, Place } from "@devotional/almanac";
+
+export interface PlanContext {
+  now: Date;
+  /** The user's chosen location, if any. */
+  place: Place | null;
+  settings: { eveningTime: string; morningTime: string };
+  /** The phone's zone: reminders keep the clock that the user lives by. */
+  zone: string;
+}
 
 interface Notice {
   body: string;

@@ -1,25 +1,26 @@
-import { useSettings } from "@/lib/db/settings";
+import type { CivilDate } from "@devotional/almanac";
+import { REMINDER_KINDS } from "@devotional/practice/reminders";
 import { ReminderSwitches } from "./ReminderSwitches";
-import { FEAST_SWITCH, HOLY_DAY_SWITCH } from "./switches";
 
 export function ReminderSettings() {
-  const { morningTime, eveningTime } = useSettings();
+  return <ReminderSwitches kinds={REMINDER_KINDS} />;
+}
+
+export function DailyReminderSwitches() {
   return (
     <ReminderSwitches
-      switches={[
-        {
-          setting: "remindMorning",
-          title: "Every morning",
-          time: morningTime,
-        },
-        {
-          setting: "remindEvening",
-          title: "Every evening",
-          time: eveningTime,
-        },
-        HOLY_DAY_SWITCH,
-        FEAST_SWITCH,
-      ]}
+      kinds={REMINDER_KINDS.filter(({ occasion }) => occasion)}
     />
   );
+}
+
+/** The switches for whatever a day is kept as. */
+export function DayReminderSwitches({ date }: { date: CivilDate }) {
+  const kinds = REMINDER_KINDS.filter(({ isAbout }) => isAbout?.(date));
+  return kinds.length > 0 ? (
+    <ReminderSwitches
+      kinds={kinds}
+      note="This sets the reminder for every day of this kind, as in Settings."
+    />
+  ) : null;
 }

@@ -1,47 +1,29 @@
-import { useAtom } from "jotai";
+import type { ReminderKind } from "@devotional/practice/reminders";
 import { Linking } from "react-native";
 import { Group } from "@/components/ui/card";
 import { Row } from "@/components/ui/row";
 import { SwitchRow } from "@/components/ui/switch-row";
-import { useTimeFormat } from "@/hooks/useTimeFormat";
+import { useHourCycle } from "@/hooks/useTimeFormat";
 import { useSaveSettings, useSettings } from "@/lib/db/settings";
-import { deviceReminders } from "@/lib/device/reminders";
-import { notifyFailure } from "@/lib/notify";
-import { reminderPermissionAtom } from "./permission";
-import type { ReminderSwitch } from "./switches";
+import { useReminderPermission } from "./permission";
 
 const NEEDS_A_PHONE =
   "Reminders need the phone app. A browser cannot deliver them.";
 
 interface Props {
+  kinds: readonly ReminderKind[];
   note?: string;
-  switches: ReminderSwitch[];
 }
 
 /** Asks for permission only when a reminder is first switched on. */
-export function ReminderSwitches({ switches, note }: Props) {
+export function ReminderSwitches({ kinds, note }: Props) {
   const settings = useSettings();
   const saveSettings = useSaveSettings();
-  const showTime = useTimeFormat();
-  const [permission, setPermission] = useAtom(reminderPermissionAtom);
+  const hourCycle = useHourCycle();
+  const { permission, ask } = useReminderPermission();
 
-  async function isAllowed(): Promise<boolean> {
-    try {
-      const answer =
-        permission === "granted"
-          ? permission
-          : await deviceReminders.requestPermission();
-      setPermission(answer);
-      return answer === "granted";
-    } catch (error) {
-      console.warn("Could not ask to send reminders", error);
-      notifyFailure("Could not ask for permission to remind you. Try again.");
-      return false;
-    }
-  }
-
-  async function change({ setting }: ReminderSwitch, isOn: boolean) {
-    if (!isOn || (await isAllowed())) {
+  async function change({ setting }: ReminderKind, isOn: boolean) {
+    if (!isOn || (await ask())) {
       await saveSettings({ [setting]: isOn });
     }
   }
@@ -53,15 +35,15 @@ export function ReminderSwitches({ switches, note }: Props) {
         .join(" ")}
       title="Reminders"
     >
-      {switches.map((reminder) => (
+      {kinds.map((kind) => (
         <SwitchRow
-          caption={`At ${showTime(reminder.time)}${reminder.detail ?? ""}`}
+          caption={kind.caption(hourCycle, settings)}
           disabled={permission === "denied" || permission === "unavailable"}
-          key={reminder.setting}
-          onChange={(isOn) => change(reminder, isOn)}
-          title={reminder.title}
+          key={kind.setting}
+          onChange={(isOn) => change(kind, isOn)}
+          title={kind.title}
           // A restored backup can ask for reminders that this phone does not allow.
-          value={settings[reminder.setting] && permission === "granted"}
+          value={settings[kind.setting] && permission === "granted"}
         />
       ))}
       {permission === "denied" && (

@@ -7,7 +7,7 @@ import {
   replaceScheduledReminders,
   type Storage,
 } from "@devotional/storage";
-import { useAtom, useAtomValue } from "jotai";
+import { useAtomValue } from "jotai";
 import { useCallback, useEffect, useMemo } from "react";
 import { useForeground } from "@/hooks/useForeground";
 import { usePlace } from "@/hooks/usePlace";
@@ -16,7 +16,7 @@ import { useStorage } from "@/lib/db/storage";
 import { now } from "@/lib/device/clock";
 import { deviceReminders } from "@/lib/device/reminders";
 import { zoneAtom } from "@/lib/store/moment";
-import { reminderPermissionAtom } from "./permission";
+import { useReminderPermission } from "./permission";
 
 const log = (error: unknown) =>
   console.warn("Could not schedule reminders", error);
@@ -45,15 +45,8 @@ export function useReminderUpkeep(): void {
   const storage = useStorage();
   const place = usePlace();
   const zone = useAtomValue(zoneAtom);
-  const [permission, setPermission] = useAtom(reminderPermissionAtom);
-  const {
-    morningTime,
-    eveningTime,
-    remindMorning,
-    remindEvening,
-    remindFeasts,
-    remindHolyDays,
-  } = useSettings();
+  const { permission } = useReminderPermission();
+  const settings = useSettings();
 
   const rebuild = useMemo(
     () =>
@@ -66,39 +59,13 @@ export function useReminderUpkeep(): void {
   );
 
   const refresh = useCallback(() => {
-    const settings = {
-      morningTime,
-      eveningTime,
-      remindMorning,
-      remindEvening,
-      remindFeasts,
-      remindHolyDays,
-    };
     rebuild(() => ({ now: now(), zone, place, settings }));
-  }, [
-    rebuild,
-    zone,
-    place,
-    morningTime,
-    eveningTime,
-    remindMorning,
-    remindEvening,
-    remindFeasts,
-    remindHolyDays,
-  ]);
+  }, [rebuild, zone, place, settings]);
 
-  const readPermission = useCallback(() => {
-    deviceReminders.permissionStatus().then(setPermission, log);
-  }, [setPermission]);
-
-  useEffect(readPermission, [readPermission]);
   useEffect(() => {
     if (permission !== null) {
       refresh();
     }
   }, [permission, refresh]);
-  useForeground(() => {
-    readPermission();
-    refresh();
-  });
+  useForeground(refresh);
 }

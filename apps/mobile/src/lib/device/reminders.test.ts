@@ -102,8 +102,8 @@ describe("scheduling", () => {
     ]);
     expect(phone.channels.mock.calls.map(([id]) => id)).toEqual([
       "daily",
-      "feast",
       "holyDay",
+      "feast",
     ]);
   });
 

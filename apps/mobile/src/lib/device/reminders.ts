@@ -1,7 +1,8 @@
 import { isCivilDate } from "@devotional/almanac";
-import type {
-  Reminder,
-  ReminderPermission,
+import {
+  REMINDER_KINDS,
+  type Reminder,
+  type ReminderPermission,
 } from "@devotional/practice/reminders";
 import {
   AndroidImportance,
@@ -22,12 +23,7 @@ import {
 import { Platform } from "react-native";
 import type { DeviceReminders, ReminderTarget } from "./reminders-interface";
 
-/** One Android channel a kind, so that each can be muted alone. */
-const CHANNEL_NAMES: Record<Reminder["kind"], string> = {
-  daily: "Morning and evening",
-  feast: "Feasts",
-  holyDay: "Holy Days",
-};
+const CHANNELS = new Set(REMINDER_KINDS.map(({ channel }) => channel));
 
 // Without a handler, a reminder that falls due while the app is open is lost.
 // It stays silent then, since the user may be at prayer.
@@ -49,7 +45,7 @@ async function createChannels(): Promise<void> {
     return;
   }
   channels ??= Promise.all(
-    Object.entries(CHANNEL_NAMES).map(([id, name]) =>
+    [...CHANNELS].map(({ id, name }) =>
       setNotificationChannelAsync(id, {
         name,
         importance: AndroidImportance.DEFAULT,

@@ -1,0 +1,79 @@
+import {
+  type CivilDate,
+  formatTime,
+  type HourCycle,
+  holyDayOn,
+  isFeastDay,
+} from "@devotional/almanac";
+import type { Occasion } from "../occasion";
+import {
+  FEAST_TIME,
+  feastReminders,
+  HOLY_DAY_TIME,
+  holyDayReminders,
+} from "./dated";
+import type { DatedReminder, PlanContext } from "./reminder";
+
+interface Kind<Setting> {
+  /** What its switch says beneath the title. */
+  caption: (hourCycle: HourCycle, settings: PlanContext["settings"]) => string;
+  /** Android lets each channel be muted alone. An id must never change. */
+  channel: { id: string; name: string };
+  /** The days whose page offers its switch. */
+  isAbout?: (date: CivilDate) => boolean;
+  /** For a daily kind: the devotion that it announces. */
+  occasion?: Occasion;
+  /** For a dated kind: its reminders for one Badí‘ year. */
+  planYear?: (year: number, context: PlanContext) => DatedReminder[];
+  setting: Setting;
+  title: string;
+}
+
+const DAILY_CHANNEL = { id: "daily", name: "Morning and evening" };
+
+const KINDS = [
+  {
+    setting: "remindMorning",
+    title: "Every morning",
+    caption: (hourCycle, { morningTime }) =>
+      `At ${formatTime(morningTime, hourCycle)}`,
+    channel: DAILY_CHANNEL,
+    occasion: "morning",
+  },
+  {
+    setting: "remindEvening",
+    title: "Every evening",
+    caption: (hourCycle, { eveningTime }) =>
+      `At ${formatTime(eveningTime, hourCycle)}`,
+    channel: DAILY_CHANNEL,
+    occasion: "evening",
+  },
+  {
+    setting: "remindHolyDays",
+    title: "Every Holy Day",
+    caption: (hourCycle) =>
+      `At ${formatTime(HOLY_DAY_TIME, hourCycle)}, and on the eve of those kept at night`,
+    channel: { id: "holyDay", name: "Holy Days" },
+    isAbout: (date) => holyDayOn(date) !== null,
+    planYear: holyDayReminders,
+  },
+  {
+    setting: "remindFeasts",
+    title: "Every Feast",
+    caption: (hourCycle) =>
+      `At ${formatTime(FEAST_TIME, hourCycle)} on the eve`,
+    channel: { id: "feast", name: "Feasts" },
+    isAbout: isFeastDay,
+    planYear: feastReminders,
+  },
+] as const satisfies readonly Kind<string>[];
+
+export type ReminderSetting = (typeof KINDS)[number]["setting"];
+export type ReminderSwitches = Record<ReminderSetting, boolean>;
+export type ReminderKind = Kind<ReminderSetting>;
+
+/** The one list behind the switches, Android's channels, the plan and a restore. */
+export const REMINDER_KINDS: readonly ReminderKind[] = KINDS;
+
+export const kindsSwitchedOn = (switches: ReminderSwitches) =>
+  REMINDER_KINDS.filter(({ setting }) => switches[setting]);
