@@ -78,9 +78,3 @@ export const readPrayers = (
     db,
     JSON.stringify([...new Set(paragraphIds.map(sectionIdOf))])
   );
-
-/** An unhurried pace, aloud. */
-const WORDS_A_MINUTE = 150;
-
-export const readingMinutes = (wordCount: number): number =>
-  Math.max(1, Math.round(wordCount / WORDS_A_MINUTE));
