@@ -9,4 +9,5 @@ export * from "./prayers";
 export * from "./programmes";
 export * from "./questions";
 export * from "./references";
+export * from "./sharing";
 export * from "./texts";

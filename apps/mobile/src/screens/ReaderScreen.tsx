@@ -9,31 +9,34 @@ import { TopBar } from "@/components/ui/top-bar";
 import { useScreenAwake } from "@/hooks/useScreenAwake";
 import { useSection } from "@/lib/db/library";
 import { useSectionMarks } from "@/lib/db/marks";
+import { useExactReadingPosition } from "@/lib/db/reading-position";
 import type { ScreenProps } from "@/lib/routes";
 
 export function ReaderScreen({ route, navigation }: ScreenProps<"Reader">) {
   // A link may carry no parameters at all.
-  const {
-    paragraphId = "",
-    search = "",
-    isReading = false,
-    place,
-  } = route.params ?? {};
+  const { paragraphId = "" } = route.params ?? {};
   const section = useSection(sectionIdOf(paragraphId));
   const marks = useSectionMarks(sectionIdOf(paragraphId));
+  const position = useExactReadingPosition(paragraphId);
   useScreenAwake();
 
   const body = () => {
-    if (section.isError || marks.isError) {
+    if (section.isError || marks.isError || position.isError) {
       return (
         <ErrorState
-          onRetry={() => Promise.all([section.refetch(), marks.refetch()])}
+          onRetry={() =>
+            Promise.all([
+              section.refetch(),
+              marks.refetch(),
+              position.refetch(),
+            ])
+          }
           what="this passage"
         />
       );
     }
-    // Notes change the rows' heights, so the list opens only once it has both.
-    if (section.isPending || marks.isPending) {
+    // Notes change the rows' heights, so the list opens only once it has them.
+    if (section.isPending || marks.isPending || position.isPending) {
       return (
         <View className="px-6">
           <Loading />
@@ -42,7 +45,6 @@ export function ReaderScreen({ route, navigation }: ScreenProps<"Reader">) {
     }
     return section.data ? (
       <SectionView
-        isReading={isReading}
         key={paragraphId}
         marks={marks.data}
         onPlace={(id) => navigation.setParams({ place: id })}
@@ -50,13 +52,12 @@ export function ReaderScreen({ route, navigation }: ScreenProps<"Reader">) {
           navigation.setParams({
             paragraphId: id,
             search: undefined,
-            place: undefined,
+            place: id,
             isReading: true,
           })
         }
-        paragraphId={paragraphId}
-        place={place}
-        search={search}
+        params={route.params}
+        position={position.data}
         section={section.data}
       />
     ) : (

@@ -1,5 +1,5 @@
 export * from "./books";
 export * from "./contents";
 export * from "./opening-words";
-export * from "./place-in-view";
+export * from "./reading-position";
 export * from "./sections";

@@ -1,6 +1,6 @@
 import type { ContentDatabase } from "../content-database";
 import type { Source } from "../programmes";
-import type { Piece } from "../texts";
+import type { CitedText } from "../references";
 
 export interface LessonKey {
   courseId: string;
@@ -22,17 +22,10 @@ export interface Course {
   title: string;
 }
 
-export interface LessonPassage {
-  author: string;
-  citation: string;
-  /** Null when the text is only in the full library. */
-  piece: Piece | null;
-}
-
 export interface Lesson {
   /** Paragraphs in the app's own words. */
   introduction: string[];
-  passages: LessonPassage[];
+  passages: CitedText[];
   prompt: string;
   sources: Source[];
 }

@@ -1,2 +1,2 @@
 export * from "./course";
-export * from "./standing";
+export * from "./progress";

@@ -1,15 +1,12 @@
 import initSqlite from "@sqlite.org/sqlite-wasm";
 import fc from "fast-check";
 import { describe, expect, it } from "vitest";
+import { noteDraft } from "../schema";
 import { aMark, openTestStorage, seed } from "../testing";
-import {
-  listMarks,
-  readSectionMarks,
-  removeMark,
-  saveMark,
-  saveNoteDraft,
-} from "./marks";
+import { removeMark, saveMark } from "./marks";
+import { saveNoteDraft } from "./note-drafts";
 import { readReadingPosition, saveReadingPosition } from "./positions";
+import { listMarks, listNoteDrafts, readSectionMarks } from "./read-marks";
 
 const sqlite = await initSqlite();
 const paragraphId = "gleanings.5.2";
@@ -72,6 +69,31 @@ describe("marks", () => {
     expect(await marksOn(storage)).toEqual({ note: "Whole" });
   });
 
+  it("shows a draft that a full disk refused, and stores it once there is room", async () => {
+    const storage = await openTestStorage(sqlite);
+    const onDisk = () => storage.read((db) => db.select().from(noteDraft));
+    storage.driver.setFull(true);
+    await expect(
+      saveNoteDraft(storage, { paragraphId, body: "Half" })
+    ).rejects.toThrow();
+    expect(await marksOn(storage)).toEqual({ draft: "Half" });
+    expect(await onDisk()).toEqual([]);
+
+    storage.driver.setFull(false);
+    expect(await listNoteDrafts(storage)).toMatchObject([{ body: "Half" }]);
+    expect(await onDisk()).toMatchObject([{ body: "Half" }]);
+  });
+
+  it("does not bring a refused draft back after its note is saved", async () => {
+    const storage = await openTestStorage(sqlite);
+    storage.driver.failNextWrite();
+    await expect(
+      saveNoteDraft(storage, { paragraphId, body: "Half" })
+    ).rejects.toThrow();
+    await saveMark(storage, target, note("Whole"));
+    expect(await marksOn(storage)).toEqual({ note: "Whole" });
+  });
+
   it("reads a section's marks through the index, and not its namesakes'", async () => {
     const storage = await openTestStorage(sqlite);
     const ids = ["gleanings.5.1", "gleanings.50.1", "gleanings.5-a.1"];
@@ -79,7 +101,7 @@ describe("marks", () => {
     const marks = await readSectionMarks(storage, "gleanings.5");
     expect(Object.keys(marks)).toEqual(["gleanings.5.1"]);
     const plan = await storage.driver.run(
-      `explain query plan ${storage.driver.statements.at(-2)}`,
+      `explain query plan ${storage.driver.statements.findLast((sql) => sql.includes('from "annotation"'))}`,
       ["a", "b"]
     );
     expect(plan.join()).toMatch(/SEARCH annotation USING INDEX/);
@@ -111,10 +133,20 @@ describe("reading positions", () => {
     const storage = await openTestStorage(sqlite);
     for (const id of ["gleanings.1.1", "iqan.1.9", "gleanings.5.2"]) {
       const [bookId] = id.split(".");
-      await saveReadingPosition(storage, { bookId, paragraphId: id });
+      await saveReadingPosition(storage, {
+        bookId,
+        paragraphId: id,
+        depth: 0.4,
+      });
     }
-    expect(await readReadingPosition(storage, "gleanings")).toBe(paragraphId);
-    expect(await readReadingPosition(storage, "iqan")).toBe("iqan.1.9");
+    expect(await readReadingPosition(storage, "gleanings")).toEqual({
+      bookId: "gleanings",
+      paragraphId,
+      depth: 0.4,
+    });
+    expect(await readReadingPosition(storage, "iqan")).toMatchObject({
+      paragraphId: "iqan.1.9",
+    });
     expect(await readReadingPosition(storage, "aqdas")).toBeNull();
   });
 });

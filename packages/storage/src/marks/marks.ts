@@ -1,20 +1,12 @@
-import {
-  and,
-  desc,
-  eq,
-  gt,
-  lt,
-  type SQL,
-  type SQLWrapper,
-  sql,
-} from "drizzle-orm";
+import type { SQL } from "drizzle-orm";
 import { recordDeletion, recordEdit } from "../history";
 import { problemWith, storable } from "../journal/entry";
 import { annotation, noteDraft } from "../schema";
 import type { Database, Storage } from "../storage";
 import { BACKED_UP } from "../tables";
 import { MAX_ENTRY_LENGTH } from "../vocabulary";
-import { latestFirst } from "../wrong-clock";
+import { isDraftOn, isMark, type MarkKey } from "./keys";
+import { deleteNoteDraft, noteDraftQueue } from "./note-drafts";
 
 export type Mark = typeof annotation.$inferSelect;
 export type MarkKind = Mark["kind"];
@@ -31,15 +23,6 @@ export type MarkContent =
   | { kind: "note"; noteText: string }
   | { kind: "bookmark" };
 
-/** Everything that the user has put on one paragraph. */
-export interface ParagraphMarks {
-  colour?: MarkColour;
-  /** A note that is being written or changed. */
-  draft?: string;
-  isBookmarked?: boolean;
-  note?: string;
-}
-
 /** Why a note cannot be saved, in words for its writer. */
 export function noteProblem(text: string): string | null {
   const problem = problemWith(text);
@@ -49,28 +32,15 @@ export function noteProblem(text: string): string | null {
   return problem && "Write something first.";
 }
 
-type MarkKey = Pick<Mark, "paragraphId" | "kind">;
-
-const isMark = ({ paragraphId, kind }: MarkKey) =>
-  and(eq(annotation.paragraphId, paragraphId), eq(annotation.kind, kind));
-const isDraftOn = (paragraphId: string) =>
-  eq(noteDraft.paragraphId, paragraphId);
-
-async function discardNoteDraft(
-  db: Database,
+/** A write to a note ends its draft, which may still be waiting for the disk. */
+const writeMark = (
   storage: Storage,
-  paragraphId: string
-) {
-  const rows = await db
-    .delete(noteDraft)
-    .where(isDraftOn(paragraphId))
-    .returning();
-  await recordDeletion(db, storage, {
-    list: "noteDrafts",
-    key: { paragraphId },
-    rows,
-  });
-}
+  { paragraphId, kind }: MarkKey,
+  work: (db: Database) => Promise<void>
+) =>
+  kind === "note"
+    ? noteDraftQueue(storage).end(paragraphId, work)
+    : storage.write(work);
 
 /** Adds the mark, or changes the paragraph's mark of that kind. A saved note replaces its draft. */
 export async function saveMark(
@@ -85,7 +55,7 @@ export async function saveMark(
   }
   const key = { paragraphId, kind: content.kind };
   const noteText = isNote ? storable(content.noteText) : null;
-  await storage.write(async (db) => {
+  await writeMark(storage, key, async (db) => {
     const mark = await db.select().from(annotation).where(isMark(key)).get();
     const [draft] = isNote
       ? await db.delete(noteDraft).where(isDraftOn(paragraphId)).returning()
@@ -120,42 +90,12 @@ export async function saveMark(
 
 /** A note's draft and other versions go with it. */
 export const removeMark = (storage: Storage, key: MarkKey): Promise<void> =>
-  storage.write(async (db) => {
+  writeMark(storage, key, async (db) => {
     const rows = await db.delete(annotation).where(isMark(key)).returning();
     await recordDeletion(db, storage, { list: "marks", key, rows });
     if (key.kind === "note") {
-      await discardNoteDraft(db, storage, key.paragraphId);
+      await deleteNoteDraft(db, storage, key.paragraphId);
     }
-  });
-
-/** Keeps a note in progress, of any length; null discards it. */
-export const saveNoteDraft = (
-  storage: Storage,
-  { paragraphId, body }: { paragraphId: string; body: string | null }
-): Promise<void> =>
-  storage.write(async (db) => {
-    if (body === null) {
-      return discardNoteDraft(db, storage, paragraphId);
-    }
-    const note = isMark({ paragraphId, kind: "note" });
-    const set = {
-      body: storable(body),
-      updatedAt: storage.now().toISOString(),
-      version: await recordEdit(db, storage, {
-        list: "noteDrafts",
-        key: { paragraphId },
-        begunFrom: await db.select().from(annotation).where(note).get(),
-        replaces: await db
-          .select()
-          .from(noteDraft)
-          .where(isDraftOn(paragraphId)),
-        isText: true,
-      }),
-    };
-    await db
-      .insert(noteDraft)
-      .values({ paragraphId, ...set })
-      .onConflictDoUpdate({ target: noteDraft.paragraphId, set });
   });
 
 /** Removes one of the wordings that a restore kept beside a note or its draft. */
@@ -181,58 +121,3 @@ export const removeOtherVersion = (
     await removeFrom("marks", isMark(key));
     await removeFrom("noteDrafts", isDraftOn(paragraphId));
   });
-
-// "/" follows "." in ASCII, so a section's paragraphs are one range of the index.
-const isInSection = (paragraphId: SQLWrapper, sectionId: string) =>
-  and(gt(paragraphId, `${sectionId}.`), lt(paragraphId, `${sectionId}/`));
-
-/** A section's marks by paragraph id, at a cost that ignores the marks elsewhere. */
-export const readSectionMarks = (
-  storage: Storage,
-  sectionId: string
-): Promise<Record<string, ParagraphMarks>> =>
-  storage.read(async (db) => {
-    const { paragraphId, kind, colour, noteText } = annotation;
-    const marks = await db
-      .select({ paragraphId, kind, colour, noteText })
-      .from(annotation)
-      .where(isInSection(paragraphId, sectionId));
-    const drafts = await db
-      .select()
-      .from(noteDraft)
-      .where(isInSection(noteDraft.paragraphId, sectionId));
-
-    const byParagraph: Record<string, ParagraphMarks> = {};
-    const add = (id: string, more: ParagraphMarks) => {
-      byParagraph[id] = { ...byParagraph[id], ...more };
-    };
-    for (const mark of marks) {
-      add(mark.paragraphId, {
-        ...(mark.colour && { colour: mark.colour }),
-        ...(mark.noteText && { note: mark.noteText }),
-        ...(mark.kind === "bookmark" && { isBookmarked: true }),
-      });
-    }
-    for (const draft of drafts) {
-      add(draft.paragraphId, { draft: draft.body });
-    }
-    return byParagraph;
-  });
-
-/** One page of the marks of a kind, the most recently changed first. */
-export const listMarks = (
-  storage: Storage,
-  { kind, limit, offset }: { kind: MarkKind; limit: number; offset: number }
-): Promise<Mark[]> =>
-  storage.read((db) =>
-    db
-      .select()
-      .from(annotation)
-      .where(eq(annotation.kind, kind))
-      .orderBy(
-        ...latestFirst(annotation.updatedAt, storage.now()),
-        desc(sql`rowid`)
-      )
-      .limit(limit)
-      .offset(offset)
-  );

@@ -5,16 +5,19 @@ import type { Storage } from "../storage";
 
 export interface ReadingPosition {
   bookId: string;
+  /** How far down the paragraph the top line is, from 0 (the default) to 1. */
+  depth?: number;
   paragraphId: string;
 }
 
 export async function saveReadingPosition(
   storage: Storage,
-  { bookId, paragraphId }: ReadingPosition
+  { bookId, paragraphId, depth = 0 }: ReadingPosition
 ): Promise<void> {
   await storage.write(async (db) => {
     const set = {
       paragraphId,
+      depth,
       updatedAt: storage.now().toISOString(),
       version: await recordEdit(db, storage, {
         list: "positions",
@@ -35,9 +38,11 @@ export async function saveReadingPosition(
 export async function readReadingPosition(
   storage: Storage,
   bookId: string
-): Promise<string | null> {
+): Promise<ReadingPosition | null> {
   const [row] = await storage.read((db) =>
     db.select().from(readingPosition).where(eq(readingPosition.bookId, bookId))
   );
-  return row?.paragraphId ?? null;
+  return row
+    ? { bookId, paragraphId: row.paragraphId, depth: row.depth }
+    : null;
 }

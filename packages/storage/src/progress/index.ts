@@ -1,1 +1,1 @@
-export { completeLesson, listCompletedLessons, undoLesson } from "./lessons";
+export * from "./lessons";

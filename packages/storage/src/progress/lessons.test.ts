@@ -1,7 +1,13 @@
 import initSqlite from "@sqlite.org/sqlite-wasm";
 import { describe, expect, it } from "vitest";
 import { openTestStorage } from "../testing";
-import { completeLesson, listCompletedLessons } from "./lessons";
+import {
+  completeLesson,
+  listCompletedLessons,
+  readLessonPosition,
+  saveLessonPosition,
+  undoLesson,
+} from "./lessons";
 
 const sqlite = await initSqlite();
 const lesson = { courseId: "pilgrimage", lessonId: "arrival" };
@@ -25,6 +31,28 @@ describe("course progress", () => {
     await completeLesson(storage, { ...lesson, courseId: "world-order" });
 
     expect(await listCompletedLessons(storage)).toHaveLength(2);
+  });
+
+  it("undoes one lesson and leaves its namesake", async () => {
+    const storage = await openTestStorage(sqlite);
+    await completeLesson(storage, lesson);
+    await completeLesson(storage, { ...lesson, courseId: "world-order" });
+    await undoLesson(storage, lesson);
+
+    expect(await listCompletedLessons(storage)).toMatchObject([
+      { courseId: "world-order" },
+    ]);
+  });
+
+  it("keeps the latest position in each lesson", async () => {
+    const storage = await openTestStorage(sqlite);
+    await saveLessonPosition(storage, { ...lesson, depth: 0.25 });
+    await saveLessonPosition(storage, { ...lesson, depth: 0.66 });
+
+    expect(await readLessonPosition(storage, lesson)).toBe(0.66);
+    expect(
+      await readLessonPosition(storage, { ...lesson, lessonId: "other" })
+    ).toBe(0);
   });
 
   it("reports a failed write and records nothing", async () => {

@@ -9,15 +9,15 @@ import Check from "lucide-react-native/icons/check";
 import Eraser from "lucide-react-native/icons/eraser";
 import PenLine from "lucide-react-native/icons/pen-line";
 import { View } from "react-native";
-import { Extract } from "@/components/scripture/Extract";
 import { Group } from "@/components/ui/card";
 import { Icon } from "@/components/ui/icon";
 import { Row } from "@/components/ui/row";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
-import type { Marking } from "@/lib/db/marks";
+import { useMarkActions } from "@/lib/db/marks";
 import { cn } from "@/lib/theme/cn";
 import { COLOURS } from "./colours";
+import { SendButtons } from "./SendButtons";
 
 function noteAction({ note, draft }: ParagraphMarks): string {
   if (draft !== undefined) {
@@ -27,21 +27,17 @@ function noteAction({ note, draft }: ParagraphMarks): string {
 }
 
 interface Props {
-  marking: Marking;
   marks: ParagraphMarks;
   onDone: () => void;
   onNote: () => void;
   target: MarkTarget;
 }
 
-export function MarkChoices({ target, marks, marking, onNote, onDone }: Props) {
+export function MarkChoices({ target, marks, onNote, onDone }: Props) {
+  const actions = useMarkActions(target);
   const finish = async (write: Promise<boolean>) => (await write) && onDone();
   return (
-    <View className="gap-3">
-      <View className="gap-0.5">
-        <Extract>{target.openingWords}</Extract>
-        <Text variant="caption">{target.citation}</Text>
-      </View>
+    <>
       <Text className="pt-1" level={2} variant="label">
         Highlight
       </Text>
@@ -58,7 +54,7 @@ export function MarkChoices({ target, marks, marking, onNote, onDone }: Props) {
               )}
               key={colour}
               onPress={() =>
-                finish(marking.save({ kind: "highlight", colour }))
+                finish(actions.save({ kind: "highlight", colour }))
               }
             >
               {isCurrent ? <Icon icon={Check} size={16} tone="ink" /> : null}
@@ -73,7 +69,7 @@ export function MarkChoices({ target, marks, marking, onNote, onDone }: Props) {
         {marks.colour ? (
           <Row
             icon={Eraser}
-            onPress={() => finish(marking.remove("highlight"))}
+            onPress={() => finish(actions.remove("highlight"))}
             title="Remove highlight"
             trailing={null}
           />
@@ -84,14 +80,15 @@ export function MarkChoices({ target, marks, marking, onNote, onDone }: Props) {
           onPress={() =>
             finish(
               marks.isBookmarked
-                ? marking.remove("bookmark")
-                : marking.save({ kind: "bookmark" })
+                ? actions.remove("bookmark")
+                : actions.save({ kind: "bookmark" })
             )
           }
           title={marks.isBookmarked ? "Remove bookmark" : "Bookmark"}
           trailing={null}
         />
       </Group>
-    </View>
+      <SendButtons onDone={onDone} paragraphId={target.paragraphId} />
+    </>
   );
 }

@@ -1,61 +1,66 @@
-import { noteProblem, type ParagraphMarks } from "@devotional/storage";
+import {
+  type MarkTarget,
+  noteProblem,
+  type ParagraphMarks,
+} from "@devotional/storage";
 import { useState } from "react";
 import { View } from "react-native";
 import { Button } from "@/components/ui/button";
 import { confirm } from "@/components/ui/confirm";
-import { TextField } from "@/components/ui/text-field";
-import type { Marking } from "@/lib/db/marks";
+import { SheetTextField } from "@/components/ui/sheet";
+import { useMarkActions, useSaveNoteDraft } from "@/lib/db/marks";
 
 interface Props {
-  marking: Marking;
   marks: ParagraphMarks;
   onDone: () => void;
+  target: MarkTarget;
 }
 
-export function NoteEditor({ marks, marking, onDone }: Props) {
-  const { note = "", draft } = marks;
+export function NoteEditor({ target, marks, onDone }: Props) {
+  const { note = "", draft, otherVersions } = marks;
+  const actions = useMarkActions(target);
+  const saveDraft = useSaveNoteDraft(target.paragraphId);
   const [text, setText] = useState(draft ?? note);
   const [problem, setProblem] = useState<string | null>(null);
 
   const change = (typed: string) => {
     setText(typed);
     setProblem(null);
-    marking.keepDraft(typed === note || typed.trim() === "" ? null : typed);
+    const isUnchanged = typed === note || typed.trim() === "";
+    // Dropping the draft would take its other versions with it, unasked.
+    saveDraft(isUnchanged && !otherVersions ? null : typed);
   };
   const save = async () => {
     const found = noteProblem(text);
     setProblem(found);
-    if (!found && (await marking.save({ kind: "note", noteText: text }))) {
+    if (!found && (await actions.save({ kind: "note", noteText: text }))) {
       onDone();
     }
   };
   const discard = async () => {
     const isSure = await confirm({
       title: "Discard what you wrote?",
-      message: note
-        ? "Your saved note stays as it was."
-        : "It was never saved.",
+      message: `${note ? "Your saved note stays as it was." : "It was never saved."}${otherVersions ? " Any other version of this draft goes with it." : ""}`,
       action: "Discard",
     });
-    if (isSure) {
-      await marking.keepDraft(null);
+    if (isSure && (await actions.discardDraft())) {
       onDone();
     }
   };
   const remove = async () => {
     const isSure = await confirm({
       title: "Delete this note?",
-      message: "This cannot be undone.",
+      message: `${otherVersions ? "Its other versions go with it. " : ""}This cannot be undone.`,
       action: "Delete",
     });
-    if (isSure && (await marking.remove("note"))) {
+    if (isSure && (await actions.remove("note"))) {
       onDone();
     }
   };
 
   return (
     <View className="gap-3">
-      <TextField
+      <SheetTextField
         autoFocus
         className="max-h-48 min-h-32"
         error={problem ?? undefined}

@@ -1,12 +1,16 @@
 import { sectionIdOf } from "@devotional/library";
 import type { MarkTarget } from "@devotional/storage";
 import { useCallback, useState } from "react";
-import { Keyboard } from "react-native";
+import { Keyboard, View } from "react-native";
+import { Extract } from "@/components/scripture/Extract";
 import { QueryState } from "@/components/ui/query-state";
 import { Sheet } from "@/components/ui/sheet";
-import { useMarking, useSectionMarks } from "@/lib/db/marks";
+import { Text } from "@/components/ui/text";
+import { useSectionMarks } from "@/lib/db/marks";
 import { MarkChoices } from "./MarkChoices";
 import { NoteEditor } from "./NoteEditor";
+import { isLongNote } from "./NoteText";
+import { WholeNote } from "./WholeNote";
 
 export type OpenMarks = (target: MarkTarget, view?: "choices" | "note") => void;
 
@@ -19,9 +23,18 @@ interface Opening {
 
 function MarksSheet({ target, view: firstView }: Omit<Opening, "count">) {
   const [isOpen, setIsOpen] = useState(true);
-  const [view, setView] = useState(firstView);
+  const [view, setView] = useState<Opening["view"] | "whole" | "editor">(
+    firstView
+  );
   const sectionMarks = useSectionMarks(sectionIdOf(target.paragraphId));
-  const marking = useMarking(target);
+  const marks = sectionMarks.data?.[target.paragraphId] ?? {};
+  // Decided once, so that a note which grows long stays in its editor.
+  if (view === "note" && sectionMarks.isSuccess) {
+    const hasMore =
+      marks.otherVersions || isLongNote(marks.draft ?? marks.note ?? "");
+    setView(hasMore ? "whole" : "editor");
+  }
+  const edit = () => setView("editor");
   const close = () => {
     Keyboard.dismiss();
     setIsOpen(false);
@@ -31,22 +44,31 @@ function MarksSheet({ target, view: firstView }: Omit<Opening, "count">) {
     <Sheet
       isOpen={isOpen}
       onClose={close}
-      title={view === "note" ? "Note" : "Mark this passage"}
+      title={view === "choices" ? "Mark this passage" : "Note"}
     >
       <QueryState query={sectionMarks} what="your marks">
-        {({ [target.paragraphId]: marks = {} }) =>
-          view === "note" ? (
-            <NoteEditor marking={marking} marks={marks} onDone={close} />
-          ) : (
-            <MarkChoices
-              marking={marking}
-              marks={marks}
-              onDone={close}
-              onNote={() => setView("note")}
-              target={target}
-            />
-          )
-        }
+        {() => (
+          <View className="gap-3">
+            <View className="gap-0.5">
+              <Extract>{target.openingWords}</Extract>
+              <Text variant="caption">{target.citation}</Text>
+            </View>
+            {view === "choices" && (
+              <MarkChoices
+                marks={marks}
+                onDone={close}
+                onNote={edit}
+                target={target}
+              />
+            )}
+            {view === "whole" && (
+              <WholeNote marks={marks} onEdit={edit} target={target} />
+            )}
+            {view === "editor" && (
+              <NoteEditor marks={marks} onDone={close} target={target} />
+            )}
+          </View>
+        )}
       </QueryState>
     </Sheet>
   );

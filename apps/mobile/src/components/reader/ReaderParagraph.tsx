@@ -6,6 +6,7 @@ import EllipsisVertical from "lucide-react-native/icons/ellipsis-vertical";
 import PenLine from "lucide-react-native/icons/pen-line";
 import { memo } from "react";
 import { Pressable, View } from "react-native";
+import { isLongNote, NoteText } from "@/components/marks/NoteText";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
@@ -22,14 +23,17 @@ interface Props {
 }
 
 function Note({
-  text,
-  isDraft,
+  marks,
   onPress,
 }: {
-  text: string;
-  isDraft: boolean;
+  marks: ParagraphMarks;
   onPress: () => void;
 }) {
+  const isDraft = marks.draft !== undefined;
+  const text = marks.draft ?? marks.note;
+  if (text === undefined) {
+    return null;
+  }
   return (
     <Touchable
       className="mt-2 flex-row gap-2 rounded-card border border-hairline bg-surface p-3"
@@ -42,7 +46,12 @@ function Note({
         <Text className="font-medium" tone="action" variant="caption">
           {isDraft ? "Your note, not yet saved" : "Your note"}
         </Text>
-        <Text numberOfLines={6}>{text}</Text>
+        <NoteText hasOtherVersions={Boolean(marks.otherVersions)} text={text} />
+        {isLongNote(text) ? (
+          <Text className="pt-1 font-medium" tone="action" variant="caption">
+            Read the whole note
+          </Text>
+        ) : null}
       </View>
     </Touchable>
   );
@@ -51,12 +60,12 @@ function Note({
 export const ReaderParagraph = memo(function Row({
   paragraph,
   ordinal,
-  marks: { colour, isBookmarked, note, draft } = {},
+  marks = {},
   isPointedOut,
   query,
   onMark,
 }: Props) {
-  const noteText = draft ?? note;
+  const { colour, isBookmarked } = marks;
   const name = [
     `Mark paragraph ${ordinal}`,
     colour && `highlighted ${colour}`,
@@ -91,13 +100,7 @@ export const ReaderParagraph = memo(function Row({
           <Icon icon={EllipsisVertical} size={16} tone="edge" />
         )}
       </Touchable>
-      {noteText ? (
-        <Note
-          isDraft={draft !== undefined}
-          onPress={() => onMark(paragraph, "note")}
-          text={noteText}
-        />
-      ) : null}
+      <Note marks={marks} onPress={() => onMark(paragraph, "note")} />
     </View>
   );
 });

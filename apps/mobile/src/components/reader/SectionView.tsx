@@ -1,28 +1,27 @@
 import {
-  citationOf,
-  openingWordsOf,
+  markTargetOf,
   type Section,
   type SectionParagraph,
+  selectPiece,
 } from "@devotional/library";
-import { matchDepth, parseQuery } from "@devotional/library/search";
-import type { ParagraphMarks } from "@devotional/storage";
+import type { ParagraphMarks, ReadingPosition } from "@devotional/storage";
 import { FlashList } from "@shopify/flash-list";
-import { useCallback, useMemo, useState } from "react";
+import { useCallback, useState } from "react";
+import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useMarksSheet } from "@/components/marks/useMarksSheet";
+import { Button } from "@/components/ui/button";
+import { openingOf, type ReaderParams } from "./opening";
 import { ReaderParagraph } from "./ReaderParagraph";
 import { SectionFooter, SectionHeader } from "./section-ends";
 import { useSavedScrollPosition } from "./useSavedScrollPosition";
 
 interface Props {
-  isReading: boolean;
   marks: Record<string, ParagraphMarks>;
   onPlace: (paragraphId: string) => void;
   onTurn: (paragraphId: string) => void;
-  paragraphId: string;
-  /** Where reading has got to. A reloaded page opens there instead. */
-  place?: string;
-  search: string;
+  params: ReaderParams;
+  position: ReadingPosition | null;
   section: Section;
 }
 
@@ -31,48 +30,33 @@ const idOf = ({ id }: SectionParagraph) => id;
 export function SectionView({
   section,
   marks,
+  params,
+  position,
   onTurn,
   onPlace,
-  place,
-  ...opening
 }: Props) {
-  const [resumedAt] = useState(place);
-  const { paragraphId, search, isReading } = resumedAt
-    ? { paragraphId: resumedAt, search: "", isReading: true }
-    : opening;
-  const { paragraphs } = section;
+  const [opening] = useState(() => openingOf(section, params, position));
+  const { listProps, moveHere } = useSavedScrollPosition({
+    section,
+    opening,
+    onPlace,
+  });
   const { bottom } = useSafeAreaInsets();
   const { open, sheet } = useMarksSheet();
-
-  const { query, landing } = useMemo(() => {
-    const parsed = parseQuery(search);
-    const found = typeof parsed === "string" ? null : parsed;
-    // Editions break a few sections differently, so the paragraph may be absent.
-    const index = Math.max(0, paragraphs.map(idOf).indexOf(paragraphId));
-    const depth = found ? matchDepth(paragraphs[index]?.text ?? "", found) : 0;
-    return { query: found, landing: { index, depth, isReading } };
-  }, [search, paragraphs, paragraphId, isReading]);
-  const placeKeeping = useSavedScrollPosition({ section, landing, onPlace });
+  const visitedId = opening.arrival === "visit" ? params.paragraphId : null;
 
   const onMark = useCallback(
-    (paragraph: SectionParagraph, view?: "note") =>
-      open(
-        {
-          paragraphId: paragraph.id,
-          citation: citationOf(section, paragraph),
-          openingWords: openingWordsOf(paragraph.text),
-        },
-        view
-      ),
+    ({ id }: SectionParagraph, view?: "note") =>
+      open(markTargetOf(selectPiece(section, id)), view),
     [open, section]
   );
 
   return (
     <>
       <FlashList
-        {...placeKeeping}
+        {...listProps}
         contentContainerStyle={{ paddingBottom: bottom }}
-        data={paragraphs}
+        data={section.paragraphs}
         keyboardShouldPersistTaps="handled"
         keyExtractor={idOf}
         ListFooterComponent={
@@ -81,16 +65,29 @@ export function SectionView({
         ListHeaderComponent={<SectionHeader section={section} />}
         renderItem={({ item, index }) => (
           <ReaderParagraph
-            isPointedOut={!isReading && item.id === paragraphId}
+            isPointedOut={item.id === visitedId}
             marks={marks[item.id]}
             onMark={onMark}
             ordinal={index + 1}
             paragraph={item}
-            query={item.id === paragraphId ? query : null}
+            query={item.id === visitedId ? opening.query : null}
           />
         )}
         testID="section"
       />
+      {moveHere ? (
+        <View
+          className="border-hairline border-t"
+          style={{ paddingBottom: bottom }}
+        >
+          <Button
+            accessibilityHint="Continue reading will open this book here"
+            label="Move my place here"
+            onPress={moveHere}
+            variant="plain"
+          />
+        </View>
+      ) : null}
       {sheet}
     </>
   );

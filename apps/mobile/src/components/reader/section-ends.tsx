@@ -1,5 +1,13 @@
-import type { Neighbour, Section } from "@devotional/library";
+import {
+  isSigned,
+  labelledCitation,
+  type Neighbour,
+  type Section,
+  selectPiece,
+} from "@devotional/library";
+import { useMemo } from "react";
 import { View } from "react-native";
+import { PieceActions } from "@/components/scripture/PieceActions";
 import { CARD } from "@/components/ui/card";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
@@ -51,22 +59,31 @@ function Step({ direction, neighbour, onTurn }: StepProps) {
   );
 }
 
+/** Characters. Android fails on a very large intent, so a longer section is sent by paragraphs. */
+const LONGEST_SHARED = 100_000;
+
 export function SectionFooter({
   section,
   onTurn,
 }: { section: Section } & Pick<StepProps, "onTurn">) {
-  const last = section.paragraphs.at(-1);
-  const isSigned =
-    last?.kind === "attribution" && last.text.includes(section.author);
+  const hasLargeText = useHasLargeText();
+  const piece = useMemo(() => selectPiece(section, section.id), [section]);
+  const length = piece.paragraphs.reduce(
+    (sum, { text }) => sum + text.length,
+    0
+  );
   return (
     <View className="gap-6 px-6 pt-3 pb-6">
-      <View>
-        {isSigned ? null : (
-          <Text className="font-medium" tone="ink" variant="caption">
-            {section.author}
-          </Text>
-        )}
-        <Text variant="caption">{section.citation}</Text>
+      <View className="flex-row flex-wrap items-center">
+        <View className={hasLargeText ? "w-full" : "flex-1"}>
+          {isSigned(piece) ? null : (
+            <Text className="font-medium" tone="ink" variant="caption">
+              {section.author}
+            </Text>
+          )}
+          <Text variant="caption">{labelledCitation(piece)}</Text>
+        </View>
+        {length > LONGEST_SHARED ? null : <PieceActions piece={piece} />}
       </View>
       <View className="flex-row flex-wrap gap-3">
         <Step

@@ -1,140 +1,95 @@
 import {
-  placeInView,
+  type Line,
   type Section,
-  type SectionParagraph,
-  type Viewport,
+  shouldSavePosition,
 } from "@devotional/library";
-import type { FlashListRef } from "@shopify/flash-list";
-import { useEffect, useRef } from "react";
+import { useDebouncer } from "@tanstack/react-pacer/debouncer";
+import { useEffect, useEffectEvent, useRef, useState } from "react";
 import type { NativeScrollEvent, NativeSyntheticEvent } from "react-native";
 import { useSaveReadingPosition } from "@/lib/db/reading-position";
-import { useLineHolding } from "./useLineHolding";
+import type { Opening } from "./opening";
+import { useLanding } from "./useLanding";
+import { type ListRef, useTopLine } from "./useTopLine";
 
-/** FlashList goes on correcting its opening offset for 100 ms after it loads. */
-const SETTLE_MS = 150;
 const REST_MS = 250;
 
-export interface Landing {
-  /** How far through the paragraph the searched words lie, from 0 to 1. */
-  depth: number;
-  index: number;
-  /** False for a visit by search, citation or mark, which leaves the saved place alone. */
-  isReading: boolean;
-}
-
-/** A save that waits for the scrolling to rest. */
-interface Resting {
-  keep: () => string | null;
-  timer: ReturnType<typeof setTimeout>;
-}
-
-type List = FlashListRef<SectionParagraph>;
-
-/** The top of the view at landing: the paragraph's, unless the match lies far down it. */
-function landingOf(list: List, { index, depth }: Landing) {
-  const { y = 0, height = 0 } = list.getLayout(index) ?? {};
-  const screen = list.getWindowSize().height;
-  const isDeep = depth * height > screen / 2;
-  return { index, isDeep, top: isDeep ? y + depth * height - screen / 3 : y };
-}
-
-/** Props for the Reader's list, which bring the match into view and save the place as it scrolls. */
+/** Opens the Reader's list where it should, and saves the book's position as it scrolls. */
 export function useSavedScrollPosition({
-  section,
-  landing,
+  section: { bookId, paragraphs },
+  opening,
   onPlace,
 }: {
   section: Section;
-  landing: Landing;
+  opening: Opening;
   onPlace: (paragraphId: string) => void;
 }) {
-  const { bookId, paragraphs } = section;
-  const ref = useRef<List>(null);
-  const holding = useLineHolding(ref);
-  const save = useSaveReadingPosition(bookId);
-  const savedIndex = useRef(landing.isReading ? landing.index : null);
-  const resting = useRef<Resting | null>(null);
+  const ref: ListRef = useRef(null);
+  const topLine = useTopLine(ref);
+  const landing = useLanding(ref, opening.landing);
+  const write = useSaveReadingPosition();
+  const arrival = useRef(opening.arrival);
+  const [offered, setOffered] = useState<Line | null>(null);
 
-  const openedId = landing.isReading
-    ? paragraphs[landing.index]?.id
-    : undefined;
-  useEffect(() => {
-    if (openedId) {
-      save(openedId);
+  function save({ index, depth }: Line) {
+    const paragraphId = paragraphs[index]?.id;
+    if (paragraphId) {
+      arrival.current = "resume";
+      setOffered(null);
+      write({ bookId, paragraphId, depth });
     }
-  }, [openedId, save]);
+    return paragraphId;
+  }
 
-  useEffect(
-    () => () => {
-      clearTimeout(resting.current?.timer);
-      resting.current?.keep();
+  const shouldSave = (line: Line, screensRead: number) =>
+    shouldSavePosition({
+      arrival: arrival.current,
+      saved: opening.saved,
+      line,
+      screensRead,
+    });
+
+  const onOpen = useEffectEvent(
+    () => shouldSave(opening.landing, 0) && save(opening.landing)
+  );
+  useEffect(() => {
+    onOpen();
+  }, []);
+
+  const onRest = useDebouncer(
+    (line: Line, screensRead: number) => {
+      if (shouldSave(line, screensRead)) {
+        const paragraphId = save(line);
+        // With the list gone, the route already belongs to another section.
+        if (paragraphId && ref.current) {
+          onPlace(paragraphId);
+        }
+      } else if (opening.arrival !== "prayer-book") {
+        setOffered(screensRead >= 1 ? line : null);
+      }
     },
-    []
+    { wait: REST_MS, onUnmount: (pending) => pending.flush() }
   );
 
-  /** Gives the paragraph that it saved, if the place has moved. */
-  const keepPlace = (list: List, viewport: Viewport) => {
-    resting.current = null;
-    const index = placeInView({
-      // The text may have reflowed since the scroll.
-      viewport: { ...viewport, top: holding.topOfLine() ?? viewport.top },
-      bottoms: paragraphs.map((_, i) => {
-        const layout = list.getLayout(i);
-        return layout ? layout.y + layout.height : 0;
-      }),
-      landing: landingOf(list, landing),
-      isReading: savedIndex.current !== null,
-    });
-    const paragraph =
-      index !== null && index !== savedIndex.current && paragraphs[index];
-    if (!paragraph) {
-      return null;
-    }
-    savedIndex.current = index;
-    save(paragraph.id);
-    return paragraph.id;
-  };
-
   return {
-    ref,
-    initialScrollIndex: landing.index > 0 ? landing.index : undefined,
-    onCommitLayoutEffect: holding.realign,
-    onLoad: () => {
-      setTimeout(() => {
-        const { isDeep, top = 0 } = ref.current
-          ? landingOf(ref.current, landing)
-          : {};
-        if (isDeep) {
-          ref.current?.scrollToOffset({
-            offset: top,
-            animated: false,
-            skipFirstItemOffset: false,
-          });
+    /** Set once the user has read on without the saved position following. */
+    moveHere: offered && (() => save(offered)),
+    listProps: {
+      ...landing.listProps,
+      ref,
+      onCommitLayoutEffect() {
+        landing.measure();
+        topLine.realign();
+      },
+      onScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) {
+        const { contentOffset, layoutMeasurement } = nativeEvent;
+        if (ref.current && !topLine.isReflowing()) {
+          const top = contentOffset.y - ref.current.getFirstItemOffset();
+          onRest.maybeExecute(
+            topLine.follow(top),
+            (top - landing.top()) / layoutMeasurement.height
+          );
         }
-      }, SETTLE_MS);
-    },
-    onScroll: ({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) => {
-      const list = ref.current;
-      if (list && !holding.isHolding()) {
-        clearTimeout(resting.current?.timer);
-        const { contentOffset, contentSize, layoutMeasurement } = nativeEvent;
-        const viewport = {
-          top: contentOffset.y - list.getFirstItemOffset(),
-          height: layoutMeasurement.height,
-          isAtEnd:
-            contentOffset.y + layoutMeasurement.height >=
-            contentSize.height - 1,
-        };
-        const keep = () => keepPlace(list, viewport);
-        const timer = setTimeout(() => {
-          const place = keep();
-          if (place) {
-            onPlace(place);
-          }
-        }, REST_MS);
-        resting.current = { keep, timer };
-        holding.follow(viewport.top);
-      }
+      },
     },
   };
 }

@@ -1,34 +1,37 @@
-import type { Piece } from "@devotional/library";
+import { labelledCitation, type Piece } from "@devotional/library";
 import { useNavigation } from "@react-navigation/native";
 import BookOpen from "lucide-react-native/icons/book-open";
 import { View } from "react-native";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
+import { useHasLargeText } from "@/hooks/useHasLargeText";
+import { cn } from "@/lib/theme/cn";
+import { PieceActions } from "./PieceActions";
 
-/** A piece's author and source, which opens the Reader at its first paragraph. */
+/** A piece's author and source, which open the Reader at its first paragraph, beside its actions. */
 export function Citation({ piece }: { piece: Piece }) {
   const navigation = useNavigation();
-  const { author, citation, isExcerpt, paragraphs } = piece;
-  const [first] = paragraphs;
+  const hasLargeText = useHasLargeText();
+  const [first] = piece.paragraphs;
   return (
-    <Touchable
-      accessibilityHint="Opens the book at this place"
-      className="flex-row items-center justify-between gap-3"
-      onPress={() =>
-        first && navigation.navigate("Reader", { paragraphId: first.id })
-      }
-    >
-      <View className="shrink">
-        <Text className="font-medium" tone="ink" variant="caption">
-          {author}
-        </Text>
-        <Text variant="caption">
-          {citation}
-          {isExcerpt ? " (excerpt)" : null}
-        </Text>
-      </View>
-      <Icon icon={BookOpen} size={18} />
-    </Touchable>
+    <View className="flex-row flex-wrap items-center">
+      <Touchable
+        accessibilityHint="Opens the book at this place"
+        className={cn("justify-center", hasLargeText ? "w-full" : "flex-1")}
+        onPress={() =>
+          first && navigation.navigate("Reader", { paragraphId: first.id })
+        }
+      >
+        <View className="flex-row items-center gap-1.5">
+          <Text className="shrink font-medium" tone="ink" variant="caption">
+            {piece.author}
+          </Text>
+          <Icon icon={BookOpen} size={14} />
+        </View>
+        <Text variant="caption">{labelledCitation(piece)}</Text>
+      </Touchable>
+      <PieceActions piece={piece} />
+    </View>
   );
 }

@@ -1,4 +1,4 @@
-import type { CourseStanding } from "@devotional/library";
+import type { CourseWithProgress } from "@devotional/library";
 import { useNavigation } from "@react-navigation/native";
 import type { LucideIcon } from "lucide-react-native";
 import Globe from "lucide-react-native/icons/globe";
@@ -16,6 +16,7 @@ import { Touchable } from "@/components/ui/touchable";
 import { useHasLargeText } from "@/hooks/useHasLargeText";
 import { cn } from "@/lib/theme/cn";
 import { CourseProgress } from "./CourseProgress";
+import { FullLibraryNote } from "./FullLibraryNote";
 
 const ICONS: Record<string, LucideIcon> = {
   "advent-of-divine-justice": Scale,
@@ -26,7 +27,7 @@ const ICONS: Record<string, LucideIcon> = {
   pilgrimage: Mountain,
 };
 
-export function CourseCard({ course }: { course: CourseStanding }) {
+export function CourseCard({ course }: { course: CourseWithProgress }) {
   const navigation = useNavigation();
   const hasLargeText = useHasLargeText();
   return (
@@ -41,6 +42,7 @@ export function CourseCard({ course }: { course: CourseStanding }) {
           <Text variant="caption">{course.summary}</Text>
         </View>
       </View>
+      <FullLibraryNote course={course} />
       <CourseProgress course={course} />
     </Touchable>
   );

@@ -1,4 +1,7 @@
-import type { CourseStanding, LessonStanding } from "@devotional/library";
+import type {
+  CourseWithProgress,
+  LessonWithProgress,
+} from "@devotional/library";
 import { useNavigation } from "@react-navigation/native";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import { Button } from "@/components/ui/button";
@@ -7,11 +10,23 @@ import { Icon } from "@/components/ui/icon";
 import { Row } from "@/components/ui/row";
 import { Text } from "@/components/ui/text";
 import { CourseProgress } from "./CourseProgress";
+import { FullLibraryNote } from "./FullLibraryNote";
 
-export function CourseOutline({ course }: { course: CourseStanding }) {
+function captionOf({
+  number,
+  isComplete,
+  needsFullLibrary,
+}: LessonWithProgress) {
+  if (isComplete) {
+    return `Lesson ${number} · Complete`;
+  }
+  return `Lesson ${number}${needsFullLibrary ? " · Part needs the full library" : ""}`;
+}
+
+export function CourseOutline({ course }: { course: CourseWithProgress }) {
   const navigation = useNavigation();
   const { next, completedCount } = course;
-  const open = ({ id }: LessonStanding) =>
+  const open = ({ id }: LessonWithProgress) =>
     navigation.navigate("Lesson", { courseId: course.id, lessonId: id });
 
   return (
@@ -21,6 +36,7 @@ export function CourseOutline({ course }: { course: CourseStanding }) {
       </Text>
       <Card className="gap-4">
         <Text>{course.summary}</Text>
+        <FullLibraryNote course={course} />
         <CourseProgress course={course} />
         {next ? (
           <Button
@@ -39,7 +55,7 @@ export function CourseOutline({ course }: { course: CourseStanding }) {
       >
         {course.lessons.map((lesson) => (
           <Row
-            caption={`Lesson ${lesson.number}${lesson.isComplete ? " · Complete" : ""}`}
+            caption={captionOf(lesson)}
             key={lesson.id}
             onPress={() => open(lesson)}
             title={lesson.title}

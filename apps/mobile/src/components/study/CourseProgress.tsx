@@ -1,9 +1,13 @@
-import type { CourseStanding } from "@devotional/library";
+import type { CourseWithProgress } from "@devotional/library";
 import { View } from "react-native";
 import { Text } from "@/components/ui/text";
 import { cn } from "@/lib/theme/cn";
 
-function describe({ lessons, completedCount, next }: CourseStanding): string {
+function describe({
+  lessons,
+  completedCount,
+  next,
+}: CourseWithProgress): string {
   if (!next) {
     return `All ${lessons.length} lessons complete`;
   }
@@ -13,7 +17,7 @@ function describe({ lessons, completedCount, next }: CourseStanding): string {
 }
 
 /** A dash for each lesson, and the same in words. */
-export function CourseProgress({ course }: { course: CourseStanding }) {
+export function CourseProgress({ course }: { course: CourseWithProgress }) {
   return (
     <View className="gap-2">
       <View aria-hidden className="flex-row gap-1">

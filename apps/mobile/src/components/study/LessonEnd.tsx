@@ -1,22 +1,25 @@
-import type { CourseStanding, LessonStanding } from "@devotional/library";
+import type {
+  CourseWithProgress,
+  LessonWithProgress,
+} from "@devotional/library";
 import { StackActions, useNavigation } from "@react-navigation/native";
 import Check from "lucide-react-native/icons/check";
 import { View } from "react-native";
 import { Button } from "@/components/ui/button";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
-import { useCompleteLesson } from "@/lib/db/courses";
+import { useSetLessonComplete } from "@/lib/db/courses";
 
 interface Props {
-  course: CourseStanding;
-  lesson: LessonStanding;
+  course: CourseWithProgress;
+  lesson: LessonWithProgress;
 }
 
 /** The button that ends a lesson, and afterwards the ways on. */
 export function LessonEnd({ course, lesson }: Props) {
   const navigation = useNavigation();
   const courseId = course.id;
-  const complete = useCompleteLesson({ courseId, lessonId: lesson.id });
+  const setComplete = useSetLessonComplete({ courseId, lessonId: lesson.id });
 
   if (!lesson.isComplete) {
     // The room beneath is where the way on appears, in sight without scrolling.
@@ -25,7 +28,7 @@ export function LessonEnd({ course, lesson }: Props) {
         <Button
           className="min-h-14 rounded-card"
           label="Mark complete"
-          onPress={() => complete()}
+          onPress={() => setComplete(true)}
         />
       </View>
     );
@@ -34,11 +37,18 @@ export function LessonEnd({ course, lesson }: Props) {
   const following = course.lessons[lesson.number];
   return (
     <View className="gap-3">
-      <View className="min-h-14 flex-row items-center justify-center gap-2">
+      <View className="min-h-14 flex-row items-center gap-2">
         <Icon icon={Check} tone="action" />
-        <Text className="shrink" tone="action" variant="strong">
+        <Text className="flex-1" tone="action" variant="strong">
           {course.next ? "Completed" : "You have finished this course"}
         </Text>
+        <Button
+          accessibilityHint="Marks this lesson as not complete"
+          label="Undo"
+          onPress={() => setComplete(false)}
+          tone="ink-soft"
+          variant="plain"
+        />
       </View>
       {following ? (
         <Button

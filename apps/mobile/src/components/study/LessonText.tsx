@@ -1,4 +1,4 @@
-import type { Lesson, LessonPassage } from "@devotional/library";
+import type { CitedText, Lesson } from "@devotional/library";
 import LibraryBig from "lucide-react-native/icons/library-big";
 import { Fragment } from "react";
 import { View } from "react-native";
@@ -8,7 +8,7 @@ import { Icon } from "@/components/ui/icon";
 import { Part } from "@/components/ui/part";
 import { Text } from "@/components/ui/text";
 
-function AbsentPassages({ passages }: { passages: LessonPassage[] }) {
+function AbsentPassages({ passages }: { passages: CitedText[] }) {
   return (
     <Card className="gap-3">
       <View className="flex-row items-center gap-2">
@@ -51,13 +51,13 @@ export function LessonText({ lesson }: { lesson: Lesson }) {
         ) : null}
       </View>
       <Part label="Read">
-        {absent.length > 0 ? <AbsentPassages passages={absent} /> : null}
         {pieces.map((piece, position) => (
           <Fragment key={piece.paragraphs[0]?.id}>
             {position > 0 ? <Divider /> : null}
             <PieceView piece={piece} />
           </Fragment>
         ))}
+        {absent.length > 0 ? <AbsentPassages passages={absent} /> : null}
       </Part>
       <Part label="Reflect">
         <Text className="font-medium" variant="heading">

@@ -1,7 +1,10 @@
-import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet";
+import BottomSheet, {
+  BottomSheetScrollView,
+  BottomSheetTextInput,
+} from "@gorhom/bottom-sheet";
 import X from "lucide-react-native/icons/x";
-import type { ReactNode } from "react";
-import { Modal, StyleSheet, View } from "react-native";
+import { Fragment, type ReactNode } from "react";
+import { Modal, Platform, StyleSheet, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { ReduceMotion } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -11,6 +14,7 @@ import { DoubleTapShield } from "./double-tap";
 import { IconButton } from "./icon-button";
 import { AboveKeyboard } from "./keyboard";
 import { Text } from "./text";
+import { TextField, type TextFieldProps } from "./text-field";
 
 // The web honours "box-none" only from a style sheet.
 const styles = StyleSheet.create({
@@ -19,6 +23,17 @@ const styles = StyleSheet.create({
 const RISE = { duration: 240 };
 // The library's own unanimated opening can leave the sheet below the screen.
 const APPEAR = { duration: 1 };
+
+// On iOS the library lifts the sheet itself, once its own input has the focus.
+const KeyboardSpace = Platform.OS === "android" ? AboveKeyboard : Fragment;
+
+// The library's input calls a method on blur that react-native-web lacks.
+const SheetInput = Platform.OS === "web" ? undefined : BottomSheetTextInput;
+
+/** The TextField to use inside a Sheet. */
+export function SheetTextField(props: TextFieldProps) {
+  return <TextField Input={SheetInput} {...props} />;
+}
 
 function Surface() {
   return (
@@ -29,7 +44,7 @@ function Surface() {
 /** Hidden from screen readers, which have the Close button. */
 function Handle() {
   return (
-    <View aria-hidden className="items-center pt-2">
+    <View aria-hidden className="items-center py-2.5">
       <View className="h-1 w-9 rounded-full bg-edge" />
     </View>
   );
@@ -71,7 +86,7 @@ export function Sheet({ isOpen, title, onClose, children }: Props) {
           onResponderRelease={onClose}
           onStartShouldSetResponder={() => true}
         />
-        <AboveKeyboard>
+        <KeyboardSpace>
           <View
             // A browser would scroll the library's hidden overflow to reach a focused control.
             className="web:*:overflow-clip! w-full max-w-page flex-1 self-center"
@@ -81,11 +96,15 @@ export function Sheet({ isOpen, title, onClose, children }: Props) {
               accessibilityLabel={null}
               accessibilityRole={null}
               accessible={false}
+              android_keyboardInputMode="adjustResize"
               animationConfigs={reduceMotion ? APPEAR : RISE}
               backgroundComponent={Surface}
+              // Only the handle drags it, so scrolling a long note never does.
+              enableContentPanningGesture={false}
               enableOverDrag={false}
               enablePanDownToClose
               handleComponent={Handle}
+              keyboardBlurBehavior="restore"
               onClose={onClose}
               overrideReduceMotion={ReduceMotion.Never}
             >
@@ -108,7 +127,7 @@ export function Sheet({ isOpen, title, onClose, children }: Props) {
               </BottomSheetScrollView>
             </BottomSheet>
           </View>
-        </AboveKeyboard>
+        </KeyboardSpace>
         <DoubleTapShield />
       </GestureHandlerRootView>
     </Modal>

@@ -1,5 +1,5 @@
 import type { LucideIcon } from "lucide-react-native";
-import type { Ref } from "react";
+import type { ComponentType, Ref } from "react";
 import { TextInput, type TextInputProps, View } from "react-native";
 import { useSpokenChange } from "@/hooks/useSpokenChange";
 import { cn } from "@/lib/theme/cn";
@@ -7,15 +7,23 @@ import { useColor } from "@/lib/theme/colors";
 import { Icon } from "./icon";
 import { Text } from "./text";
 
-interface Props extends TextInputProps {
+export interface TextFieldProps extends TextInputProps {
   error?: string;
+  Input?: ComponentType<TextInputProps>;
   /** With an icon, as in a search field, the label is spoken but not shown. */
   icon?: LucideIcon;
   label: string;
   ref?: Ref<TextInput>;
 }
 
-export function TextField({ label, icon, error, className, ...rest }: Props) {
+export function TextField({
+  label,
+  icon,
+  error,
+  className,
+  Input = TextInput,
+  ...rest
+}: TextFieldProps) {
   useSpokenChange(error);
   return (
     <View className="gap-1.5">
@@ -25,7 +33,7 @@ export function TextField({ label, icon, error, className, ...rest }: Props) {
         </Text>
       )}
       <View className="justify-center">
-        <TextInput
+        <Input
           aria-label={label}
           className={cn(
             // A line height would push iOS's single-line text off centre.

@@ -1,10 +1,16 @@
 import {
+  courseProgress,
   type LessonKey,
   listCourses,
   readLesson,
-  standingIn,
 } from "@devotional/library";
-import { completeLesson, listCompletedLessons } from "@devotional/storage";
+import {
+  completeLesson,
+  listCompletedLessons,
+  readLessonPosition,
+  saveLessonPosition,
+  undoLesson,
+} from "@devotional/storage";
 import { useQuery, useQueryClient } from "@tanstack/react-query";
 import { notify } from "@/lib/notify";
 import { content } from "./content";
@@ -23,7 +29,7 @@ export function useCourses() {
         listCourses(content),
         listCompletedLessons(storage),
       ]);
-      return courses.map((course) => standingIn(course, completed));
+      return courses.map((course) => courseProgress(course, completed));
     },
   });
 }
@@ -34,15 +40,38 @@ export const useLesson = (key: LessonKey) =>
     queryFn: () => readLesson(content, key),
   });
 
-export function useCompleteLesson(key: LessonKey) {
+export function useSetLessonComplete(key: LessonKey) {
   const storage = useStorage();
   const client = useQueryClient();
   return useWrite({
     action: "save your progress",
-    async run() {
-      await completeLesson(storage, key);
+    async run(isComplete: boolean) {
+      await (isComplete ? completeLesson : undoLesson)(storage, key);
       await client.invalidateQueries({ queryKey: COURSES_KEY });
-      notify("Lesson complete");
+      notify(isComplete ? "Lesson complete" : "Lesson reopened");
+    },
+  }).write;
+}
+
+const positionKey = (key: LessonKey) => ["lesson-position", key];
+
+export function useLessonPosition(key: LessonKey) {
+  const storage = useStorage();
+  return useQuery({
+    queryKey: positionKey(key),
+    queryFn: () => readLessonPosition(storage, key),
+  });
+}
+
+export function useSaveLessonPosition(key: LessonKey) {
+  const storage = useStorage();
+  const client = useQueryClient();
+  return useWrite({
+    action: "save your place",
+    toast: "first",
+    async run(depth: number) {
+      await saveLessonPosition(storage, { ...key, depth });
+      client.setQueryData(positionKey(key), depth);
     },
   }).write;
 }

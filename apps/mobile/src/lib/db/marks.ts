@@ -1,22 +1,41 @@
-import { keepPresentParagraphs, sectionIdOf } from "@devotional/library";
 import {
+  foldJoined,
+  isInPrayer,
+  keepPresentParagraphs,
+  markTargetOf,
+  type Piece,
+  readCitedText,
+  sectionIdOf,
+  substringsOf,
+} from "@devotional/library";
+import {
+  discardNoteDraft,
+  listAllMarks,
   listMarks,
+  listNoteDrafts,
   type Mark,
   type MarkContent,
   type MarkKind,
   type MarkTarget,
+  type NoteDraft,
   type ParagraphMarks,
+  readNotes,
   readSectionMarks,
   removeMark,
+  removeOtherVersion,
+  type Storage,
   saveMark,
   saveNoteDraft,
 } from "@devotional/storage";
 import {
+  keepPreviousData,
   skipToken,
   useInfiniteQuery,
   useQuery,
   useQueryClient,
 } from "@tanstack/react-query";
+import { useEffect } from "react";
+import { notify } from "@/lib/notify";
 import { content } from "./content";
 import { useStorage } from "./storage";
 import { useWrite } from "./write";
@@ -33,9 +52,144 @@ export function useSectionMarks(sectionId: string) {
   });
 }
 
-export interface ListedMark extends Mark {
+function useChangeMarks(sectionId: string) {
+  const client = useQueryClient();
+  return useWrite({
+    action: "save that change",
+    async run(change: () => Promise<unknown>) {
+      await change();
+      await client.invalidateQueries({ queryKey: sectionKey(sectionId) });
+      client.invalidateQueries({ queryKey: LISTS_KEY });
+    },
+  }).write;
+}
+
+/** Changes one paragraph's marks. Each function resolves to whether it worked. */
+export function useMarkActions(target: MarkTarget) {
+  const { paragraphId } = target;
+  const storage = useStorage();
+  const change = useChangeMarks(sectionIdOf(paragraphId));
+  return {
+    save: (mark: MarkContent) => change(() => saveMark(storage, target, mark)),
+    remove: (kind: MarkKind) =>
+      change(() => removeMark(storage, { paragraphId, kind })),
+    discardDraft: () => change(() => discardNoteDraft(storage, paragraphId)),
+    removeOtherVersion: (text: string) =>
+      change(() => removeOtherVersion(storage, { paragraphId, text })),
+  };
+}
+
+/** For every keystroke. The lists catch up when the editor closes. */
+export function useSaveNoteDraft(paragraphId: string) {
+  const storage = useStorage();
+  const client = useQueryClient();
+  useEffect(
+    () => () => {
+      client.invalidateQueries({ queryKey: LISTS_KEY });
+    },
+    [client]
+  );
+  return useWrite({
+    action: "save your draft",
+    toast: "first",
+    run(body: string | null) {
+      client.setQueryData<Record<string, ParagraphMarks>>(
+        sectionKey(sectionIdOf(paragraphId)),
+        (marks) =>
+          marks && {
+            ...marks,
+            [paragraphId]: { ...marks[paragraphId], draft: body ?? undefined },
+          }
+      );
+      return saveNoteDraft(storage, { paragraphId, body });
+    },
+  }).write;
+}
+
+/** Keeping a piece bookmarks its first paragraph. A bookmark anywhere in a prayer keeps it whole. */
+export function useKeep(piece: Piece) {
+  const storage = useStorage();
+  const target = markTargetOf(piece);
+  const sectionId = sectionIdOf(target.paragraphId);
+  const isPrayer = isInPrayer(sectionId);
+  const marks = useSectionMarks(sectionId).data ?? {};
+  const change = useChangeMarks(sectionId);
+  const bookmarked = Object.keys(marks).filter(
+    (id) => marks[id]?.isBookmarked && (isPrayer || id === target.paragraphId)
+  );
+  const isKept = bookmarked.length > 0;
+
+  async function keep() {
+    await saveMark(storage, target, { kind: "bookmark" });
+    notify(isPrayer ? "Kept in your prayer book" : "Kept in your bookmarks");
+  }
+  const stopKeeping = () =>
+    Promise.all(
+      bookmarked.map((paragraphId) =>
+        removeMark(storage, { paragraphId, kind: "bookmark" })
+      )
+    );
+  return { isKept, toggle: () => change(isKept ? stopKeeping : keep) };
+}
+
+export interface ListedMark
+  extends MarkTarget,
+    Pick<Mark, "id" | "kind" | "colour" | "noteText" | "otherVersions"> {
+  /** Whether `noteText` is not yet saved. */
+  isDraft?: boolean;
   /** Whether this edition holds its paragraph. */
   isPresent: boolean;
+}
+
+async function draftRow(
+  { paragraphId, body, otherVersions }: NoteDraft,
+  saved: Mark[]
+) {
+  const note = saved.find((mark) => mark.paragraphId === paragraphId);
+  const piece = note
+    ? null
+    : (await readCitedText(content, paragraphId))?.piece;
+  return {
+    paragraphId,
+    citation: paragraphId,
+    openingWords: "",
+    ...(piece ? markTargetOf(piece) : note),
+    id: `draft:${paragraphId}`,
+    kind: "note" as const,
+    colour: null,
+    noteText: body,
+    otherVersions: [...(note?.otherVersions ?? []), ...otherVersions],
+    isDraft: true,
+  };
+}
+
+/** Drafts come first. */
+async function listed(
+  storage: Storage,
+  drafts: NoteDraft[],
+  marks: Mark[]
+): Promise<ListedMark[]> {
+  const idsOf = (rows: { paragraphId: string }[]) =>
+    rows.map(({ paragraphId }) => paragraphId);
+  const saved =
+    drafts.length > 0 ? await readNotes(storage, idsOf(drafts)) : [];
+  const all = [
+    ...(await Promise.all(drafts.map((draft) => draftRow(draft, saved)))),
+    ...marks,
+  ];
+  const present = await keepPresentParagraphs(content, idsOf(all));
+  return all.map((row) => ({
+    ...row,
+    isPresent: present.has(row.paragraphId),
+  }));
+}
+
+/** A note with an unsaved change is listed once, as its draft. */
+function withoutRedrafted(rows: ListedMark[]): ListedMark[] {
+  const drafted = new Set(
+    rows.filter((row) => row.isDraft).map((row) => row.paragraphId)
+  );
+  return rows.filter((row) => row.isDraft || !drafted.has(row.paragraphId));
 }
 
 /** The marks of a kind, a page at a time; nothing is read while `kind` is null. */
@@ -44,88 +198,69 @@ export function useMarkList(kind: MarkKind | null) {
   return useInfiniteQuery({
     queryKey: [...LISTS_KEY, kind],
     queryFn: kind
-      ? async ({ pageParam: offset }): Promise<ListedMark[]> => {
-          const marks = await listMarks(storage, { kind, limit: PAGE, offset });
-          const present = await keepPresentParagraphs(
-            content,
-            marks.map(({ paragraphId }) => paragraphId)
-          );
-          return marks.map((mark) => ({
-            ...mark,
-            isPresent: present.has(mark.paragraphId),
-          }));
-        }
+      ? async ({ pageParam: offset }) =>
+          listed(
+            storage,
+            kind === "note" && offset === 0
+              ? await listNoteDrafts(storage)
+              : [],
+            await listMarks(storage, { kind, limit: PAGE, offset })
+          )
       : skipToken,
     initialPageParam: 0,
     getNextPageParam: (page, pages) =>
-      page.length === PAGE ? pages.length * PAGE : null,
-    select: ({ pages }) => pages.flat(),
+      page.length >= PAGE ? pages.length * PAGE : null,
+    select: ({ pages }) => withoutRedrafted(pages.flat()),
   });
 }
 
-const WITHOUT: Record<MarkKind, ParagraphMarks> = {
-  highlight: { colour: undefined },
-  note: { note: undefined, draft: undefined },
-  bookmark: { isBookmarked: undefined },
-};
-
-function shownAs(mark: MarkContent): ParagraphMarks {
-  if (mark.kind === "note") {
-    return { note: mark.noteText, draft: undefined };
-  }
-  return mark.kind === "highlight"
-    ? { colour: mark.colour }
-    : { isBookmarked: true };
-}
-
-/** Changes one paragraph's marks. `save` and `remove` resolve to whether they were stored. */
-export function useMarking(target: MarkTarget) {
-  const { paragraphId } = target;
+/** The ids of all bookmarked paragraphs, the latest first. */
+export function useBookmarkedIds() {
   const storage = useStorage();
-  const client = useQueryClient();
-
-  // Patched rather than reread, so a draft that could not be stored stays on screen.
-  const show = (change: ParagraphMarks) =>
-    client.setQueryData<Record<string, ParagraphMarks>>(
-      sectionKey(sectionIdOf(paragraphId)),
-      (marks) =>
-        marks && {
-          ...marks,
-          [paragraphId]: { ...marks[paragraphId], ...change },
-        }
-    );
-  const showStored = (change: ParagraphMarks) => {
-    show(change);
-    client.invalidateQueries({ queryKey: LISTS_KEY });
-  };
-
-  const saving = useWrite({
-    action: "save that change",
-    async run(mark: MarkContent) {
-      await saveMark(storage, target, mark);
-      showStored(shownAs(mark));
-    },
+  return useQuery({
+    queryKey: [...LISTS_KEY, "bookmarked"],
+    queryFn: async () =>
+      (await listAllMarks(storage, "bookmark")).map(
+        ({ paragraphId }) => paragraphId
+      ),
   });
-  const removing = useWrite({
-    action: "save that change",
-    async run(kind: MarkKind) {
-      await removeMark(storage, { paragraphId, kind });
-      showStored(WITHOUT[kind]);
-    },
-  });
-  const drafting = useWrite({
-    action: "save your draft",
-    toast: "first",
-    run(body: string | null) {
-      show({ draft: body ?? undefined });
-      return saveNoteDraft(storage, { paragraphId, body });
-    },
-  });
-  return {
-    save: saving.write,
-    remove: removing.write,
-    keepDraft: drafting.write,
-  };
 }
 
-export type Marking = ReturnType<typeof useMarking>;
+/** The drafts, and the latest 30 notes, that hold every typed word. */
+export function useNoteSearch(typed: string) {
+  const storage = useStorage();
+  const words = substringsOf(typed);
+  const matches = (folded: string) =>
+    words.every((word) => folded.includes(word));
+  return useQuery({
+    queryKey: [...LISTS_KEY, "search", words],
+    async queryFn({ client }) {
+      if (words.length === 0) {
+        return [];
+      }
+      const { notes, drafts } = await client.fetchQuery({
+        queryKey: [...LISTS_KEY, "folded"],
+        queryFn: async () => ({
+          drafts: await listNoteDrafts(storage),
+          notes: (await listAllMarks(storage, "note")).map(
+            ({ paragraphId, noteText }) => ({
+              paragraphId,
+              folded: foldJoined(noteText ?? ""),
+            })
+          ),
+        }),
+      });
+      const ids = notes
+        .filter(({ folded }) => matches(folded))
+        .slice(0, PAGE)
+        .map(({ paragraphId }) => paragraphId);
+      const found = drafts.filter(({ body }) => matches(foldJoined(body)));
+      return ids.length + found.length === 0
+        ? []
+        : withoutRedrafted(
+            await listed(storage, found, await readNotes(storage, ids))
+          );
+    },
+    placeholderData: keepPreviousData,
+  });
+}

@@ -1,26 +1,42 @@
-import { readReadingPosition, saveReadingPosition } from "@devotional/storage";
-import { useQuery, useQueryClient } from "@tanstack/react-query";
+import {
+  type ReadingPosition,
+  readReadingPosition,
+  type Storage,
+  saveReadingPosition,
+} from "@devotional/storage";
+import { queryOptions, useQuery, useQueryClient } from "@tanstack/react-query";
 import { useStorage } from "./storage";
 import { useWrite } from "./write";
 
-const keyOf = (bookId: string) => ["reading-position", bookId];
-
-export function useReadingPosition(bookId: string) {
-  const storage = useStorage();
-  return useQuery({
-    queryKey: keyOf(bookId),
+const positionQuery = (storage: Storage, bookId: string) =>
+  queryOptions({
+    queryKey: ["reading-position", bookId],
     queryFn: () => readReadingPosition(storage, bookId),
   });
-}
 
-export function useSaveReadingPosition(bookId: string) {
+/** The id of the paragraph at which a book was left. */
+export const useReadingPosition = (bookId: string) =>
+  useQuery({
+    ...positionQuery(useStorage(), bookId),
+    select: (position) => position?.paragraphId ?? null,
+  });
+
+/** Where the book that holds a paragraph was left, to the line. */
+export const useExactReadingPosition = (paragraphId: string) =>
+  useQuery(positionQuery(useStorage(), paragraphId.split(".", 1).join("")));
+
+export function useSaveReadingPosition() {
   const storage = useStorage();
   const client = useQueryClient();
   return useWrite({
     action: "save your place",
-    async run(paragraphId: string) {
-      await saveReadingPosition(storage, { bookId, paragraphId });
-      client.setQueryData(keyOf(bookId), paragraphId);
+    toast: "first",
+    async run(position: ReadingPosition) {
+      await saveReadingPosition(storage, position);
+      client.setQueryData(
+        positionQuery(storage, position.bookId).queryKey,
+        position
+      );
     },
   }).write;
 }

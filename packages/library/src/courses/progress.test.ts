@@ -1,6 +1,6 @@
 import fc from "fast-check";
 import { describe, expect, it } from "vitest";
-import { standingIn } from "./standing";
+import { courseProgress } from "./progress";
 
 const ids = ["a", "b", "c", "d", "e"];
 const course = {
@@ -12,9 +12,9 @@ const course = {
 const done = (lessonIds: string[], courseId = "course") =>
   lessonIds.map((lessonId) => ({ courseId, lessonId }));
 
-describe("a course's standing", () => {
+describe("a course's progress", () => {
   it("resumes at a lesson that was skipped", () => {
-    expect(standingIn(course, done(["a", "c"]))).toMatchObject({
+    expect(courseProgress(course, done(["a", "c"]))).toMatchObject({
       completedCount: 2,
       next: { id: "b", number: 2 },
     });
@@ -22,7 +22,7 @@ describe("a course's standing", () => {
 
   it("ignores other courses and lessons that have been removed", () => {
     const completed = [...done(["a"], "other"), ...done(["removed"])];
-    expect(standingIn(course, completed)).toMatchObject({
+    expect(courseProgress(course, completed)).toMatchObject({
       completedCount: 0,
       next: { id: "a" },
     });
@@ -31,7 +31,10 @@ describe("a course's standing", () => {
   it("has a next lesson until all are complete, in any order", () => {
     fc.assert(
       fc.property(fc.shuffledSubarray(ids), (completed) => {
-        const { completedCount, next } = standingIn(course, done(completed));
+        const { completedCount, next } = courseProgress(
+          course,
+          done(completed)
+        );
         expect(completedCount).toBe(completed.length);
         expect(next?.id).toBe(ids.find((id) => !completed.includes(id)));
       }),

@@ -1,23 +1,23 @@
 import type { Course, LessonKey, LessonSummary } from "./course";
 
-export interface LessonStanding extends LessonSummary {
+export interface LessonWithProgress extends LessonSummary {
   isComplete: boolean;
   /** From 1. */
   number: number;
 }
 
-export interface CourseStanding extends Omit<Course, "lessons"> {
+export interface CourseWithProgress extends Omit<Course, "lessons"> {
   completedCount: number;
-  lessons: LessonStanding[];
+  lessons: LessonWithProgress[];
   /** The first lesson not yet complete; null once the course is finished. */
-  next: LessonStanding | null;
+  next: LessonWithProgress | null;
 }
 
 /** Progress on lessons that the course no longer has is not counted. */
-export function standingIn(
+export function courseProgress(
   course: Course,
   completed: LessonKey[]
-): CourseStanding {
+): CourseWithProgress {
   const lessons = course.lessons.map((lesson, index) => ({
     ...lesson,
     number: index + 1,
