@@ -1,23 +1,32 @@
 import BottomSheet from "@gorhom/bottom-sheet";
-import { render, screen } from "@testing-library/react-native";
+import { fireEvent, render, screen } from "@testing-library/react-native";
 import { StyleSheet } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { Sheet } from "./sheet";
 
-// A phone gives a touch to the topmost view, however empty, and never to its siblings.
-it("lets a tap above it reach the scrim", async () => {
+/** A phone gives a touch to the topmost view that takes touches, however empty, and never to its siblings. */
+function viewAboveTheSheet() {
+  const inSheet = screen.UNSAFE_getByType(BottomSheet).findAllByType("View");
+  return screen
+    .UNSAFE_getByType(GestureHandlerRootView)
+    .findAllByType("View")
+    .findLast(
+      (view) =>
+        !inSheet.includes(view) &&
+        StyleSheet.flatten(view.props.style)?.pointerEvents !== "box-none"
+    );
+}
+
+it("closes at a tap above it, and not at one inside it", async () => {
+  const onClose = jest.fn();
   render(
-    <Sheet isOpen onClose={jest.fn()} title="Note">
+    <Sheet isOpen onClose={onClose} title="Note">
       {null}
     </Sheet>
   );
-  await screen.findByText("Note");
-  const root = screen.UNSAFE_getByType(GestureHandlerRootView);
-  const layers = root
-    .findAllByType("View")
-    .filter((view) => view.findAllByType(BottomSheet).length > 0)
-    .slice(1);
-  expect(
-    layers.map(({ props }) => StyleSheet.flatten(props.style).pointerEvents)
-  ).toEqual(["box-none", "box-none"]);
+  fireEvent(await screen.findByText("Note"), "responderRelease");
+  expect(onClose).not.toHaveBeenCalled();
+
+  fireEvent(viewAboveTheSheet(), "responderRelease");
+  expect(onClose).toHaveBeenCalledTimes(1);
 });
