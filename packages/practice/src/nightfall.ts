@@ -1,39 +1,37 @@
-import {
-  type Clock,
-  clockIn,
-  type Place,
-  sunClocks,
-  TEHRAN,
-} from "@devotional/almanac";
+import { clockIn, type Place, sunClocks, TEHRAN } from "@devotional/almanac";
 import type { Moment } from "./occasion";
 
+export interface MomentAtPlace {
+  moment: Moment;
+  /** `isOld` marks a position that could not be refreshed. */
+  place: (Place & { isOld?: boolean }) | null;
+}
+
+/** The place, unless its clock differs from the phone's. */
+export const localPlace = ({ moment, place }: MomentAtPlace): Place | null =>
+  place &&
+  clockIn({ instant: moment.instant, zone: place.zone }).utcOffsetMinutes ===
+    moment.utcOffsetMinutes
+    ? place
+    : null;
+
+/** Whether the app may say that the sun there has risen or set for the user. */
+export const isOwnSun = (at: MomentAtPlace): boolean =>
+  localPlace(at) !== null && !at.place?.isOld;
+
 export interface Nightfall {
-  /** Said only of the user's own sun, never of Ṭihrán's or a far city's. */
+  /** Said only of the user's own sun. */
   hasSet: boolean;
-  /** Whether the place keeps the phone's clock, so its times need no label. */
-  isLocal: boolean;
   /** "HH:mm", or null where the sun does not set on this date. */
   sunset: string | null;
 }
 
-const sortable = ({ date, time }: Clock) => `${date} ${time}`;
-
 /** The sunset that ends today's Badí‘ day and begins the next. */
-export function nightfallAt({
-  moment,
-  place,
-}: {
-  moment: Moment;
-  place: Place | null;
-}): Nightfall {
-  const { sunset } = sunClocks({ date: moment.date, place: place ?? TEHRAN });
-  const isLocal =
-    place !== null &&
-    clockIn({ instant: moment.instant, zone: place.zone }).utcOffsetMinutes ===
-      moment.utcOffsetMinutes;
+export function nightfallAt(at: MomentAtPlace): Nightfall {
+  const { date, instant } = at.moment;
+  const { sunset } = sunClocks({ date, place: at.place ?? TEHRAN });
   return {
-    isLocal,
     sunset: sunset?.time ?? null,
-    hasSet: isLocal && sunset !== null && sortable(moment) >= sortable(sunset),
+    hasSet: sunset !== null && instant >= sunset.instant && isOwnSun(at),
   };
 }

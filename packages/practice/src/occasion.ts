@@ -1,6 +1,18 @@
-import { addDays, type CivilDate, type Clock } from "@devotional/almanac";
+import {
+  addDays,
+  type CivilDate,
+  type Clock,
+  clockIn,
+  fixedZone,
+  parseTime,
+} from "@devotional/almanac";
 
 export type Occasion = "morning" | "evening";
+
+export interface DevotionKey {
+  date: CivilDate;
+  occasion: Occasion;
+}
 
 /** What the rules need to know of a completed devotion. */
 export interface Completion {
@@ -16,12 +28,22 @@ export interface Moment extends Clock {
 }
 
 type ClockFace = Pick<Clock, "date" | "time">;
+export type Logs = Pick<Completion, "localDate" | "occasion">[];
+
+interface DevotionTimes {
+  eveningTime: string;
+  morningTime: string;
+}
 
 /** Until this hour, the night still belongs to the date before. */
-const NIGHT_ENDS = "03:00";
+export const NIGHT_ENDS = "03:00";
+
+/** The date whose day or night it is: yesterday's, until 03:00. */
+export const wakingDate = ({ date, time }: ClockFace): CivilDate =>
+  time < NIGHT_ENDS ? addDays(date, -1) : date;
 
 export const isCompleted = (at: {
-  logs: Completion[];
+  logs: Logs;
   date: CivilDate;
   occasion: Occasion;
 }): boolean =>
@@ -29,50 +51,98 @@ export const isCompleted = (at: {
     (log) => log.localDate === at.date && log.occasion === at.occasion
   );
 
-/**
- * Whether a devotion of `date` can still be completed. Tomorrow's can: it was
- * today's when it was opened, before a flight west.
- */
-export function stillCounts({
-  date,
-  clock,
-}: {
-  date: CivilDate;
-  clock: ClockFace;
-}): boolean {
-  if (date === addDays(clock.date, -1)) {
-    return clock.time < NIGHT_ENDS;
+export type DayState = "kept" | "full";
+
+/** One devotion keeps a date and both make it full. Other dates are absent. */
+export function dayStatesOf(logs: Logs): Partial<Record<CivilDate, DayState>> {
+  const states: Partial<Record<CivilDate, DayState>> = {};
+  for (const { localDate } of logs) {
+    states[localDate] = states[localDate] ? "full" : "kept";
   }
-  return date === clock.date || date === addDays(clock.date, 1);
+  return states;
 }
 
-/** The date of last night's Evening, while it is open and not yet done. */
+/**
+ * Any past date can be recorded, and no future one. The exception was today's
+ * when it was opened, and became tomorrow's on a flight west.
+ */
+export const canRecord = (at: {
+  date: CivilDate;
+  openedOn: CivilDate;
+  today: CivilDate;
+}): boolean =>
+  at.date <= at.today ||
+  (at.date === at.openedOn && at.date === addDays(at.today, 1));
+
+/** The "HH:mm" at which a devotion was completed, or null if it was recorded on a later day. */
+export function completionTime(
+  log: Omit<Completion, "occasion"> & { completedAt: string }
+): string | null {
+  const clock = clockIn({
+    instant: new Date(log.completedAt),
+    zone: fixedZone(log.utcOffsetMinutes),
+  });
+  return wakingDate(clock) <= log.localDate ? clock.time : null;
+}
+
+/** The date of last night's Evening, until 03:00 and while it is not done. */
 export function openLastNight({
   logs,
   clock,
 }: {
-  logs: Completion[];
+  logs: Logs;
   clock: ClockFace;
 }): CivilDate | null {
-  const date = addDays(clock.date, -1);
-  return stillCounts({ date, clock }) &&
-    !isCompleted({ logs, date, occasion: "evening" })
+  const date = wakingDate(clock);
+  return date < clock.date && !isCompleted({ logs, date, occasion: "evening" })
     ? date
     : null;
 }
 
-const minutesOf = (time: string) =>
-  Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
+/** Yesterday, if it has ended empty after a kept day. It may have been prayed and not recorded. */
+export function unrecordedYesterday({
+  logs,
+  clock,
+}: {
+  logs: Logs;
+  clock: ClockFace;
+}): CivilDate | null {
+  const states = dayStatesOf(logs);
+  const yesterday = addDays(clock.date, -1);
+  const isGap = !states[yesterday] && states[addDays(yesterday, -1)];
+  return isGap && clock.time >= NIGHT_ENDS ? yesterday : null;
+}
 
-/** The occasion whose chosen time is nearer. */
-export function occasionAt(at: {
-  time: string;
-  morningTime: string;
-  eveningTime: string;
-}): Occasion {
-  // Counted from the night's end, so that an Evening at 00:30 is a late one.
-  const intoDay = (time: string) =>
-    minutesOf(time) + (time < NIGHT_ENDS ? 24 * 60 : 0);
-  const away = (time: string) => Math.abs(intoDay(time) - minutesOf(at.time));
-  return away(at.morningTime) <= away(at.eveningTime) ? "morning" : "evening";
+function minutesOf(time: string) {
+  const { hour, minute } = parseTime(time);
+  return hour * 60 + minute;
+}
+
+/** An Evening set for 00:30 is a late one. */
+const eveningMinutesOf = (time: string) =>
+  minutesOf(time) + (time < NIGHT_ENDS ? 24 * 60 : 0);
+
+export const isEveningFirst = (times: DevotionTimes): boolean =>
+  eveningMinutesOf(times.eveningTime) <= minutesOf(times.morningTime);
+
+/**
+ * The devotion that Today leads with: last night's Evening, or else the one
+ * whose chosen time is nearer. Null once that is done.
+ */
+export function dueDevotion({
+  logs,
+  clock,
+  morningTime,
+  eveningTime,
+}: DevotionTimes & { logs: Logs; clock: ClockFace }): DevotionKey | null {
+  const lastNight = openLastNight({ logs, clock });
+  if (lastNight) {
+    return { date: lastNight, occasion: "evening" };
+  }
+  const now = minutesOf(clock.time);
+  const toMorning = Math.abs(minutesOf(morningTime) - now);
+  const toEvening = Math.abs(eveningMinutesOf(eveningTime) - now);
+  const occasion = toMorning <= toEvening ? "morning" : "evening";
+  const { date } = clock;
+  return isCompleted({ logs, date, occasion }) ? null : { date, occasion };
 }

@@ -41,14 +41,14 @@ function modelClock(instant, zone) {
 function modelStreak(diary, now) {
   let count = 0;
   let bridged = false;
+  const open = now.hour < 3 ? now.day - 1 : now.day;
   for (let day = -2; day <= now.day + 1; day += 1) {
     if (diary.has(day)) {
       count += 1;
-    } else if (day < now.day) {
-      const next =
-        diary.get(day + 1) ?? (day + 1 === now.day ? [now.offset] : []);
+    } else if (day < open) {
+      const next = diary.get(day + 1) ?? (day + 1 === open ? [now.offset] : []);
       bridged = (diary.get(day - 1) ?? []).some((from) =>
-        next.some((to) => to - from >= 12)
+        next.some((to) => to - from >= 8)
       );
       count = bridged ? count : 0;
     }
@@ -133,11 +133,11 @@ it.each([1817, 1863])(
         prayInApp(logs, clock);
         prayInModel(model, now);
       }
-      const { date: today, utcOffsetMinutes } = clock;
+      const { date: today, time, utcOffsetMinutes } = clock;
       const expected = modelStreak(model.diary, now);
       expect(
-        streakOn({ logs, today, utcOffsetMinutes }).count,
-        `${today} ${clock.time} in ${zone}`
+        streakOn({ logs, today, time, utcOffsetMinutes }).count,
+        `${today} ${time} in ${zone}`
       ).toBe(expected.count);
       met.push({ ...expected, isAhead: model.diary.has(now.day + 1) });
     }

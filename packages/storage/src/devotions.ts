@@ -1,4 +1,4 @@
-import { and, eq, sql } from "drizzle-orm";
+import { and, eq } from "drizzle-orm";
 import { recordDeletion, recordEdit } from "./history";
 import { devotionLog } from "./schema";
 import type { Storage } from "./storage";
@@ -41,25 +41,6 @@ export const undoDevotion = (
       .returning();
     await recordDeletion(db, storage, { list: "devotions", key, rows });
   });
-
-/** Every log, read as one list a column: the bridge to SQLite is slow for each row. */
-export async function listDevotionDays(
-  storage: Storage
-): Promise<DevotionDay[]> {
-  const { localDate, occasion, utcOffsetMinutes } = devotionLog;
-  const [dates, mornings, offsets] = await storage.read((db) =>
-    db.get<[string, string, string]>(
-      sql`select json_group_array(${localDate}), json_group_array(${occasion} = 'morning'), json_group_array(${utcOffsetMinutes}) from ${devotionLog}`
-    )
-  );
-  const isMorning: number[] = JSON.parse(mornings);
-  const offset: number[] = JSON.parse(offsets);
-  return (JSON.parse(dates) as string[]).map((date, row) => ({
-    localDate: date,
-    occasion: isMorning[row] ? "morning" : "evening",
-    utcOffsetMinutes: offset[row] ?? 0,
-  }));
-}
 
 export const readDevotionLogsOn = (
   storage: Storage,

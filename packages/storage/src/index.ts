@@ -1,15 +1,14 @@
 export { isDamage } from "./damage";
 export {
   completeDevotion,
-  type DevotionDay,
   type DevotionLog,
-  listDevotionDays,
   readDevotionLogsOn,
   undoDevotion,
 } from "./devotions";
 export { createDraftQueue, type DraftQueue } from "./draft-queue";
 export type { SqlDriver, SqlParam } from "./driver";
 export * from "./greatest-name";
+export * from "./kept-days";
 export * from "./marks";
 export { NewerDatabaseError } from "./migrate";
 export * from "./progress";

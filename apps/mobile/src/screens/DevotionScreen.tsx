@@ -1,62 +1,98 @@
 import { isCivilDate } from "@devotional/almanac";
-import { useQuery } from "@tanstack/react-query";
+import type { DevotionKey } from "@devotional/practice";
 import { useState } from "react";
 import { View } from "react-native";
+import {
+  useComposedEventHandler,
+  useSharedValue,
+} from "react-native-reanimated";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Closing } from "@/components/devotion/Closing";
 import { DevotionText } from "@/components/devotion/DevotionText";
 import { FullDay } from "@/components/devotion/FullDay";
 import { Opening } from "@/components/devotion/Opening";
 import { OCCASIONS } from "@/components/devotion/occasions";
+import { ProgressBar } from "@/components/devotion/ProgressBar";
+import { useReadingProgress } from "@/components/devotion/useReadingProgress";
 import { TextSizeControl } from "@/components/scripture/TextSizeControl";
+import { Page, PageScroll } from "@/components/ui/page";
 import { QueryState } from "@/components/ui/query-state";
-import { Screen } from "@/components/ui/screen";
+import { TopBarToaster } from "@/components/ui/toaster";
+import { TopBar } from "@/components/ui/top-bar";
 import { useToday } from "@/hooks/useMoment";
 import { useScreenAwake } from "@/hooks/useScreenAwake";
-import { dayPlanQuery } from "@/lib/db/day-plan";
+import { useTitleOnScroll } from "@/hooks/useTitleOnScroll";
+import { useDevotionLogsOn, useDevotionTexts } from "@/lib/db/devotions";
 import type { ScreenProps } from "@/lib/routes";
 
 const OPENING_TITLE_END = 140;
 
 export function DevotionScreen({ route: { params } }: ScreenProps<"Devotion">) {
   const today = useToday();
-  const occasion = params.occasion === "evening" ? "evening" : "morning";
   // Fixed on opening, so that the text never changes mid-reading.
-  const [date] = useState(
-    params.date && isCivilDate(params.date) && params.date <= today
-      ? params.date
-      : today
-  );
+  const [devotion] = useState<DevotionKey>({
+    date: params.date && isCivilDate(params.date) ? params.date : today,
+    occasion: params.occasion === "evening" ? "evening" : "morning",
+  });
   const [isCelebrating, setIsCelebrating] = useState(false);
-  const plan = useQuery(dayPlanQuery(date));
-  const { name, accent } = OCCASIONS[occasion];
+  const textsQuery = useDevotionTexts(devotion);
+  const logsQuery = useDevotionLogsOn(devotion.date);
+  const { name, light } = OCCASIONS[devotion.occasion];
+  const title = useTitleOnScroll(OPENING_TITLE_END);
+  const progress = useReadingProgress();
+  const onScroll = useComposedEventHandler([title.onScroll, progress.onScroll]);
+  const hidden = useSharedValue(0);
+  const { bottom } = useSafeAreaInsets();
   useScreenAwake();
 
   return (
     <>
-      <Screen
-        actions={<TextSizeControl />}
-        className="gap-9 px-6 pt-0"
-        leading="close"
-        title={name}
-        titleEnd={OPENING_TITLE_END}
-      >
-        <Opening date={date} occasion={occasion} />
-        <QueryState query={plan} what="this devotion">
-          {(dayPlan) => (
-            <>
-              <DevotionText accent={accent} devotion={dayPlan[occasion]} />
-              {/* Room for what replaces the button, so that it appears in view. */}
-              <View className="min-h-44">
-                <Closing
-                  date={date}
-                  occasion={occasion}
-                  onCelebrate={() => setIsCelebrating(true)}
+      <Page>
+        <TopBar
+          actions={<TextSizeControl />}
+          edgeOpacity={hidden}
+          leading="close"
+          title={name}
+          titleOpacity={title.titleOpacity}
+        />
+        <ProgressBar color={light} {...progress} />
+        <PageScroll
+          bottomInset={bottom}
+          className="gap-9 px-6 pt-2"
+          onScroll={onScroll}
+        >
+          <Opening {...devotion} />
+          <QueryState query={textsQuery} what="this devotion">
+            {(texts) => (
+              <>
+                <DevotionText
+                  occasion={devotion.occasion}
+                  onPartLayout={progress.onPartLayout}
+                  texts={texts}
                 />
-              </View>
-            </>
-          )}
-        </QueryState>
-      </Screen>
+                {/* Room for what replaces the button, so that it appears in view. */}
+                <View
+                  className={
+                    devotion.occasion === "evening" ? "min-h-59" : "min-h-44"
+                  }
+                >
+                  <QueryState query={logsQuery} what="your record of it">
+                    {(logs) => (
+                      <Closing
+                        devotion={devotion}
+                        logs={logs}
+                        onCelebrate={() => setIsCelebrating(true)}
+                        texts={texts}
+                      />
+                    )}
+                  </QueryState>
+                </View>
+              </>
+            )}
+          </QueryState>
+        </PageScroll>
+      </Page>
+      <TopBarToaster />
       {isCelebrating ? <FullDay onEnd={() => setIsCelebrating(false)} /> : null}
     </>
   );

@@ -1,53 +1,32 @@
-import { formatBadi, formatCivil, toBadi } from "@devotional/almanac";
-import { useNavigation } from "@react-navigation/native";
-import Compass from "lucide-react-native/icons/compass";
-import Settings from "lucide-react-native/icons/settings";
+import { wakingDate } from "@devotional/practice";
+import { PassageCard } from "@/components/devotion/PassageCard";
 import { PlaceBanner } from "@/components/place/PlaceBanner";
 import { DayBanners } from "@/components/today/DayBanners";
-import { MonthStrip } from "@/components/today/MonthStrip";
-import { NightfallLine } from "@/components/today/NightfallLine";
-import { OccasionCards } from "@/components/today/OccasionCards";
-import { PassageCard } from "@/components/today/PassageCard";
-import { StreakCount } from "@/components/today/StreakCount";
+import { MonthBeads } from "@/components/today/MonthBeads";
+import { PrayerRows } from "@/components/today/PrayerRows";
+import { SkyPage } from "@/components/today/SkyPage";
+import { TodaysDevotions } from "@/components/today/TodaysDevotions";
 import { useDay } from "@/components/today/useDay";
-import { IconButton } from "@/components/ui/icon-button";
-import { TabScreen } from "@/components/ui/screen";
-import { useMoment } from "@/hooks/useMoment";
+import { YesterdayOffer } from "@/components/today/YesterdayOffer";
+import { useHasLargeText } from "@/hooks/useHasLargeText";
+import { passageOn } from "@/lib/db/day-plan";
 
 export function TodayScreen() {
-  const navigation = useNavigation();
-  const moment = useMoment();
   const day = useDay();
-  const { date, place } = day;
+  const { moment, place } = day;
+  // Large banners would push the due devotion screens down.
+  const hasLargeText = useHasLargeText();
   return (
-    <TabScreen
-      actions={
-        <>
-          <StreakCount />
-
-          <IconButton
-            icon={Compass}
-            label="Qiblih compass"
-            onPress={() => navigation.navigate("Qiblih")}
-          />
-          <IconButton
-            icon={Settings}
-            label="Settings"
-            onPress={() => navigation.navigate("Settings")}
-          />
-        </>
-      }
-      barTitle="Today"
-      subtitle={formatCivil(date)}
-      title={`${formatBadi(toBadi(date))} B.E.`}
-    >
-      <NightfallLine {...day} />
-      <DayBanners {...day} />
+    // The key opens each new date, and each morning after a late night, at the top.
+    <SkyPage day={day} key={`${moment.date} ${wakingDate(moment)}`}>
+      {hasLargeText ? null : <DayBanners day={day} />}
+      <TodaysDevotions moment={moment} />
+      {hasLargeText ? <DayBanners day={day} /> : null}
+      <YesterdayOffer moment={moment} />
+      <PassageCard piece={passageOn(moment.date)} />
       <PlaceBanner place={place} />
-      <PassageCard date={date} />
-
-      <OccasionCards moment={moment} />
-      <MonthStrip today={date} />
-    </TabScreen>
+      <PrayerRows />
+      <MonthBeads today={moment.date} />
+    </SkyPage>
   );
 }

@@ -1,6 +1,7 @@
 import Leaf from "lucide-react-native/icons/leaf";
 import { View } from "react-native";
 import { DevotionTimes } from "@/components/devotion/DevotionTimes";
+import { DailyReminderSwitches } from "@/components/reminders/ReminderSettings";
 import { Banner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
 import { Screen } from "@/components/ui/screen";
@@ -16,6 +17,7 @@ export function WelcomeTimesScreen() {
         minutes. Choose when you would like them; both stay open all day.
       </Text>
       <DevotionTimes />
+      <DailyReminderSwitches />
       <Banner
         icon={Leaf}
         message="Either devotion keeps the day, and both make it a full one."

@@ -12,12 +12,12 @@ import {
   widgetURL,
 } from "@expo/ui/swift-ui/modifiers";
 import type { WidgetEnvironment, WidgetFamily } from "expo-widgets";
-import type { Face } from "./face";
 import type identity from "./identity.json";
+import type { WidgetText } from "./widget-text";
 
 export interface IosWidgetProps {
-  /** Absent until the app has written its first timeline. */
-  day?: Face &
+  /** Absent before onboarding ends, and after an erase. */
+  day?: WidgetText &
     Pick<typeof identity, "link" | "palette"> & {
       /** 0 or absent where the whole quote does not fit. */
       quoteSizes: Partial<Record<WidgetFamily, number>>;
@@ -66,7 +66,11 @@ export function IosWidget(
     widgetURL(day.link),
   ];
   if (widgetFamily === "accessoryInline") {
-    return <Text modifiers={root}>{`${day.heading} · ${day.streak}`}</Text>;
+    return (
+      <Text modifiers={root}>
+        {[day.heading, day.streak].filter(Boolean).join(" · ")}
+      </Text>
+    );
   }
 
   const fill = frame({ maxWidth: 1000, maxHeight: 1000, alignment: "leading" });

@@ -1,5 +1,5 @@
 import {
-  quoteSizeIn,
+  quoteFitter,
   WIDGET_TYPE,
   type WidgetEntry,
 } from "@devotional/practice/widget";
@@ -10,8 +10,8 @@ import {
   type TextWidgetStyle,
   type WidgetInfo,
 } from "react-native-android-widget";
-import { faceOf } from "./face";
 import { link, palette } from "./identity.json";
+import { widgetTextOf } from "./widget-text";
 
 const PADDING = 14;
 /** Android pads a text for its face's tallest accents. */
@@ -36,10 +36,10 @@ const line = (text: string, fontSize: number, style: TextWidgetStyle) => (
 );
 
 function Layout({ colours, entry, quoteSize }: Props) {
-  const face = entry ? faceOf(entry) : undefined;
-  const heading = face?.heading ?? "Devotional Journal";
-  const beneath = face?.streak ?? "Open the app to begin";
-  const passage = quoteSize > 0 ? face : undefined;
+  const text = entry ? widgetTextOf(entry) : undefined;
+  const heading = text?.heading ?? "Devotional Journal";
+  const beneath = text?.streak ?? "Open the app to begin";
+  const passage = quoteSize > 0 ? text : undefined;
   const soft = { color: colours["ink-soft"] };
   return (
     <FlexWidget
@@ -91,7 +91,7 @@ export function androidWidget(
     width: width - 2 * PADDING,
     height: height - 2 * PADDING - FONT_PADDING,
   };
-  const quoteSize = entry ? quoteSizeIn(box, entry) : 0;
+  const quoteSize = entry ? quoteFitter(entry)(box) : 0;
   const draw = (scheme: keyof typeof palette) => (
     <Layout
       colours={palette[scheme] as Colours}

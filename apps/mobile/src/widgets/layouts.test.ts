@@ -82,6 +82,12 @@ describe("the iOS widget, in expo-widgets' own runtime", () => {
     ).not.toContain("padding");
   });
 
+  it("shows the date alone when the streak is hidden", () => {
+    const [{ props }] = iosTimeline([{ ...ENTRY, streak: null }], 390);
+    expect(textsOf(render(props, "accessoryInline"))).toEqual(["5 Mulk"]);
+    expect(JSON.stringify(props)).not.toContain("null");
+  });
+
   it("follows the dark scheme", () => {
     const tree = JSON.stringify(
       render(full, "systemMedium", { ...IOS_17, colorScheme: "dark" })
@@ -108,6 +114,7 @@ describe("the Android widget", () => {
   it.each([
     [ENTRY, WIDE, EVERYTHING],
     [ENTRY, { width: 110, height: 110 }, DATE_AND_STREAK],
+    [{ ...ENTRY, streak: null }, { width: 110, height: 110 }, ["5 Mulk", ""]],
     [undefined, WIDE, ["Devotional Journal", "Open the app to begin"]],
   ])(
     "shows the whole quote with its source, or neither (%#)",

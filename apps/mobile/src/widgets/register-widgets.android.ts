@@ -1,7 +1,4 @@
-import { registerWidgetTaskHandler } from "react-native-android-widget";
-import { redrawWidget } from "./write-widgets.android";
+import { androidStore } from "./write-widgets.android";
 
 /** Call at the bundle's entry: Android starts the task without mounting the app. */
-export function registerWidgets(): void {
-  registerWidgetTaskHandler((task) => redrawWidget(task));
-}
+export const registerWidgets = (): void => androidStore()?.registerRedraw();

@@ -1,4 +1,5 @@
 import type { CivilDate } from "@devotional/almanac";
+import { labelledCitation } from "@devotional/library";
 import {
   type WidgetQuote,
   widgetDates,
@@ -8,38 +9,45 @@ import { useAtomValue } from "jotai";
 import { useCallback, useEffect, useRef } from "react";
 import { useForeground } from "@/hooks/useForeground";
 import { passageOn } from "@/lib/db/day-plan";
-import { useDevotionHistory } from "@/lib/db/devotions";
+import { useKeptRuns } from "@/lib/db/devotions";
+import { useSettings } from "@/lib/db/settings";
 import { todayAtom, zoneAtom } from "@/lib/store/moment";
 import { writeWidgets } from "./write-widgets";
 
 function quoteOn(date: CivilDate): WidgetQuote {
-  const { author, citation, isExcerpt, paragraphs } = passageOn(date);
+  const passage = passageOn(date);
   return {
     date,
-    quote: paragraphs.map(({ text }) => text).join("\n"),
-    source: `${author}, ${citation}${isExcerpt ? " (excerpt)" : ""}`,
+    quote: passage.paragraphs.map(({ text }) => text).join("\n"),
+    source: `${passage.author}, ${labelledCitation(passage)}`,
   };
 }
 
-/** Rewrites the widgets at launch, on each return, and whenever the date or the logs change. */
+/** Leaves the widgets and their store with no passage, date or streak. */
+export const clearWidgets = (): Promise<void> => writeWidgets([]);
+
+/** Writes the widgets at launch and whenever what they show changes. They are blank until onboarding ends. */
 export function useWidgetSync(): void {
-  const kept = useDevotionHistory().keptDays;
+  const { onboarded, hideStreak } = useSettings();
+  const keptRuns = useKeptRuns();
+  const runs = hideStreak ? null : keptRuns;
   const today = useAtomValue(todayAtom);
   const zone = useAtomValue(zoneAtom);
-  const queue = useRef(Promise.resolve());
+  const hasFailed = useRef<boolean>(false);
 
-  const sync = useCallback(() => {
-    // In turn, so that an earlier streak never overwrites a later one.
-    queue.current = queue.current
-      .then(async () => {
-        const quotes = widgetDates(today).map(quoteOn);
-        await writeWidgets(widgetEntries({ kept, quotes, zone }));
-      })
-      .catch((error: unknown) =>
-        console.warn("The widgets were not updated", error)
-      );
-  }, [kept, today, zone]);
+  const sync = useCallback(async () => {
+    hasFailed.current = false;
+    try {
+      const quotes = onboarded ? widgetDates(today).map(quoteOn) : [];
+      await writeWidgets(widgetEntries({ runs, quotes, zone }));
+    } catch (error) {
+      hasFailed.current = true;
+      console.warn("The widgets were not updated", error);
+    }
+  }, [onboarded, runs, today, zone]);
 
-  useEffect(sync, [sync]);
-  useForeground(sync);
+  useEffect(() => {
+    sync();
+  }, [sync]);
+  useForeground(() => hasFailed.current && sync());
 }

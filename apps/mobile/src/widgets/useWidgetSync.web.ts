@@ -1,2 +1,4 @@
-/** A browser has no widgets. */
+// A browser has no widgets.
+export const clearWidgets = (): Promise<void> => Promise.resolve();
+
 export const useWidgetSync = (): void => undefined;

@@ -1,4 +1,5 @@
-import { AppRegistry, NativeModules } from "react-native";
+import { readFileSync } from "node:fs";
+import { AppRegistry, NativeModules, TurboModuleRegistry } from "react-native";
 import { File, Paths } from "@/test/disk";
 
 jest.mock("expo-file-system", () => require("@/test/disk"));
@@ -15,11 +16,12 @@ NativeModules.AndroidWidget = {
   getWidgetInfo: async () => [SIZE],
 };
 const { registerWidgets } = require("./register-widgets");
-const { writeWidgets } = require("./write-widgets");
+const { androidStore, writeWidgets } = require("./write-widgets");
 
 const ENTRIES = [10, 11, 12].map((day) => ({
   date: `2027-02-${day}`,
   startsAt: Date.parse(`2027-02-${day}T00:00Z`),
+  time: "00:00",
   badiDate: `${day - 5} Mulk`,
   streak: 1,
   quote: `Words for day ${day}.`,
@@ -37,6 +39,27 @@ async function periodicUpdate(at) {
   await register.mock.lastCall[1]()({ ...SIZE, widgetAction: "WIDGET_UPDATE" });
   return drawn();
 }
+
+it("never loads the library where its native module is missing", async () => {
+  const get = jest.spyOn(TurboModuleRegistry, "get").mockReturnValue(null);
+  expect(androidStore()).toBeNull();
+  registerWidgets();
+  await writeWidgets(ENTRIES);
+  expect(drawWidgetById).not.toHaveBeenCalled();
+  get.mockRestore();
+});
+
+it("gives its picture to the launcher alone", () => {
+  const sourceOf = (file) =>
+    readFileSync(
+      require.resolve(`react-native-android-widget/android/src/main/${file}`),
+      "utf8"
+    );
+  expect(sourceOf("AndroidManifestNew.xml")).toContain('exported="false"');
+  expect(
+    sourceOf("java/com/reactnativeandroidwidget/RNWidget.java")
+  ).not.toContain("setImageViewUri");
+});
 
 it("redraws at once, turns over with the app closed, and keeps the last entry when stale", async () => {
   jest.useFakeTimers({ now: new Date("2027-02-10T20:00Z") });

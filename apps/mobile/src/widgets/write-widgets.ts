@@ -1,13 +1,10 @@
 import type { WidgetEntry } from "@devotional/practice/widget";
-import { createWidget } from "expo-widgets";
-import { Dimensions } from "react-native";
-import { IosWidget } from "./IosWidget";
-import { name } from "./identity.json";
-import { iosTimeline } from "./ios-timeline";
+import { requireOptionalNativeModule } from "expo";
 
-/** iOS keeps the entries in the app group, and moves through them by itself. */
-export function writeWidgets(entries: WidgetEntry[]): Promise<void> {
-  const { width } = Dimensions.get("screen");
-  createWidget(name, IosWidget).updateTimeline(iosTimeline(entries, width));
-  return Promise.resolve();
+/** Null in Expo Go, where loading the widget library would be fatal. */
+const iosStore = (): typeof import("./ios-store") | null =>
+  requireOptionalNativeModule("ExpoWidgets") ? require("./ios-store") : null;
+
+export async function writeWidgets(entries: WidgetEntry[]): Promise<void> {
+  await iosStore()?.storeEntries(entries);
 }

@@ -1,9 +1,8 @@
 import { addDays, clockIn } from "@devotional/almanac";
 import { array, assert, integer, property } from "fast-check";
 import { describe, expect, it } from "vitest";
-import { keptDaysOf } from "../kept-days";
-import { streakOn } from "../streak";
-import { entryOn, widgetDates, widgetEntries } from "./entries";
+import { keptRunsOf, streakOn } from "../streak";
+import { entryAt, widgetDates, widgetEntries } from "./entries";
 
 const logOn = (localDate, utcOffsetMinutes = 0) => ({
   localDate,
@@ -13,7 +12,7 @@ const logOn = (localDate, utcOffsetMinutes = 0) => ({
 
 const entriesFrom = (today, { logs = [], zone = "Europe/London" } = {}) =>
   widgetEntries({
-    kept: keptDaysOf(logs),
+    runs: logs && keptRunsOf(logs),
     zone,
     quotes: widgetDates(today).map((date) => ({
       date,
@@ -23,15 +22,24 @@ const entriesFrom = (today, { logs = [], zone = "Europe/London" } = {}) =>
   });
 
 describe("widget entries", () => {
-  it("carry each day's quote, and a streak that lasts through the next day only", () => {
+  it("carry each day's quote, and a streak that lasts until 03:00 after the next day", () => {
     const logs = [6, 7, 8, 9, 10].map((day) =>
       logOn(addDays("2027-01-31", day))
     );
-    expect(entriesFrom("2027-02-10", { logs }).slice(0, 3)).toMatchObject([
+    expect(entriesFrom("2027-02-10", { logs }).slice(0, 5)).toMatchObject([
       { date: "2027-02-10", quote: "Quote of 2027-02-10", streak: 5 },
       { date: "2027-02-11", quote: "Quote of 2027-02-11", streak: 5 },
-      { date: "2027-02-12", quote: "Quote of 2027-02-12", streak: 0 },
+      { date: "2027-02-12", quote: "Quote of 2027-02-12", streak: 5 },
+      { startsAt: Date.parse("2027-02-12T03:00Z"), streak: 0 },
+      { date: "2027-02-13", quote: "Quote of 2027-02-13", streak: 0 },
     ]);
+  });
+
+  it("hold no streak when it is hidden", () => {
+    const entries = entriesFrom("2027-02-10", { logs: null });
+    expect(entries.map(({ streak }) => streak)).toEqual(
+      new Array(31).fill(null)
+    );
   });
 
   it("cover today and the next 30 days, each with its Badí‘ date", () => {
@@ -57,14 +65,17 @@ describe("widget entries", () => {
     }
   });
 
-  it("agree with the app's streak on every day, whatever was logged", () => {
+  it("agree with the app's streak at every hour, whatever was logged", () => {
     assert(
       property(array(integer({ min: -6, max: 8 })), (days) => {
         const logs = days.map((day) => logOn(addDays("2027-01-10", day)));
-        for (const { date, streak } of entriesFrom("2027-01-10", { logs })) {
-          expect(streak).toBe(
-            streakOn({ logs, today: date, utcOffsetMinutes: 0 }).count
-          );
+        const entries = entriesFrom("2027-01-10", { logs });
+        for (const date of widgetDates("2027-01-10")) {
+          for (const time of ["00:00", "02:59", "03:00", "23:59"]) {
+            expect(entryAt(entries, { date, time }).streak).toBe(
+              streakOn({ logs, today: date, time, utcOffsetMinutes: 0 }).count
+            );
+          }
         }
       }),
       { seed: 1, numRuns: 50 }
@@ -75,9 +86,9 @@ describe("widget entries", () => {
     const entries = entriesFrom("2027-02-10");
     expect(
       ["2027-02-09", "2027-02-12", "2028-01-01"].map(
-        (date) => entryOn(entries, date).date
+        (date) => entryAt(entries, { date, time: "12:00" }).date
       )
     ).toEqual(["2027-02-10", "2027-02-12", "2027-03-12"]);
-    expect(entryOn([], "2027-02-10")).toBeUndefined();
+    expect(entryAt([], { date: "2027-02-10", time: "12:00" })).toBeUndefined();
   });
 });

@@ -6,8 +6,8 @@ import {
   instantAt,
   toBadi,
 } from "@devotional/almanac";
-import type { KeptDays } from "../kept-days";
-import { countStreak } from "../streak";
+import { NIGHT_ENDS } from "../occasion";
+import { type KeptRun, streakOn } from "../streak";
 
 const DAYS_AHEAD = 30;
 
@@ -18,42 +18,59 @@ export interface WidgetQuote {
   source: string;
 }
 
-/** What a widget shows from one midnight to the next. */
+/** What a widget shows from `time` on `date` until the next entry. */
 export interface WidgetEntry extends WidgetQuote {
   badiDate: string;
-  /** The date's first instant, in milliseconds since 1970. */
+  /** That time, in milliseconds since 1970. */
   startsAt: number;
-  streak: number;
+  /** Null when the user has hidden it. */
+  streak: number | null;
+  time: string;
 }
 
 /** Today, and the days for which widgets must be right without the app. */
 export const widgetDates = (today: CivilDate): CivilDate[] =>
   Array.from({ length: DAYS_AHEAD + 1 }, (_, days) => addDays(today, days));
 
-/** An entry for each quote, in date order, with the streak as it will stand if nothing more is completed. */
+/**
+ * An entry at each quote's midnight, with the streak as it will stand if
+ * nothing more is completed, and another at 03:00 if it changes then.
+ */
 export function widgetEntries(input: {
-  kept: KeptDays;
+  /** Null hides the streak. */
+  runs: KeptRun[] | null;
   quotes: WidgetQuote[];
   zone: string;
 }): WidgetEntry[] {
-  const { kept, zone } = input;
-  return input.quotes.map((quote) => {
+  const { runs, zone } = input;
+  return input.quotes.flatMap((quote) => {
     const { date } = quote;
-    const instant = instantAt({ date, time: "00:00", zone });
-    const { utcOffsetMinutes } = clockIn({ instant, zone });
-    return {
+    const midnight = instantAt({ date, time: "00:00", zone });
+    const { utcOffsetMinutes } = clockIn({ instant: midnight, zone });
+    const streakAt = (time: string) =>
+      runs && streakOn({ runs, today: date, time, utcOffsetMinutes }).count;
+    const first = {
       ...quote,
       badiDate: formatBadiDay(toBadi(date)),
-      startsAt: instant.getTime(),
-      streak: countStreak(kept, { today: date, utcOffsetMinutes }),
+      time: "00:00",
+      startsAt: midnight.getTime(),
+      streak: streakAt("00:00"),
     };
+    const streak = streakAt(NIGHT_ENDS);
+    if (streak === first.streak) {
+      return first;
+    }
+    const startsAt = instantAt({ date, time: NIGHT_ENDS, zone }).getTime();
+    return [first, { ...first, time: NIGHT_ENDS, startsAt, streak }];
   });
 }
 
-/** The entry for a date. When the entries run out the last stays, and before they begin the first shows. */
-export function entryOn(
+/** The entry for what the clock shows. When the entries run out the last stays, and before they begin the first shows. */
+export function entryAt(
   entries: WidgetEntry[],
-  date: CivilDate
+  { date, time }: Pick<WidgetEntry, "date" | "time">
 ): WidgetEntry | undefined {
-  return entries.find((entry) => entry.date >= date) ?? entries.at(-1);
+  const isAhead = (entry: WidgetEntry) =>
+    entry.date > date || (entry.date === date && entry.time > time);
+  return entries.filter((entry) => !isAhead(entry)).at(-1) ?? entries[0];
 }

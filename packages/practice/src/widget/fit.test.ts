@@ -1,8 +1,9 @@
 import { assert, integer, property } from "fast-check";
 import { describe, expect, it } from "vitest";
-import { quoteSizeIn } from "./fit";
+import { quoteFitter } from "./fit";
 
 const MEDIUM = { width: 306, height: 126 };
+const quoteSizeIn = (box, text) => quoteFitter(text)(box);
 const piece = (words, source = "An author, A book") => ({
   quote: new Array(words).fill("garden").join(" "),
   source,

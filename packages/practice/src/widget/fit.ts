@@ -12,7 +12,7 @@ const QUOTE_SIZES = [22, 20, 18, 16, 15, 14, 13, 12];
 /** Ems, set wide of the faces in use, since neither platform lets us measure. */
 const WIDTHS = { capital: 0.74, other: 0.54, narrow: 0.32 };
 const CAPITAL = /[\p{Lu}mw—…]/u;
-const NARROW = /[ ijlft.,;:!‘’()-]/;
+const NARROW = /[ijlft.,;:!‘’()-]/;
 const SANS_SERIF_SPREAD = 1.08;
 
 interface Box {
@@ -20,24 +20,33 @@ interface Box {
   width: number;
 }
 
-function emsOf(text: string) {
+// Regular expressions are slow on Hermes, so each letter is classified once.
+const letterWidths = new Map<string, number>();
+
+function classify(letter: string) {
+  const wider = CAPITAL.test(letter) ? WIDTHS.capital : WIDTHS.other;
+  const width = NARROW.test(letter) ? WIDTHS.narrow : wider;
+  letterWidths.set(letter, width);
+  return width;
+}
+
+function emsOf(word: string) {
   let ems = 0;
-  for (const letter of text) {
-    if (NARROW.test(letter)) {
-      ems += WIDTHS.narrow;
-    } else {
-      ems += CAPITAL.test(letter) ? WIDTHS.capital : WIDTHS.other;
-    }
+  for (const letter of word) {
+    ems += letterWidths.get(letter) ?? classify(letter);
   }
   return ems;
 }
 
-function countLines(text: string, emsPerLine: number) {
+/** The widths of the words in each line of verse or paragraph. */
+const measure = (text: string) =>
+  text.split("\n").map((paragraph) => paragraph.split(" ").map(emsOf));
+
+function countLines(paragraphs: number[][], emsPerLine: number) {
   let lines = 0;
-  for (const line of text.split("\n")) {
-    let used = Number.POSITIVE_INFINITY;
-    for (const word of line.split(" ")) {
-      const ems = emsOf(word);
+  for (const words of paragraphs) {
+    let used = emsPerLine;
+    for (const ems of words) {
       used += WIDTHS.narrow + ems;
       if (used > emsPerLine) {
         lines += Math.ceil(ems / emsPerLine);
@@ -49,23 +58,25 @@ function countLines(text: string, emsPerLine: number) {
 }
 
 /**
- * The largest type at which the whole quote fits the box, between a line of
- * caption and its source; or 0, since a quote is never cut.
+ * Measures a quote once. The result gives, for a box, the largest type at which
+ * the whole quote fits between a line of caption and its source; or 0, since a
+ * quote is never cut.
  */
-export function quoteSizeIn(
-  box: Box,
-  { quote, source }: Pick<WidgetQuote, "quote" | "source">
-): number {
-  if (box.width <= 0) {
-    return 0;
-  }
+export function quoteFitter(
+  text: Pick<WidgetQuote, "quote" | "source">
+): (box: Box) => number {
+  const quote = measure(text.quote);
+  const source = measure(text.source);
   const { captionSize, gap, lineHeight } = WIDGET_TYPE;
-  const captionLines =
-    1 + countLines(source, box.width / (captionSize * SANS_SERIF_SPREAD));
-  const room = box.height - captionLines * captionSize * lineHeight - 2 * gap;
-  return (
-    QUOTE_SIZES.find(
-      (size) => countLines(quote, box.width / size) * size * lineHeight <= room
-    ) ?? 0
-  );
+  return ({ width, height }) => {
+    if (width <= 0) {
+      return 0;
+    }
+    const captionLines =
+      1 + countLines(source, width / (captionSize * SANS_SERIF_SPREAD));
+    const room = height - captionLines * captionSize * lineHeight - 2 * gap;
+    const fits = (size: number) =>
+      countLines(quote, width / size) * size * lineHeight <= room;
+    return QUOTE_SIZES.find(fits) ?? 0;
+  };
 }

@@ -1,2 +1,3 @@
 export * from "./entries";
 export * from "./fit";
+export * from "./ios-sizes";

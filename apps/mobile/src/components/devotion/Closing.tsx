@@ -1,94 +1,152 @@
-import { type CivilDate, formatCivil, holyDayOn } from "@devotional/almanac";
-import { type Occasion, stillCounts } from "@devotional/practice";
+import { formatCivil } from "@devotional/almanac";
+import type { Devotion } from "@devotional/library";
+import {
+  canCelebrate,
+  canRecord,
+  completionTime,
+  type DevotionKey,
+  SELF_ACCOUNT,
+  wakingDate,
+} from "@devotional/practice";
+import type { DevotionLog } from "@devotional/storage";
 import { StackActions, useNavigation } from "@react-navigation/native";
 import Check from "lucide-react-native/icons/check";
 import NotebookPen from "lucide-react-native/icons/notebook-pen";
-import { View } from "react-native";
+import Scale from "lucide-react-native/icons/scale";
+import { useState } from "react";
+import { AccessibilityInfo, View } from "react-native";
+import { toast } from "sonner-native";
 import { Button } from "@/components/ui/button";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
-import { useMoment } from "@/hooks/useMoment";
+import { TOP_BAR_TOASTER } from "@/components/ui/toaster";
+import { useMoment, useToday } from "@/hooks/useMoment";
+import { usePlace } from "@/hooks/usePlace";
 import { useTimeFormat } from "@/hooks/useTimeFormat";
+import { useCompleteDevotion, useUndoDevotion } from "@/lib/db/devotions";
+import { readMoment } from "@/lib/device/clock";
+import { tapForCompletion } from "@/lib/device/haptics";
+import { notify } from "@/lib/notify";
 import { OCCASIONS } from "./occasions";
-import { useCompletion } from "./useCompletion";
 
-interface Props {
-  date: CivilDate;
-  occasion: Occasion;
-  onCelebrate: () => void;
+const TOAST = { id: "devotion-complete", toasterId: TOP_BAR_TOASTER };
+const BOTH_KEPT = "Morning and evening, both kept.";
+
+interface CompletedProps {
+  isFullDay: boolean;
+  log: DevotionLog;
+  texts: Devotion;
 }
 
-/** What follows the prayer: the button, and afterwards a still line. */
-export function Closing({ date, occasion, onCelebrate }: Props) {
+function Completed({ log, texts, isFullDay }: CompletedProps) {
   const navigation = useNavigation();
-  const clock = useMoment();
   const showTime = useTimeFormat();
+  const { localDate: date, occasion } = log;
+  const isPast = date < wakingDate(useMoment());
   const { name, accent } = OCCASIONS[occasion];
-  const { isDone, isFullDay, completedTime, complete } = useCompletion({
-    date,
-    occasion,
-    message: `${name} devotion complete`,
-    onFullDay: holyDayOn(date)?.solemn ? undefined : onCelebrate,
-  });
+  const time = completionTime(log);
+  const undoDevotion = useUndoDevotion({ date, occasion });
 
-  if (isDone) {
-    return (
-      <View className="gap-3">
-        <View className="min-h-12 items-center justify-center">
-          <View className="max-w-full flex-row items-center gap-2">
-            <Icon icon={Check} tone={accent} />
-            <Text className="shrink" tone={accent} variant="strong">
-              {completedTime
-                ? `Completed at ${showTime(completedTime)}`
-                : "Completed"}
-            </Text>
-          </View>
-          {isFullDay ? (
-            <Text className="text-center" variant="caption">
-              Morning and evening, both kept.
-            </Text>
-          ) : null}
+  async function undo() {
+    if (await undoDevotion()) {
+      toast.dismiss(TOAST.id);
+      AccessibilityInfo.announceForAccessibility(`${name} devotion undone`);
+    }
+  }
+
+  const leave = () =>
+    navigation.dispatch(
+      isPast
+        ? StackActions.popTo("Day", { date })
+        : StackActions.popTo("Tabs", { screen: "Today" })
+    );
+
+  return (
+    <View className="gap-3">
+      <View className="min-h-14 flex-row items-center gap-3">
+        <Icon icon={Check} tone={accent} />
+        <View className="flex-1">
+          <Text tone={accent} variant="strong">
+            {time ? `Completed at ${showTime(time)}` : "Completed"}
+          </Text>
+          {isFullDay ? <Text variant="caption">{BOTH_KEPT}</Text> : null}
         </View>
+        <Button label="Undo" onPress={undo} variant="plain" />
+      </View>
+      <Button
+        icon={NotebookPen}
+        label="Write a reflection"
+        onPress={() =>
+          navigation.navigate("Entry", { passage: texts.quote.reference })
+        }
+        variant="outline"
+      />
+      {occasion === "evening" && !isPast ? (
         <Button
-          icon={NotebookPen}
-          label="Write a reflection"
-          onPress={() => navigation.navigate("Entry")}
+          icon={Scale}
+          label="Bring the day to account"
+          onPress={() =>
+            navigation.navigate("Entry", {
+              passage: SELF_ACCOUNT.reference,
+              question: SELF_ACCOUNT.questionId,
+            })
+          }
           variant="outline"
         />
-        <Button
-          label="Back to Today"
-          onPress={() =>
-            navigation.dispatch(StackActions.popTo("Tabs", { screen: "Today" }))
-          }
-          variant="plain"
-        />
-      </View>
-    );
-  }
+      ) : null}
+      <Button
+        label={isPast ? "Back to that day" : "Back to Today"}
+        onPress={leave}
+        variant="plain"
+      />
+    </View>
+  );
+}
 
-  if (!stillCounts({ date, clock })) {
-    const todays = { occasion, date: clock.date };
+interface Props {
+  devotion: DevotionKey;
+  /** Its date's. */
+  logs: DevotionLog[];
+  onCelebrate: () => void;
+  texts: Devotion;
+}
+
+/** What follows the prayer: the button that records it, or its record. */
+export function Closing({ devotion, texts, logs, onCelebrate }: Props) {
+  const { date, occasion } = devotion;
+  const { name, accent } = OCCASIONS[occasion];
+  const today = useToday();
+  const [openedOn] = useState(today);
+  const place = usePlace();
+  const log = logs.find((each) => each.occasion === occasion);
+  const isOtherDone = logs.some((each) => each.occasion !== occasion);
+
+  const complete = useCompleteDevotion(devotion, () => {
+    tapForCompletion();
+    if (!isOtherDone) {
+      notify(`${name} devotion complete`, TOAST);
+    } else if (canCelebrate(devotion, { moment: readMoment(), place })) {
+      onCelebrate();
+    } else {
+      AccessibilityInfo.announceForAccessibility(BOTH_KEPT);
+    }
+  });
+
+  if (log) {
+    return <Completed isFullDay={isOtherDone} log={log} texts={texts} />;
+  }
+  if (!canRecord({ date, openedOn, today })) {
     return (
-      <View className="gap-3">
-        <Text className="text-center" tone="ink-soft">
-          This devotion was for {formatCivil(date)}. A new day has begun.
-        </Text>
-        <Button
-          label={`Open today’s ${name}`}
-          onPress={() =>
-            navigation.dispatch(StackActions.replace("Devotion", todays))
-          }
-          variant={accent}
-        />
-      </View>
+      <Text className="text-center" tone="ink-soft">
+        This devotion can be marked complete from {formatCivil(date)}.
+      </Text>
     );
   }
-
   return (
     <Button
       className="min-h-14 rounded-card"
       label="Mark complete"
-      onPress={complete}
+      onPress={() => complete(texts)}
       variant={accent}
     />
   );

@@ -1,33 +1,50 @@
 import {
-  type CivilDate,
+  feastOn,
   formatBadi,
+  formatCivil,
   holyDayOn,
   toBadi,
 } from "@devotional/almanac";
-import type { Occasion } from "@devotional/practice";
+import { type DevotionKey, observedDateOf } from "@devotional/practice";
+import { useState } from "react";
 import { View } from "react-native";
 import { Text } from "@/components/ui/text";
+import { useToday } from "@/hooks/useMoment";
 import { OCCASIONS } from "./occasions";
 import { Sky } from "./Sky";
 
-interface Props {
-  date: CivilDate;
-  occasion: Occasion;
-}
-
-/** A moment's pause before the first words. A Holy Day is named, since the texts are its own. */
-export function Opening({ date, occasion }: Props) {
-  const holyDay = holyDayOn(date);
+/** Names the Badí‘ day that the texts belong to, which for an Evening is the next. */
+export function Opening({ date, occasion }: DevotionKey) {
+  // Fixed on opening, so that midnight does not move the page.
+  const [openedOn] = useState(useToday());
+  const observed = observedDateOf({ date, occasion });
+  const holyDay = holyDayOn(observed);
+  const observance = holyDay?.name ?? feastOn(observed);
+  const { name, accent } = OCCASIONS[occasion];
   return (
-    <View className="items-center">
-      <Sky occasion={occasion} />
-      <Text className="mt-3 text-center" level={1} variant="title">
-        {OCCASIONS[occasion].name}
+    <View className="items-center gap-0.5">
+      <Sky isSolemn={holyDay?.solemn} occasion={occasion} />
+      <Text className="mt-2.5 text-center" level={1} variant="title">
+        {name}
       </Text>
-      <Text className="mt-0.5 text-center" variant="caption">
-        {formatBadi(toBadi(date))}
-        {holyDay ? ` · ${holyDay.name}` : null}
+      {observance ? (
+        <Text
+          className="text-center"
+          tone={holyDay?.solemn ? "ink" : accent}
+          variant="strong"
+        >
+          {observance}
+        </Text>
+      ) : null}
+      <Text className="text-center" variant="caption">
+        {occasion === "evening" ? "The eve of " : null}
+        {formatBadi(toBadi(observed))}
       </Text>
+      {date === openedOn ? null : (
+        <Text className="text-center" variant="caption">
+          {formatCivil(date)}
+        </Text>
+      )}
     </View>
   );
 }

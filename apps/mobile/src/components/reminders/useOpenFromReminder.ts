@@ -1,14 +1,14 @@
 import { openLastNight } from "@devotional/practice";
 import { useNavigation } from "@react-navigation/native";
 import { useEffect, useEffectEvent } from "react";
-import { useDevotionHistory } from "@/lib/db/devotions";
+import { useRecentDevotions } from "@/lib/db/devotions";
 import { readMoment } from "@/lib/device/clock";
 import { deviceReminders } from "@/lib/device/reminders";
 
 /** Opens the devotion or the day that a tapped reminder is about. */
 export function useOpenFromReminder(): void {
   const navigation = useNavigation();
-  const { logs } = useDevotionHistory();
+  const logs = useRecentDevotions();
   const latestLogs = useEffectEvent(() => logs);
   useEffect(
     () =>

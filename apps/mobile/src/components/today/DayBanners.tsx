@@ -1,82 +1,93 @@
 import {
   addDays,
-  fastTimes,
-  formatTime,
-  type HolyDay,
+  type CivilDate,
+  feastOn,
   holyDayOn,
-  isFastDay,
-  TEHRAN,
 } from "@devotional/almanac";
+import { fastOutlookAt } from "@devotional/practice";
 import { useNavigation } from "@react-navigation/native";
+import ChevronRight from "lucide-react-native/icons/chevron-right";
 import Star from "lucide-react-native/icons/star";
 import Sunrise from "lucide-react-native/icons/sunrise";
+import Sunset from "lucide-react-native/icons/sunset";
+import Users from "lucide-react-native/icons/users";
+import { View } from "react-native";
 import { Banner } from "@/components/ui/banner";
-import { type Day, labelTime } from "./day";
+import { CARD } from "@/components/ui/card";
+import { Icon } from "@/components/ui/icon";
+import { Text } from "@/components/ui/text";
+import { Touchable } from "@/components/ui/touchable";
+import { useHasLargeText } from "@/hooks/useHasLargeText";
+import { cn } from "@/lib/theme/cn";
+import type { Day } from "./useDay";
+import { capitalise, describeEve, describeFast, describeToday } from "./words";
 
-function HolyDayBanner({ holyDay, when }: { holyDay: HolyDay; when: string }) {
+function ObservanceBanner({ date, when }: { date: CivilDate; when: string }) {
   const navigation = useNavigation();
-  return (
-    <Banner
-      accent={holyDay.solemn ? undefined : "action"}
-      icon={Star}
-      message={when}
-      onPress={() => navigation.navigate("Day", { date: holyDay.date })}
-      title={holyDay.name}
-    />
-  );
-}
-
-function describeEve(day: Day): string {
-  const { sunset, hasSet } = day.nightfall;
-  if (sunset === null) {
-    return "Holy Day, tomorrow";
+  const open = () => navigation.navigate("Day", { date });
+  const holyDay = holyDayOn(date);
+  const feast = feastOn(date);
+  if (holyDay) {
+    return (
+      <Banner
+        accent={holyDay.solemn ? undefined : "action"}
+        icon={Star}
+        message={`Holy Day${feast ? ` and ${feast}` : ""}, ${when}`}
+        onPress={open}
+        title={holyDay.name}
+      />
+    );
   }
-  return hasSet
-    ? "Holy Day, begun at sunset"
-    : `Holy Day, from sunset, ${labelTime(sunset, day)}`;
+  return feast ? (
+    <Banner
+      accent="dusk"
+      icon={Users}
+      message={capitalise(when)}
+      onPress={open}
+      title={feast}
+    />
+  ) : null;
 }
 
-function FastBanner(day: Day) {
+function FastBanner({ day }: { day: Day }) {
   const navigation = useNavigation();
-  const { date, place } = day;
-  const { begins, ends, byClock } = fastTimes({ date, place: place ?? TEHRAN });
-  const from = formatTime(begins, day.hourCycle);
-  const until = labelTime(ends, day);
+  const hasLargeText = useHasLargeText();
+  const outlook = fastOutlookAt(day);
+  if (!outlook) {
+    return null;
+  }
+  const { kind, fastDate } = outlook.next;
+  const { title, event, note } = describeFast(outlook, day);
   return (
-    <Banner
-      accent="dawn"
-      icon={Sunrise}
-      message={
-        byClock
-          ? `No sunrise/sunset here, so by the clock: ${from} to ${until}`
-          : `Sunrise ${from}, sunset ${until}`
-      }
-      onPress={() => navigation.navigate("Day", { date })}
-      title="The Fast"
-    />
+    <Touchable
+      className={cn(CARD, "flex-row items-center gap-3 px-4 py-2.5")}
+      onPress={() => navigation.navigate("Day", { date: fastDate })}
+    >
+      {hasLargeText ? null : (
+        <Icon icon={kind === "sunrise" ? Sunrise : Sunset} tone="dawn" />
+      )}
+      <View className="flex-1">
+        <Text className="font-semibold" tone="dawn" variant="caption">
+          {title}
+        </Text>
+        <Text variant="heading">
+          {event} <Text variant="caption">{day.where}</Text>
+        </Text>
+        {note ? <Text variant="caption">{note}</Text> : null}
+      </View>
+      <Icon icon={ChevronRight} />
+    </Touchable>
   );
 }
 
-/** Today's Holy Day, the Fast's times, and tomorrow's Holy Day on its eve. */
-export function DayBanners(day: Day) {
-  const today = holyDayOn(day.date);
-  const tomorrow = holyDayOn(addDays(day.date, 1));
+/** Today's Holy Day or Feast, tomorrow's on its eve, and the Fast. No date has all three. */
+export function DayBanners({ day }: { day: Day }) {
+  const { date } = day.moment;
   return (
     <>
-      {today ? (
-        <HolyDayBanner
-          holyDay={today}
-          when={
-            day.nightfall.hasSet
-              ? "Holy Day, ended at sunset"
-              : "Holy Day, today"
-          }
-        />
-      ) : null}
-      {isFastDay(day.date) && <FastBanner {...day} />}
-      {tomorrow ? (
-        <HolyDayBanner holyDay={tomorrow} when={describeEve(day)} />
-      ) : null}
+      <ObservanceBanner date={date} when={describeToday(day)} />
+      <ObservanceBanner date={addDays(date, 1)} when={describeEve(day)} />
+      <FastBanner day={day} />
     </>
   );
 }

@@ -1,31 +1,20 @@
 import { addDays, formatBadiDay, toBadi } from "@devotional/almanac";
-import MoonStar from "lucide-react-native/icons/moon-star";
-import Sunset from "lucide-react-native/icons/sunset";
-import { View } from "react-native";
-import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
-import { type Day, labelTime } from "./day";
+import type { Day } from "./useDay";
 
-function describe(day: Day): string {
-  const next = formatBadiDay(toBadi(addDays(day.date, 1)));
-  const { sunset, hasSet } = day.nightfall;
-  if (sunset === null) {
+function describe({ moment, nightfall, showTime, where }: Day): string {
+  const next = formatBadiDay(toBadi(addDays(moment.date, 1)));
+  if (nightfall.sunset === null) {
     return `No sunset today; ${next} is tomorrow`;
   }
-  return hasSet
-    ? `${next} has begun, at sunset (${labelTime(sunset, day)})`
-    : `${next} from sunset, ${labelTime(sunset, day)}`;
+  const sunset = `${showTime(nightfall.sunset)} ${where}`;
+  return nightfall.hasSet
+    ? `${next} has begun, at sunset (${sunset})`
+    : `${next} from sunset, ${sunset}`;
 }
 
-export function NightfallLine(day: Day) {
-  const { hasSet } = day.nightfall;
-  const tone = hasSet ? "dusk" : "ink-soft";
-  return (
-    <View className="-mt-3 mb-1 flex-row items-center gap-1.5">
-      <Icon icon={hasSet ? MoonStar : Sunset} size={16} tone={tone} />
-      <Text className="flex-1" tone={tone} variant="caption">
-        {describe(day)}
-      </Text>
-    </View>
-  );
-}
+export const NightfallLine = (day: Day) => (
+  <Text tone="ink" variant="caption">
+    {describe(day)}
+  </Text>
+);

@@ -1,16 +1,19 @@
-import { nightfallAt } from "@devotional/practice";
+import { localPlace, nightfallAt } from "@devotional/practice";
 import { useMoment } from "@/hooks/useMoment";
 import { usePlace } from "@/hooks/usePlace";
-import { useHourCycle } from "@/hooks/useTimeFormat";
-import type { Day } from "./day";
+import { useTimeFormat } from "@/hooks/useTimeFormat";
 
-export function useDay(): Day {
-  const moment = useMoment();
-  const place = usePlace();
+/** The present minute at the user's place, as all of Today's parts see it. */
+export function useDay() {
+  const at = { moment: useMoment(), place: usePlace() };
+  const placeName = at.place?.name ?? "Ṭihrán";
   return {
-    date: moment.date,
-    place,
-    nightfall: nightfallAt({ moment, place }),
-    hourCycle: useHourCycle(),
+    ...at,
+    nightfall: nightfallAt(at),
+    showTime: useTimeFormat(),
+    /** Follows every time of the sun. */
+    where: localPlace(at) ? `in ${placeName}` : `${placeName} time`,
   };
 }
+
+export type Day = ReturnType<typeof useDay>;

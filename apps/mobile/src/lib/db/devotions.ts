@@ -1,65 +1,160 @@
-import type { CivilDate } from "@devotional/almanac";
-import { keptDaysOf } from "@devotional/practice";
+import { addDays, type CivilDate } from "@devotional/almanac";
+import { type Devotion, type Piece, readCitedText } from "@devotional/library";
+import { type DevotionKey, dayStatesOf } from "@devotional/practice";
 import {
   completeDevotion,
-  type DevotionDay,
-  listDevotionDays,
+  listDevotionsBetween,
+  listKeptRuns,
   readDevotionLogsOn,
   type Storage,
+  undoDevotion,
 } from "@devotional/storage";
 import {
+  keepPreviousData,
   queryOptions,
   useQuery,
   useQueryClient,
   useSuspenseQuery,
 } from "@tanstack/react-query";
+import { useAtomValue } from "jotai";
+import { readMoment } from "@/lib/device/clock";
+import { todayAtom } from "@/lib/store/moment";
+import { content } from "./content";
+import { dayPlanQuery, passageOn } from "./day-plan";
 import { useStorage } from "./storage";
 import { useWrite } from "./write";
 
-const dateKey = (date: CivilDate) => ["devotions", "date", date];
+interface DateRange {
+  from: CivilDate;
+  to: CivilDate;
+}
 
-const historyOf = (logs: DevotionDay[]) => ({
-  logs,
-  keptDays: keptDaysOf(logs),
-});
+const LOGS = "devotion-logs";
+const DAYS_IN_MONTH = 19;
 
-/** Start-up reads it, so `useDevotionHistory` never suspends. */
+/** Start-up reads it, so `useKeptRuns` never suspends. */
 export const devotionHistoryQuery = (storage: Storage) =>
   queryOptions({
-    queryKey: ["devotions", "history"],
-    queryFn: async () => historyOf(await listDevotionDays(storage)),
+    queryKey: [LOGS, "runs"],
+    queryFn: () => listKeptRuns(storage),
     gcTime: Number.POSITIVE_INFINITY,
-    // Comparing years of logs costs more than rendering again.
-    structuralSharing: false,
   });
 
-export const useDevotionHistory = () =>
+const rangeQuery = (storage: Storage, range: DateRange) =>
+  queryOptions({
+    queryKey: [LOGS, "range", range],
+    queryFn: () => listDevotionsBetween(storage, range),
+    placeholderData: keepPreviousData,
+  });
+
+export const recentDevotionsQuery = (
+  storage: Storage,
+  today = readMoment().date
+) =>
+  rangeQuery(storage, {
+    from: addDays(today, -DAYS_IN_MONTH),
+    to: addDays(today, 1),
+  });
+
+export const useKeptRuns = () =>
   useSuspenseQuery(devotionHistoryQuery(useStorage())).data;
 
-/** One date's logs in full, with their times. */
+/** The devotions completed from a Badí‘ month ago to tomorrow. */
+export function useRecentDevotions() {
+  const query = recentDevotionsQuery(useStorage(), useAtomValue(todayAtom));
+  return useQuery({ ...query, throwOnError: true }).data ?? [];
+}
+
+/** Which dates of a range are kept or full. */
+export const useDayStates = (range: DateRange) =>
+  useQuery({ ...rangeQuery(useStorage(), range), select: dayStatesOf }).data ??
+  {};
+
+/** One date's logs in full, with their times and references. */
 export function useDevotionLogsOn(date: CivilDate) {
   const storage = useStorage();
   return useQuery({
-    queryKey: dateKey(date),
+    queryKey: [LOGS, "date", date],
     queryFn: () => readDevotionLogsOn(storage, date),
   });
 }
 
+/** What was prayed; or the plan's text, where no reference was stored or this edition lacks it. */
+async function prayedOr(planned: Piece, reference: string | undefined) {
+  if (!reference || reference === planned.reference) {
+    return planned;
+  }
+  return (await readCitedText(content, reference))?.piece ?? planned;
+}
+
+/** A date's passage, as it was on the day if that was kept. */
+export function useDayPassage(date: CivilDate, reference: string | undefined) {
+  return useQuery({
+    queryKey: ["day-passage", date, reference],
+    queryFn: () => prayedOr(passageOn(date), reference),
+  });
+}
+
+/** Read once for each opening and never invalidated, so the text cannot change mid-reading. */
+export function useDevotionTexts({ date, occasion }: DevotionKey) {
+  const storage = useStorage();
+  return useQuery({
+    queryKey: ["devotion-texts", date, occasion],
+    gcTime: 0,
+    async queryFn({ client }): Promise<Devotion> {
+      const [plan, logs] = await Promise.all([
+        client.ensureQueryData(dayPlanQuery(date)),
+        readDevotionLogsOn(storage, date),
+      ]);
+      const prayed = logs.find((log) => log.occasion === occasion)?.texts;
+      const read = (part: keyof Devotion) =>
+        prayedOr(plan[occasion][part], prayed?.[part]);
+      return {
+        quote: await read("quote"),
+        reading: await read("reading"),
+        prayer: await read("prayer"),
+      };
+    },
+  });
+}
+
 /** `onCompleted` is not called for a devotion that was already complete. */
-export function useCompleteDevotion(onCompleted: () => void) {
+export function useCompleteDevotion(
+  { date, occasion }: DevotionKey,
+  onCompleted: () => void
+) {
   const storage = useStorage();
   const client = useQueryClient();
   return useWrite({
     action: "save this devotion",
-    async run(log: DevotionDay) {
-      if ((await completeDevotion(storage, log)) === "completed") {
-        client.setQueryData(
-          devotionHistoryQuery(storage).queryKey,
-          (history) => history && historyOf([...history.logs, log])
-        );
-        client.invalidateQueries({ queryKey: dateKey(log.localDate) });
+    async run({ quote, reading, prayer }: Devotion) {
+      const result = await completeDevotion(storage, {
+        localDate: date,
+        occasion,
+        utcOffsetMinutes: readMoment().utcOffsetMinutes,
+        texts: {
+          passage: passageOn(date).reference,
+          quote: quote.reference,
+          reading: reading.reference,
+          prayer: prayer.reference,
+        },
+      });
+      if (result === "completed") {
+        client.invalidateQueries({ queryKey: [LOGS] });
         onCompleted();
       }
+    },
+  }).write;
+}
+
+export function useUndoDevotion({ date, occasion }: DevotionKey) {
+  const storage = useStorage();
+  const client = useQueryClient();
+  return useWrite({
+    action: "undo this devotion",
+    async run() {
+      await undoDevotion(storage, { localDate: date, occasion });
+      client.invalidateQueries({ queryKey: [LOGS] });
     },
   }).write;
 }

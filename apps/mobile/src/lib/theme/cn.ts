@@ -8,6 +8,7 @@ const merge = extendTailwindMerge({
   extend: {
     theme: {
       text: ["label", "caption", "body", "heading", "title", "figure"],
+      container: ["page"],
       radius: ["control", "card", "hero"],
     },
   },

@@ -15,6 +15,13 @@ export type ColorToken =
   | "edge"
   | "sun"
   | "moon"
+  | `sky-${"dawn" | "day" | "dusk" | "night" | "solemn"}${"" | "-low"}`
+  | "glow"
+  | "cloud"
+  | "hill"
+  | "rose"
+  | "leaf"
+  | "glass"
   | "good"
   | "danger"
   | "on-fill"

@@ -6,6 +6,11 @@ const GROUNDS = ["page", "surface", "well"];
 const ACCENTS = ["action", "dawn", "dusk"];
 const WASHES = ACCENTS.map((accent) => `${accent}-wash`);
 const MARKS = ["yellow", "green", "blue", "rose"].map((hue) => `mark-${hue}`);
+const withHorizons = (skies) =>
+  skies.flatMap((sky) => [`sky-${sky}`, `sky-${sky}-low`]);
+const SKIES = withHorizons(["dawn", "day", "dusk", "solemn"]);
+const NIGHT = withHorizons(["night"]);
+const DECORATION = "hairline sun moon glow cloud hill rose leaf glass scrim";
 
 const pairs = (inks, grounds, least) =>
   inks.flatMap((ink) => grounds.map((ground) => ({ ink, ground, least })));
@@ -16,7 +21,7 @@ const PAIRS = [
   ...pairs(["good", "danger"], GROUNDS, 4.5),
   ...pairs(["on-fill"], [...ACCENTS, "danger"], 4.5),
   ...pairs(["on-toast"], ["toast", "toast-danger"], 4.5),
-  ...pairs(["ink"], MARKS, 4.5),
+  ...pairs(["ink"], [...MARKS, ...SKIES], 4.5),
   ...pairs(["edge"], GROUNDS, 3),
 ];
 
@@ -54,10 +59,19 @@ describe.each(["light", "dark"])("the %s theme", (theme) => {
     ).toBeGreaterThanOrEqual(pair.least);
   });
 
+  it.each(NIGHT)("keeps the dark theme's ink on %s at 4.5", (ground) => {
+    expect(
+      contrast(tokensOf("dark").ink, tokens[ground])
+    ).toBeGreaterThanOrEqual(4.5);
+  });
+
   it("has no colour unchecked, but for those that carry no meaning", () => {
-    const checked = PAIRS.flatMap(({ ink, ground }) => [ink, ground]);
+    const checked = [
+      ...PAIRS.flatMap(({ ink, ground }) => [ink, ground]),
+      ...NIGHT,
+    ];
     expect(
       Object.keys(tokens).filter((name) => !checked.includes(name))
-    ).toEqual(["hairline", "sun", "moon", "scrim"]);
+    ).toEqual(DECORATION.split(" "));
   });
 });

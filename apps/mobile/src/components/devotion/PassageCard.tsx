@@ -1,14 +1,15 @@
-import type { CivilDate } from "@devotional/almanac";
+import type { Piece } from "@devotional/library";
+import { memo } from "react";
 import { PieceView } from "@/components/scripture/PieceView";
 import { Card } from "@/components/ui/card";
 import { regionNamed } from "@/components/ui/region";
-import { passageOn } from "@/lib/db/day-plan";
 
-export const PassageCard = ({ date }: { date: CivilDate }) => (
+/** Memoised, since Today renders again every minute. */
+export const PassageCard = memo(({ piece }: { piece: Piece }) => (
   <Card
     className="rounded-hero p-6 pb-4 shadow-hero"
     {...regionNamed("Passage of the day")}
   >
-    <PieceView isQuote piece={passageOn(date)} />
+    <PieceView isQuote piece={piece} />
   </Card>
-);
+));

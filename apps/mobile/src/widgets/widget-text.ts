@@ -2,16 +2,17 @@ import type { WidgetEntry } from "@devotional/practice/widget";
 import { countDays } from "@/lib/count-days";
 
 /** A widget's words, the same on both platforms. */
-export interface Face {
+export interface WidgetText {
   heading: string;
   quote: string;
   source: string;
+  /** Empty when hidden: the app group's store cannot hold a null. */
   streak: string;
 }
 
-export const faceOf = (entry: WidgetEntry): Face => ({
+export const widgetTextOf = (entry: WidgetEntry): WidgetText => ({
   heading: entry.badiDate,
   quote: entry.quote,
   source: entry.source,
-  streak: `Streak: ${countDays(entry.streak)}`,
+  streak: entry.streak === null ? "" : `Streak: ${countDays(entry.streak)}`,
 });
