@@ -21,6 +21,8 @@ export interface PrayerWindow {
   begins: Boundary;
   /** True where the sun does not both rise and set, so fixed hours stand in. */
   byClock: boolean;
+  /** The day that it belongs to, though it may begin or end on the next. */
+  date: CivilDate;
   ends: Boundary;
   name: PrayerWindowName;
 }
@@ -72,6 +74,7 @@ export function prayerWindows({
   };
   return WINDOW_NAMES[prayer].map((name) => ({
     name,
+    date,
     byClock,
     ...spans[name],
   }));

@@ -13,7 +13,7 @@ const EDGES: Record<PrayerWindowName, { begins: string; ends: string }> = {
 export const WINDOW_TITLES: Record<PrayerWindowName, string> = {
   morning: "Sunrise to noon",
   noon: "Noon to sunset",
-  evening: "Sunset to two hours after",
+  evening: "After sunset",
 };
 
 /** A prayer's hours where no time can be given. */

@@ -1,6 +1,12 @@
-import { ImpactFeedbackStyle, impactAsync, selectionAsync } from "expo-haptics";
+import {
+  ImpactFeedbackStyle,
+  impactAsync,
+  NotificationFeedbackType,
+  notificationAsync,
+  selectionAsync,
+} from "expo-haptics";
 
-// A phone without a vibrator rejects, which is no reason to disturb a prayer.
+// A phone without a vibrator rejects.
 const ignore = () => undefined;
 
 export function tapForCompletion(): void {
@@ -9,4 +15,9 @@ export function tapForCompletion(): void {
 
 export function tickForAlignment(): void {
   selectionAsync().catch(ignore);
+}
+
+/** A pattern of pulses, which cannot be mistaken for a single tap. */
+export function pulseForEndOfCount(): void {
+  notificationAsync(NotificationFeedbackType.Success).catch(ignore);
 }
