@@ -1,3 +1,4 @@
+import { asyncQueue } from "@tanstack/pacer/async-queuer";
 import { DrizzleQueryError } from "drizzle-orm";
 import { drizzle, type SqliteRemoteDatabase } from "drizzle-orm/sqlite-proxy";
 import { inTransaction, type SqlDriver } from "./driver";
@@ -40,18 +41,17 @@ export async function openStorage({
     return { rows: (method === "get" ? rows[0] : rows) as unknown[] };
   });
 
-  let last: Promise<unknown> = Promise.resolve();
-  const enqueue = <Result>(job: () => PromiseLike<Result>) => {
-    const result = last.then(job).catch(throwWithoutParams);
-    last = result.catch(() => undefined);
-    return result;
-  };
+  const addToQueue = asyncQueue((job: () => Promise<void>) => job(), {});
+  const enqueue = <Result>(job: () => Promise<Result>) =>
+    new Promise<Result>((resolve, reject) => {
+      addToQueue(() => job().catch(throwWithoutParams).then(resolve, reject));
+    });
 
   return {
     now,
     newId,
     newEdit: createEditCounter(newId),
-    read: (work) => enqueue(() => work(db)),
+    read: (work) => enqueue(async () => await work(db)),
     write: (work) =>
       enqueue(() => inTransaction(driver, async () => await work(db))),
   };
