@@ -9,10 +9,20 @@ export interface DraftQueue<Input> {
   ) => Promise<void>;
   /** Call on every change. */
   keep: (input: Input) => Promise<void>;
-  /** Tries again to store what the disk refused. Never rejects. */
-  retry: () => Promise<void>;
+  /** Tries again to store what the disk refused, and says whether any was stored. Never rejects. */
+  retry: () => Promise<boolean>;
   /** Typed text that has not reached the disk, by id. */
   unsaved: ReadonlyMap<string, Input>;
+}
+
+const retries = new WeakMap<Storage, (() => Promise<boolean>)[]>();
+
+/** Retries every queue that was made on this storage, and says whether anything was stored. Never rejects. */
+export async function retryUnsavedDrafts(storage: Storage): Promise<boolean> {
+  const results = await Promise.all(
+    (retries.get(storage) ?? []).map((retry) => retry())
+  );
+  return results.includes(true);
 }
 
 /** Make one for the whole app: it must outlive an editor, which can close at any moment. */
@@ -62,7 +72,7 @@ export function createDraftQueue<Input extends { id: string }>(
 
   async function retry() {
     if (unsaved.size === 0) {
-      return;
+      return false;
     }
     const stored = await storage
       .write(async (db) => {
@@ -78,7 +88,9 @@ export function createDraftQueue<Input extends { id: string }>(
     for (const input of stored) {
       forget(input.id, input);
     }
+    return stored.length > 0;
   }
 
+  retries.set(storage, [...(retries.get(storage) ?? []), retry]);
   return { keep, end, retry, unsaved };
 }

@@ -5,7 +5,11 @@ export {
   readDevotionLogsOn,
   undoDevotion,
 } from "./devotions";
-export { createDraftQueue, type DraftQueue } from "./draft-queue";
+export {
+  createDraftQueue,
+  type DraftQueue,
+  retryUnsavedDrafts,
+} from "./draft-queue";
 export type { SqlDriver, SqlParam } from "./driver";
 export * from "./greatest-name";
 export * from "./kept-days";

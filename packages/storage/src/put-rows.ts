@@ -1,4 +1,4 @@
-import { getTableColumns, sql } from "drizzle-orm";
+import { getTableColumns, type SQLWrapper, sql } from "drizzle-orm";
 import type { SQLiteTable } from "drizzle-orm/sqlite-core";
 import type { Database } from "./storage";
 
@@ -26,3 +26,7 @@ export async function putRows<Table extends SQLiteTable>(
     );
   }
 }
+
+/** As Drizzle's `inArray`, but for a list of any length. */
+export const isAmong = (value: SQLWrapper, list: (string | number)[]) =>
+  sql`(${value}) in (select value from json_each(${JSON.stringify(list)}))`;

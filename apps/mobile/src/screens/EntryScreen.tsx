@@ -1,4 +1,4 @@
-import { dayIndexOf } from "@devotional/practice";
+import { QUESTION_COUNT, questionIdOf } from "@devotional/practice";
 import { useIsFocused } from "@react-navigation/native";
 import { type ReactNode, useEffect, useState } from "react";
 import { EntryEditor } from "@/components/journal/EntryEditor";
@@ -15,8 +15,19 @@ const frame = (content: ReactNode) => (
   <Screen title="Journal">{content}</Screen>
 );
 
+type Params = NonNullable<ScreenProps<"Entry">["route"]["params"]>;
+
+/** A link can carry any number. */
+const isQuestionId = (id?: number): id is number =>
+  id !== undefined && Number.isInteger(id) && id >= 0 && id < QUESTION_COUNT;
+
 /** There is no editor until the text has been read, so nothing can overwrite it. */
-function OpenedEntry({ id, isAnswer }: { id: string; isAnswer: boolean }) {
+function OpenedEntry({
+  id,
+  answer,
+  passage,
+  question,
+}: Params & { id: string }) {
   const opened = useOpenedEntry(id);
   const today = useToday();
   if (!opened.data) {
@@ -29,10 +40,12 @@ function OpenedEntry({ id, isAnswer }: { id: string; isAnswer: boolean }) {
     );
   }
   const { entry, draft } = opened.data;
+  const asked = answer ? questionIdOf(today) : question;
   const blank = {
     id,
     localDate: today,
-    questionDayIndex: isAnswer ? dayIndexOf(today) : null,
+    questionDayIndex: isQuestionId(asked) ? asked : null,
+    passageReference: passage || null,
     body: "",
   };
   return <EntryEditor initial={draft ?? entry ?? blank} saved={entry} />;
@@ -57,11 +70,7 @@ export function EntryScreen({ navigation, route }: ScreenProps<"Entry">) {
   useEffect(() => navigation.setParams({ id }), [navigation, id]);
   return (
     <JournalGate frame={frame}>
-      <OpenedEntry
-        id={id}
-        isAnswer={route.params?.answer === true}
-        key={opening}
-      />
+      <OpenedEntry {...route.params} id={id} key={opening} />
     </JournalGate>
   );
 }

@@ -3,6 +3,7 @@ import type { Column } from "drizzle-orm";
 import { z } from "zod";
 import { defaultOf } from "../column-default";
 import { problemWith, storable } from "../journal/entry";
+import { DEFAULT_SETTINGS } from "../settings";
 import {
   backedUpColumns,
   mapTables,
@@ -18,7 +19,7 @@ import { TEXT_SIZE_RANGE } from "../vocabulary";
 
 export const HEADER = {
   format: "devotional-journal-backup",
-  version: 1,
+  version: 2,
   // The tick does not survive being saved in another encoding, so it shows
   // whether the user's own text has.
   encoding: "UTF-8 ✓",
@@ -26,6 +27,8 @@ export const HEADER = {
 
 export interface Backup extends Records {
   createdAt: string;
+  /** Set on what could be read of a refused file. Restoring it only adds. */
+  isDamaged?: true;
   settings: RowOf<typeof SETTINGS>;
 }
 
@@ -99,7 +102,7 @@ function typeOf({ enumValues, dataType }: Column): z.ZodType {
   return dataType === "boolean" ? z.boolean() : z.number();
 }
 
-function fieldSchema(field: string, column: Column): z.ZodType {
+export function fieldSchema(field: string, column: Column): z.ZodType {
   const rule = FIELD_RULES.find(([name]) => name.test(field));
   const type = rule?.[1] ?? typeOf(column);
   const value = column.notNull ? type : type.nullable();
@@ -117,16 +120,34 @@ const rowSchema = (spec: TableSpec) =>
     )
   );
 
-function listSchema(spec: TableSpec, name: TableName): z.ZodType {
+const ROWS = mapTables((spec, name): z.ZodType => {
   const rule = ROW_RULES[name];
   const row = rowSchema(spec);
-  const list = z.array(rule ? row.refine(rule[1], { path: [rule[0]] }) : row);
-  return REQUIRED_LISTS.includes(name) ? list : list.default([]);
-}
+  return rule ? row.refine(rule[1], { path: [rule[0]] }) : row;
+});
 
-// The type and the schema come from the same columns, which TypeScript cannot follow.
-export const backupSchema = z.object({
+// The type and the schemas come from the same columns, which TypeScript cannot follow.
+const asBackup = (shape: z.ZodRawShape) =>
+  z.object(shape) as unknown as z.ZodType<Backup>;
+
+export const backupSchema = asBackup({
   createdAt: instant,
   settings: rowSchema(SETTINGS),
-  ...mapTables(listSchema),
-}) as unknown as z.ZodType<Backup>;
+  ...mapTables((_, name) => {
+    const list = z.array(ROWS[name]);
+    return REQUIRED_LISTS.includes(name) ? list : list.default([]);
+  }),
+});
+
+/** Takes any object, and keeps the rows that are still well formed. */
+export const damagedBackupSchema = asBackup({
+  isDamaged: z.literal(true).catch(true),
+  createdAt: instant.catch(new Date(0).toISOString()),
+  settings: rowSchema(SETTINGS).catch(DEFAULT_SETTINGS),
+  ...mapTables((_, name) =>
+    z
+      .array(ROWS[name].catch(null))
+      .transform((rows) => rows.filter(Boolean))
+      .catch([])
+  ),
+});

@@ -1,3 +1,4 @@
+export { createBackup } from "./create";
 export type { Backup } from "./format";
 export {
   type BackupFile,
@@ -5,5 +6,11 @@ export {
   MAX_BACKUP_BYTES,
   readBackup,
 } from "./parse";
-export { createBackup } from "./records";
-export { previewRestore, type RestorePreview, restoreBackup } from "./restore";
+export { isBackupDue, recordBackup } from "./pending";
+export {
+  type ChangeCounts,
+  type CountedKind,
+  previewRestore,
+  type RestorePreview,
+  restoreBackup,
+} from "./restore";

@@ -1,122 +1,261 @@
-import type { Settings } from "../settings";
 import {
-  type Row as AnyRow,
+  BACKED_UP,
+  keyOf,
   mapTables,
   type Records,
-  keyOf as rowKey,
+  type Row,
+  TABLE_NAMES,
+  type TableName,
 } from "../tables";
-import type { Backup } from "./format";
-import { mergeNoteDrafts } from "./merge-note-drafts";
+import { hasSeen, versionOf } from "../versions";
 import {
-  mergeDrafts,
-  mergeEntries,
-  newerFirst,
-  withLinesOf,
-} from "./merge-texts";
+  addVersions,
+  isLater,
+  mergeVersions,
+  type Side,
+  superseding,
+  withoutRepeats,
+} from "./merge-rule";
+import {
+  asOtherVersion,
+  type RowVersion,
+  recordKeyOf,
+  toRows,
+  toVersions,
+} from "./row-versions";
 
-type Mark = Records["marks"][number];
-
-function unite<Row>({
-  rows,
-  keyOf,
-  choose = (ours) => ours,
-}: {
-  rows: Row[];
-  keyOf: (row: Row) => string | string[];
-  choose?: (ours: Row, theirs: Row) => Row;
-}): Row[] {
-  const united = new Map<string, Row>();
-  for (const row of rows) {
-    const key = String(keyOf(row));
-    const present = united.get(key);
-    united.set(key, present ? choose(present, row) : row);
-  }
-  return [...united.values()];
+type Deletion = Records["deletions"][number];
+/** Each list's rows by the record that they belong to. */
+type Phone = Record<TableName, Map<string, Row[]>>;
+interface RecordId {
+  key: string;
+  name: TableName;
 }
 
-/** A paragraph has one note, so two different ones are joined. */
-function chooseMark(ours: Mark, theirs: Mark): Mark {
-  const [newer, older] = newerFirst(ours, theirs);
-  const noteText =
-    newer.noteText && withLinesOf(newer.noteText, older.noteText ?? "");
-  return newer === ours && noteText === ours.noteText
-    ? ours
-    : { ...newer, id: ours.id, noteText };
-}
-
-/** Writing a mark under an id that another holds would replace that other. */
-function withOwnIds(marks: Mark[], newId: () => string): Mark[] {
-  const taken = new Set<string>();
-  return marks.map((mark) => {
-    const own = taken.has(mark.id) ? { ...mark, id: newId() } : mark;
-    taken.add(own.id);
-    return own;
-  });
-}
-
-/** Both sides together. A row of ours that needs no change is the same object. */
-export function mergeRecords({
-  ours,
-  theirs,
-  newId,
-}: {
-  ours: Records;
-  theirs: Records;
+interface Options {
+  /** Whether to leave all of ours as it is, and only add. */
+  addOnly: boolean;
+  /** The latest instant that a right clock can have given. */
+  limit: string;
   newId: () => string;
-}): Records {
-  const entries = mergeEntries(ours.entries, theirs.entries);
-  const marks = unite({
-    rows: [...ours.marks, ...theirs.marks],
-    keyOf: (mark) => [mark.paragraphId, mark.kind],
-    choose: chooseMark,
+}
+interface Merge extends Options {
+  merged: Phone;
+  ours: Phone;
+  theirs: Phone;
+}
+
+const byRecord = (records: Records): Phone =>
+  mapTables((spec, name) => {
+    const groups = new Map<string, Row[]>();
+    for (const row of records[name]) {
+      const key = recordKeyOf(name, row);
+      const group = groups.get(key) ?? [];
+      groups.set(
+        key,
+        keyOf(spec, row) === key ? [row, ...group] : [...group, row]
+      );
+    }
+    return groups;
   });
+
+/** The record that saving a draft writes. */
+function savedAs({ name, key }: RecordId): RecordId | null {
+  if (name === "noteDrafts") {
+    return {
+      name: "marks",
+      key: keyOf(BACKED_UP.marks, { paragraphId: key, kind: "note" }),
+    };
+  }
+  return name === "drafts" ? { name: "entries", key } : null;
+}
+
+const deletionKey = ({ name, key }: RecordId) =>
+  keyOf(BACKED_UP.deletions, { list: name, id: key });
+const rowsOf = (phone: Phone, { name, key }: RecordId) =>
+  phone[name].get(key) ?? [];
+const versionsOf = (phone: Phone, id: RecordId) =>
+  toVersions(id.name, rowsOf(phone, id));
+const deletionsOf = (phone: Phone, id: RecordId) =>
+  rowsOf(phone, { name: "deletions", key: deletionKey(id) }) as Deletion[];
+
+/** A note's other version may have begun as its draft. */
+function draftOf({ name, key }: RecordId): RecordId | null {
+  const [paragraphId = "", kind] = key.split("/");
+  return name === "marks" && kind === "note"
+    ? { name: "noteDrafts", key: paragraphId }
+    : null;
+}
+
+function sideOf(phone: Phone, id: RecordId): Side {
+  const versions = versionsOf(phone, id);
+  const draft = draftOf(id);
+  const related = draft ?? savedAs(id);
+  const relatedHistory = related
+    ? [...versionsOf(phone, related), ...deletionsOf(phone, related)]
+    : [];
   return {
-    ...(mapTables((spec, name) =>
-      unite<AnyRow>({
-        rows: [...ours[name], ...theirs[name]],
-        keyOf: (row) => rowKey(spec, row),
-      })
-    ) as Records),
-    entries,
-    drafts: mergeDrafts([ours, theirs], entries),
-    marks: withOwnIds(marks, newId),
-    noteDrafts: mergeNoteDrafts({ ours, theirs, mergedMarks: marks }),
-    positions: unite({
-      rows: [...ours.positions, ...theirs.positions],
-      keyOf: (position) => position.bookId,
-      choose: (one, other) => newerFirst(one, other)[0],
-    }),
+    versions,
+    held: draft ? [...versions, ...versionsOf(phone, draft)] : versions,
+    history: [
+      ...versions,
+      ...deletionsOf(phone, id),
+      // In release 1, a draft and a text of the same age were still different edits.
+      ...relatedHistory.flatMap(({ version }) => (version ? { version } : [])),
+    ],
   };
 }
 
-/** The backup's settings, without its lock, and without a place that is worse than ours. */
-export function settingsFrom(
-  { settings }: Backup,
-  ours: Settings
-): Partial<Settings> {
-  const {
-    locationMode,
-    lat,
-    lon,
-    tz,
-    placeName,
-    placeUtcOffsetMinutes,
-    journalLock,
-    ...choices
-  } = settings;
-  // Another phone's position is an old one, and this phone has no leave to follow it.
-  const isWanted =
-    locationMode === "manual" ||
-    (locationMode === "device" && ours.locationMode === "none");
-  return isWanted && lat !== null && lon !== null
-    ? {
-        ...choices,
-        locationMode: "manual",
-        lat,
-        lon,
-        tz,
-        placeName,
-        placeUtcOffsetMinutes,
-      }
-    : choices;
+const isSameList = (one: RowVersion[], other: RowVersion[]) =>
+  one.length === other.length &&
+  one.every((a) =>
+    other.some((b) => a.text === b.text && versionOf(a) === versionOf(b))
+  );
+
+/** Between an edit and a deletion that never saw it, the later wins, but words are kept. */
+function settleWithDeletion(
+  { merged, limit }: Merge,
+  id: RecordId,
+  versions: RowVersion[]
+): RowVersion[] {
+  const [deletion] = deletionsOf(merged, id);
+  const [only, ...others] = versions;
+  if (!(deletion && only) || others.length > 0 || only.text !== null) {
+    return versions;
+  }
+  if (!hasSeen(only, deletion) && isLater(deletion, only, limit)) {
+    merged.deletions.set(deletionKey(id), [superseding(deletion, only)]);
+    return [];
+  }
+  merged.deletions.delete(deletionKey(id));
+  return [superseding(only, deletion)];
+}
+
+/** A draft from release 1 has no ancestry. It was finished if its entry is younger, or a later text holds it. */
+function wasFinished(
+  { row, text, version, updatedAt }: RowVersion,
+  saved: RowVersion
+) {
+  const becameEntry =
+    row.id === saved.row.id && updatedAt <= String(saved.row.createdAt);
+  const isHeld =
+    updatedAt <= saved.updatedAt && saved.text?.includes(text ?? "");
+  return version === null && (becameEntry || isHeld);
+}
+
+/**
+ * Saving a draft replaces its text. So a draft that was not begun from the text
+ * that now stands is kept beside it, as an other version.
+ */
+function draftRows(
+  merge: Merge,
+  id: RecordId,
+  drafts: RowVersion[]
+): Row[] | null {
+  const { ours, theirs, merged } = merge;
+  const savedId = savedAs(id);
+  const [saved, ...savedOthers] = savedId ? versionsOf(merged, savedId) : [];
+  if (!(savedId && saved)) {
+    return null;
+  }
+  const isCurrent = (draft: RowVersion) =>
+    [ours, theirs].some(
+      (phone) =>
+        versionsOf(phone, savedId)[0]?.text === saved.text &&
+        versionsOf(phone, id).some(
+          ({ text, row }) => text === draft.text && !row.otherVersionOf
+        )
+    );
+  const current = toRows(id.name, drafts.filter(isCurrent));
+  const stale = drafts.filter(
+    (draft) =>
+      !(
+        isCurrent(draft) ||
+        draft.text === saved.text ||
+        wasFinished(draft, saved)
+      )
+  );
+  if (id.name === "drafts") {
+    return [
+      ...current,
+      ...stale.map((draft) => asOtherVersion(id.name, draft)),
+    ];
+  }
+  // A paragraph has room for one draft, so these join the note itself.
+  merged.marks.set(
+    savedId.key,
+    toRows("marks", withoutRepeats([saved, ...savedOthers, ...stale]))
+  );
+  return current;
+}
+
+function mergeRecord(merge: Merge, id: RecordId): Row[] {
+  const { ours, theirs, limit, addOnly } = merge;
+  const sides = [sideOf(ours, id), sideOf(theirs, id)] as const;
+  const versions = addOnly
+    ? addVersions(...sides)
+    : settleWithDeletion(merge, id, mergeVersions(...sides, limit));
+  // A phone that has just these versions has already settled their order.
+  const settled = [ours, theirs].find((phone) =>
+    isSameList(versionsOf(phone, id), versions)
+  );
+  return (
+    draftRows(merge, id, versions) ??
+    (settled ? rowsOf(settled, id) : toRows(id.name, versions))
+  );
+}
+
+/** Writing a row under an id that another holds would replace that other. */
+function withOwnIds<Item extends Row & { id: string }>(
+  rows: Item[],
+  newId: () => string
+): Item[] {
+  const taken = new Set<string>();
+  return [...rows]
+    .sort(
+      (a, b) =>
+        Number(Boolean(a.otherVersionOf)) - Number(Boolean(b.otherVersionOf))
+    )
+    .map((row) => {
+      const own = taken.has(row.id) ? { ...row, id: newId() } : row;
+      taken.add(own.id);
+      return own;
+    });
+}
+
+/** What this phone holds once it has taken in a backup. */
+export function mergeRecords(
+  ours: Records,
+  theirs: Records,
+  options: Options
+): Records {
+  const merge: Merge = {
+    ...options,
+    ours: byRecord(ours),
+    theirs: byRecord(options.addOnly ? { ...theirs, deletions: [] } : theirs),
+    merged: mapTables(() => new Map()),
+  };
+  // Deletions come before the rows that they bear on, and saved texts before their drafts.
+  for (const name of new Set([
+    "deletions",
+    "marks",
+    "entries",
+    ...TABLE_NAMES,
+  ] as const)) {
+    for (const key of new Set([
+      ...merge.ours[name].keys(),
+      ...merge.theirs[name].keys(),
+    ])) {
+      merge.merged[name].set(key, mergeRecord(merge, { name, key }));
+    }
+  }
+  const merged = mapTables((_, name) =>
+    [...merge.merged[name].values()].flat()
+  ) as Records;
+  return {
+    ...merged,
+    marks: withOwnIds(merged.marks, options.newId),
+    entries: withOwnIds(merged.entries, options.newId),
+    drafts: withOwnIds(merged.drafts, options.newId),
+  };
 }

@@ -2,7 +2,7 @@ import { describe, expect, it } from "vitest";
 import { exportJournal } from "../journal";
 import { backupOf, deviceWith, fileOf } from "../test/user-data";
 import { aMark, anEntry } from "../testing";
-import { createBackup, readBackup } from ".";
+import { BackupRefusedError, createBackup, readBackup } from ".";
 
 const device = await deviceWith({
   entries: [anEntry({ body: "سلام\r\nBahá\n🌹" })],
@@ -23,15 +23,19 @@ describe("a backup that was mailed or saved again", () => {
         Object.fromEntries(Object.entries(JSON.parse(original)).reverse())
       ),
     ],
-    [
-      "an instant in another zone",
-      edited({ createdAt: "2027-01-06T15:30:00+03:30" }),
-    ],
+    ["escaped letters", original.replace("á", "\\u00e1")],
   ])("reads like the original with %s", async (_, text) => {
     expect(await readBackup(fileOf(text))).toEqual(
       await readBackup(fileOf(original))
     );
   });
+});
+
+it("reads an instant in any zone", async () => {
+  const text = backupOf({ createdAt: "2027-01-06T15:30:00+03:30" });
+  expect((await readBackup(fileOf(text))).createdAt).toBe(
+    "2027-01-06T12:00:00.000Z"
+  );
 });
 
 describe("a file that cannot be restored", async () => {
@@ -45,8 +49,8 @@ describe("a file that cannot be restored", async () => {
     ["is not a backup from this app", '{"version": 1}'],
     ["is not a backup from this app", "null"],
     [
-      "was made by a newer version of this app (backup version 2)",
-      edited({ version: 2, entries: "changed" }),
+      "was made by a newer version of this app (backup version 3)",
+      edited({ version: 3, entries: "changed" }),
     ],
     [
       "was saved again in an encoding other than UTF-8",
@@ -61,8 +65,11 @@ describe("a file that cannot be restored", async () => {
     ["is not a backup from this app", "{\\rtf1 A letter}"],
     [
       "is damaged: a value is missing or wrong at marks",
-      edited({ marks: undefined }),
+      backupOf({ marks: undefined }),
     ],
+    ["is damaged: its contents have changed", edited({ checksum: undefined })],
+    ["is damaged: its contents have changed", edited({ version: 1 })],
+    ["is damaged: its contents have changed", edited({ entries: [] })],
     [
       "is damaged: a value is missing or wrong at entries, item 2, localDate",
       backupOf({
@@ -88,6 +95,15 @@ describe("a file that cannot be restored", async () => {
       await expect(
         readBackup(fileOf(original.slice(0, length)))
       ).rejects.toThrow("cut short");
+    }
+  });
+
+  it("is refused whichever letter or digit was overwritten", async () => {
+    for (const { 0: found, index } of original.matchAll(/[\p{L}\d]/gu)) {
+      const text = `${original.slice(0, index)}${found === "1" ? 0 : 1}${original.slice(index + 1)}`;
+      await expect(readBackup(fileOf(text))).rejects.toThrow(
+        BackupRefusedError
+      );
     }
   });
 

@@ -1,15 +1,25 @@
 import { z } from "zod";
 import { EXPORT_TITLE } from "../journal/export";
-import { type Backup, backupSchema, HEADER } from "./format";
+import { checksumOf } from "./checksum";
+import {
+  type Backup,
+  backupSchema,
+  damagedBackupSchema,
+  HEADER,
+} from "./format";
 
 const MAX_MEGABYTES = 100;
 export const MAX_BACKUP_BYTES = MAX_MEGABYTES * 1_000_000;
 
 /** Its message is written for the user. */
 export class BackupRefusedError extends Error {
-  constructor(fileName: string, cause: string) {
+  /** What a damaged backup still holds, for the user to add if they choose. */
+  readonly readable?: Backup;
+
+  constructor(fileName: string, cause: string, readable?: Backup) {
     super(`“${fileName}” ${cause}`);
     this.name = "BackupRefusedError";
+    this.readable = readable;
   }
 }
 
@@ -19,7 +29,7 @@ export interface BackupFile {
   text: () => Promise<string>;
 }
 
-const headerSchema = z.object({
+const headerSchema = z.looseObject({
   format: z.literal(HEADER.format),
   version: z.int().positive(),
   encoding: z.unknown(),
@@ -95,10 +105,21 @@ export async function readBackup(file: BackupFile): Promise<Backup> {
   if (header.encoding !== HEADER.encoding) {
     throw refusal(OTHER_ENCODING);
   }
+  const damaged = (cause: string) =>
+    new BackupRefusedError(
+      file.name,
+      `is damaged: ${cause}.`,
+      damagedBackupSchema.parse(json)
+    );
+  const { checksum, ...content } = header;
+  // Version 1 has no checksum.
+  if ((header.version > 1 || checksum) && checksum !== checksumOf(content)) {
+    throw damaged("its contents have changed since it was made");
+  }
   const { data, error } = backupSchema.safeParse(json);
   if (!data) {
-    throw refusal(
-      `is damaged: a value is missing or wrong at ${describePath(error.issues[0]?.path)}.`
+    throw damaged(
+      `a value is missing or wrong at ${describePath(error.issues[0]?.path)}`
     );
   }
   return data;

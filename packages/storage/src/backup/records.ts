@@ -1,26 +1,28 @@
-import { sql } from "drizzle-orm";
+import { type SQL, sql } from "drizzle-orm";
 import { putEntries } from "../journal/entry";
-import { putRows } from "../put-rows";
-import { selectSettings } from "../settings";
-import type { Database, Storage } from "../storage";
+import { isAmong, putRows } from "../put-rows";
+import type { Database } from "../storage";
 import {
   BACKED_UP,
   backedUpColumns,
+  keyOf,
   type Records,
   type Row,
-  SETTINGS,
   TABLE_NAMES,
+  type TableName,
   type TableSpec,
 } from "../tables";
-import { HEADER } from "./format";
 
-function selectRows(db: Database, spec: TableSpec) {
+function keyColumns(spec: TableSpec): SQL[] {
   const columns = backedUpColumns(spec);
-  return db
-    .select(columns)
-    .from(spec.table)
-    .orderBy(...spec.key.map((field) => sql`${columns[field]}`));
+  return spec.key.map((field) => sql`${columns[field]}`);
 }
+
+const selectRows = (db: Database, spec: TableSpec) =>
+  db
+    .select(backedUpColumns(spec))
+    .from(spec.table)
+    .orderBy(...keyColumns(spec));
 
 export async function selectRecords(db: Database): Promise<Records> {
   const records: Record<string, Row[]> = {};
@@ -31,26 +33,24 @@ export async function selectRecords(db: Database): Promise<Records> {
   return records as Records;
 }
 
-export async function putRecords(db: Database, records: Records) {
-  for (const name of TABLE_NAMES) {
-    // biome-ignore lint/performance/noAwaitInLoops: a failure must leave no statement to run after the rollback
-    await (name === "entries"
-      ? putEntries(db, records.entries)
-      : putRows(db, BACKED_UP[name].table, records[name]));
-  }
+export interface TableChanges {
+  /** New rows, and new forms of rows that are here. */
+  put: Row[];
+  removed: Row[];
 }
 
-/** The text of a backup file. */
-export async function createBackup(storage: Storage): Promise<string> {
-  const backup = await storage.read(async (db) => {
-    const all: Row = await selectSettings(db);
-    const fields = Object.keys(backedUpColumns(SETTINGS));
-    return {
-      createdAt: storage.now().toISOString(),
-      settings: Object.fromEntries(fields.map((field) => [field, all[field]])),
-      ...(await selectRecords(db)),
-    };
-  });
-  // Indented, because mail programs break very long lines.
-  return `${JSON.stringify({ ...HEADER, ...backup }, null, 1)}\n`;
+export async function applyChanges(
+  db: Database,
+  name: TableName,
+  { put, removed }: TableChanges
+) {
+  const spec: TableSpec = BACKED_UP[name];
+  if (removed.length > 0) {
+    const key = sql.join(keyColumns(spec), sql` || '/' || `);
+    const keys = removed.map((row) => keyOf(spec, row));
+    await db.delete(spec.table).where(isAmong(key, keys));
+  }
+  await (name === "entries"
+    ? putEntries(db, put as Records["entries"])
+    : putRows(db, spec.table, put));
 }

@@ -1,49 +1,148 @@
-import { isEarlierVersion } from "../journal/entry";
-import { putRows } from "../put-rows";
-import { journalDraft } from "../schema";
+import stableStringify from "fast-json-stable-stringify";
 import { type Settings, selectSettings, updateSettings } from "../settings";
 import type { Database, Storage } from "../storage";
-import { mapTables, type Records } from "../tables";
+import {
+  BACKED_UP,
+  keyOf,
+  mapTables,
+  type Records,
+  type Row,
+  TABLE_NAMES,
+  type TableName,
+} from "../tables";
+import { latestPlausible } from "../wrong-clock";
 import type { Backup } from "./format";
-import { mergeRecords, settingsFrom } from "./merge";
-import { putRecords, selectRecords } from "./records";
+import { mergeRecords } from "./merge";
+import { recordRestore } from "./pending";
+import { applyChanges, selectRecords, type TableChanges } from "./records";
+import { recordKeyOf, textVersionsIn } from "./row-versions";
 
-/** How many of each kind a restore adds or brings up to date. */
+export type ChangeCounts = Record<"added" | "replaced" | "removed", number>;
+export type CountedKind = Exclude<TableName, "deletions"> | "otherVersions";
+
 export interface RestorePreview {
   changesSettings: boolean;
-  counts: Record<keyof Records | "earlierVersions", number>;
+  counts: Record<CountedKind, ChangeCounts>;
 }
 
-function changed<Row>(before: Row[], after: Row[]): Row[] {
-  const unchanged = new Set(before);
-  return after.filter((row) => !unchanged.has(row));
+async function plan(db: Database, storage: Storage, backup: Backup) {
+  const before = await selectRecords(db);
+  const after = mergeRecords(before, backup, {
+    addOnly: backup.isDamaged === true,
+    limit: latestPlausible(storage.now()),
+    newId: storage.newId,
+  });
+  return { before, after, settings: await selectSettings(db) };
 }
 
-async function plan(db: Database, backup: Backup, newId: () => string) {
-  const ours = await selectRecords(db);
-  const merged = mergeRecords({ ours, theirs: backup, newId });
-  const changes = mapTables((_, name) =>
-    changed<object>(ours[name], merged[name])
-  ) as Records;
-  return { merged, changes, settings: await selectSettings(db) };
+const byKey = (name: TableName, rows: Row[]) =>
+  new Map(rows.map((row) => [keyOf(BACKED_UP[name], row), row]));
+
+function compare(
+  before: Map<string, Row>,
+  after: Map<string, Row>,
+  view = (row: Row) => row
+): TableChanges {
+  const isSame = (row: Row, old?: Row) =>
+    row === old ||
+    (old && stableStringify(view(row)) === stableStringify(view(old)));
+  return {
+    put: [...after]
+      .filter(([key, row]) => !isSame(row, before.get(key)))
+      .map(([, row]) => row),
+    removed: [...before]
+      .filter(([key]) => !after.has(key))
+      .map(([, row]) => row),
+  };
+}
+
+/** Counts only what the user would see change. */
+function count(
+  before: Map<string, Row>,
+  after: Map<string, Row>
+): ChangeCounts {
+  const { put, removed } = compare(
+    before,
+    after,
+    ({
+      id,
+      version,
+      otherVersions,
+      createdAt,
+      updatedAt,
+      completedAt,
+      ...shown
+    }) => shown
+  );
+  const added = after.size - before.size + removed.length;
+  return { added, replaced: put.length - added, removed: removed.length };
+}
+
+const isMain = (name: TableName, row: Row) =>
+  keyOf(BACKED_UP[name], row) === recordKeyOf(name, row);
+
+const mainRows = (name: TableName, rows: Row[]) =>
+  byKey(
+    name,
+    rows.filter((row) => isMain(name, row))
+  );
+
+const otherVersionsIn = (records: Records) =>
+  new Map(
+    TABLE_NAMES.flatMap((name) =>
+      records[name].flatMap((row) =>
+        textVersionsIn(name, [row])
+          .slice(Number(isMain(name, row)))
+          .map(
+            ({ text }) =>
+              [`${name} ${recordKeyOf(name, row)} ${text}`, {}] as const
+          )
+      )
+    )
+  );
+
+/** The backup's settings, without its lock, and without a place that is worse than ours. */
+function settingsFrom(
+  { settings, isDamaged }: Backup,
+  ours: Settings
+): Partial<Settings> {
+  if (isDamaged) {
+    return {};
+  }
+  const { journalLock, ...withPlace } = settings;
+  const {
+    locationMode,
+    lat,
+    lon,
+    tz,
+    placeName,
+    placeUtcOffsetMinutes,
+    ...withoutPlace
+  } = withPlace;
+  const hasPlace = locationMode !== "none" && lat !== null && lon !== null;
+  // This phone's own position is fresher than any in a file.
+  const isFollowedHere =
+    locationMode === "device" && ours.locationMode === "device";
+  return hasPlace && !isFollowedHere ? withPlace : withoutPlace;
 }
 
 export async function previewRestore(
   storage: Storage,
   backup: Backup
 ): Promise<RestorePreview> {
-  const { changes, settings } = await storage.read((db) =>
-    plan(db, backup, storage.newId)
+  const { before, after, settings } = await storage.read((db) =>
+    plan(db, storage, backup)
   );
-  const earlierVersions = changes.entries.filter(isEarlierVersion).length;
+  const { deletions, ...counts } = mapTables((_, name) =>
+    count(mainRows(name, before[name]), mainRows(name, after[name]))
+  );
   return {
     changesSettings: Object.entries(settingsFrom(backup, settings)).some(
       ([name, value]) => settings[name as keyof Settings] !== value
     ),
     counts: {
-      ...mapTables((_, name) => changes[name].length),
-      entries: changes.entries.length - earlierVersions,
-      earlierVersions,
+      ...counts,
+      otherVersions: count(otherVersionsIn(before), otherVersionsIn(after)),
     },
   };
 }
@@ -63,15 +162,19 @@ export const restoreBackup = (
   }
 ): Promise<Settings> =>
   storage.write(async (db) => {
-    const { merged, changes, settings } = await plan(db, backup, storage.newId);
-    await putRecords(db, changes);
-    // A draft can change its id, so all of them are written afresh.
-    await db.delete(journalDraft);
-    await putRows(db, journalDraft, merged.drafts);
+    const { before, after, settings } = await plan(db, storage, backup);
+    for (const name of TABLE_NAMES) {
+      const changes = compare(
+        byKey(name, before[name]),
+        byKey(name, after[name])
+      );
+      // biome-ignore lint/performance/noAwaitInLoops: a failure must leave no statement to run after the rollback
+      await applyChanges(db, name, changes);
+    }
+    await recordRestore(db, { backup, before, after, now: storage.now() });
     return updateSettings(db, {
       ...(withSettings ? settingsFrom(backup, settings) : {}),
       journalLock:
         settings.journalLock || (canLock && backup.settings.journalLock),
-      lastBackupAt: settings.lastBackupAt ?? backup.createdAt,
     });
   });

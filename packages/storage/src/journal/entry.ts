@@ -1,37 +1,61 @@
+import { foldJoined } from "@devotional/library/fold";
 import { getTableColumns } from "drizzle-orm";
 import { putRows } from "../put-rows";
 import { type journalDraft, journalEntry } from "../schema";
 import type { Database } from "../storage";
 import { MAX_ENTRY_LENGTH } from "../vocabulary";
-import { foldForSearch } from "./fold";
 
 export type Entry = Omit<typeof journalEntry.$inferSelect, "searchText">;
 export type Draft = typeof journalDraft.$inferSelect;
 /** What the editor holds. */
-export type Writing = Pick<
+export type EntryInput = Pick<
   Draft,
-  "id" | "localDate" | "questionDayIndex" | "body"
-> &
-  Partial<Pick<Draft, "passageReference">>;
+  "id" | "localDate" | "questionDayIndex" | "passageReference" | "body"
+>;
+
+export interface ListedDraft extends EntryInput {
+  isOtherVersion: boolean;
+  /** False while its latest words are in memory only. */
+  isStored: boolean;
+}
 
 const { searchText: _derived, ...columns } = getTableColumns(journalEntry);
 export const entryColumns = columns;
 
-/** In the id of a text that a restore set beside a newer one. */
-export const EARLIER_VERSION = "~";
+type Identified = Pick<
+  Draft,
+  "id" | "updatedAt" | "version" | "otherVersionOf"
+>;
 
-/** Its id ends in its own time, so a text that is saved again is one no longer. */
-export const isEarlierVersion = ({
+export const otherVersionSuffix = (updatedAt: string) =>
+  `~${Date.parse(updatedAt)}`;
+
+/** A text's own id, or that of the one that a restore kept it beside. */
+export function recordIdOf({
   id,
   updatedAt,
-}: Pick<Entry, "id" | "updatedAt">): boolean =>
-  id.endsWith(`${EARLIER_VERSION}${Date.parse(updatedAt)}`);
+  version,
+  otherVersionOf,
+}: Identified): string {
+  if (otherVersionOf || version) {
+    return otherVersionOf ?? id;
+  }
+  // Release 1 marked an other version only by the end of its id.
+  const suffix = otherVersionSuffix(updatedAt);
+  return id.endsWith(suffix) ? id.slice(0, -suffix.length) : id;
+}
 
-export const isSameWriting = (one: Writing, other?: Writing | null): boolean =>
+export const isOtherVersion = (row: Identified): boolean =>
+  recordIdOf(row) !== row.id;
+
+export const isSameInput = (
+  one: EntryInput,
+  other?: EntryInput | null
+): boolean =>
   one.body === other?.body &&
   one.localDate === other.localDate &&
   one.questionDayIndex === other.questionDayIndex &&
-  (one.passageReference ?? null) === (other.passageReference ?? null);
+  one.passageReference === other.passageReference;
 
 const SURROGATE_PAIR = /[\ud800-\udbff][\udc00-\udfff]/g;
 const NUL_OR_SURROGATES = /\0|[\ud800-\udbff][\udc00-\udfff]|[\ud800-\udfff]/g;
@@ -59,6 +83,6 @@ export const putEntries = (db: Database, entries: readonly Entry[]) =>
     journalEntry,
     entries.map((entry) => ({
       ...entry,
-      searchText: foldForSearch(entry.body),
+      searchText: foldJoined(entry.body),
     }))
   );

@@ -1,7 +1,7 @@
 import { formatBadi, formatCivil, toBadi } from "@devotional/almanac";
 import { journalEntry } from "../schema";
 import type { Storage } from "../storage";
-import { entryColumns, type Writing } from "./entry";
+import { entryColumns, isOtherVersion, type ListedDraft } from "./entry";
 
 export const EXPORT_TITLE = "Devotional Journal: entries by date";
 
@@ -11,14 +11,30 @@ function headingOf(date: string): string {
 }
 
 interface Sources {
-  drafts: Writing[];
-  questionOf: (dayIndex: number) => Promise<string>;
+  drafts: ListedDraft[];
+  passageOf: (reference: string) => Promise<string | null>;
+  questionOf: (id: number) => Promise<string>;
 }
 
-/** Every entry and draft as plain text, oldest first, each under its date and question. */
+/** The user's own words must come out even if the library cannot be read. */
+async function lookUp<Key>(
+  keys: (Key | null)[],
+  read: (key: Key) => Promise<string | null>
+) {
+  const distinct = [...new Set(keys)].filter((key) => key !== null);
+  return new Map<Key | null, string | null>(
+    await Promise.all(
+      distinct.map(
+        async (key) => [key, await read(key).catch(() => null)] as const
+      )
+    )
+  );
+}
+
+/** Every entry and draft as plain text, oldest first, each under its date, question and passage. */
 export async function exportJournal(
   storage: Storage,
-  { drafts, questionOf }: Sources
+  { drafts, questionOf, passageOf }: Sources
 ): Promise<string> {
   const saved = await storage.read((db) =>
     db
@@ -26,27 +42,37 @@ export async function exportJournal(
       .from(journalEntry)
       .orderBy(journalEntry.localDate, journalEntry.createdAt, journalEntry.id)
   );
-  const entries = [...saved, ...drafts].sort(
-    (a, b) => Date.parse(a.localDate) - Date.parse(b.localDate)
+  const texts = [
+    ...saved.map((entry) => ({
+      ...entry,
+      isDraft: false,
+      isOtherVersion: isOtherVersion(entry),
+    })),
+    ...drafts.map((draft) => ({ ...draft, isDraft: true })),
+  ].sort((a, b) => Date.parse(a.localDate) - Date.parse(b.localDate));
+  const questions = await lookUp(
+    texts.map((text) => text.questionDayIndex),
+    questionOf
   );
-  const linked = new Set(
-    entries.flatMap((entry) => entry.questionDayIndex ?? [])
+  const passages = await lookUp(
+    texts.map((text) => text.passageReference),
+    passageOf
   );
-  const questions = new Map<number | null, string>(
-    await Promise.all(
-      [...linked].map(async (day) => [day, await questionOf(day)] as const)
-    )
-  );
-  const blocks = entries.map((entry, at) => {
-    const { localDate, questionDayIndex, body } = entry;
-    const isSameDay = entries[at - 1]?.localDate === localDate;
-    const question = questions.get(questionDayIndex);
+  const blocks = texts.map((text, at) => {
+    const isSameDay = texts[at - 1]?.localDate === text.localDate;
+    const question = questions.get(text.questionDayIndex);
+    const passage =
+      passages.get(text.passageReference) ?? text.passageReference;
     return [
-      isSameDay ? "* * *" : `\n${headingOf(localDate)}`,
-      ...(drafts.includes(entry) ? ["(Draft)"] : []),
-      ...(question ? [`Question: ${question}`] : []),
-      body,
-    ].join("\n\n");
+      isSameDay ? "* * *" : `\n${headingOf(text.localDate)}`,
+      text.isDraft && "(Draft)",
+      text.isOtherVersion && "(Other version)",
+      passage && `Passage: ${passage}`,
+      question && `Question: ${question}`,
+      text.body,
+    ]
+      .filter(Boolean)
+      .join("\n\n");
   });
   return `${[EXPORT_TITLE, ...blocks].join("\n\n")}\n`;
 }

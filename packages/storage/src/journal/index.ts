@@ -1,11 +1,18 @@
 export { MAX_ENTRY_LENGTH } from "../vocabulary";
-export { isSameWriting, lengthOf, problemWith, type Writing } from "./entry";
+export {
+  type EntryInput,
+  isOtherVersion,
+  isSameInput,
+  lengthOf,
+  problemWith,
+} from "./entry";
 export { exportJournal } from "./export";
 export {
+  type EntryFilter,
+  type EntryStatus,
   type EntrySummary,
   listEntries,
-  prepareSearch,
-  searchDrafts,
+  listEntryMonths,
 } from "./list";
 export {
   createJournalWriter,

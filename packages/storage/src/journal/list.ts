@@ -1,147 +1,155 @@
-import { and, desc, sql } from "drizzle-orm";
+import { and, desc, eq, gt, lte, type SQL, sql } from "drizzle-orm";
+import { isAmong } from "../put-rows";
 import { journalEntry } from "../schema";
-import type { Storage } from "../storage";
-import { MAX_ENTRY_LENGTH } from "../vocabulary";
-import { isEarlierVersion, storable, type Writing } from "./entry";
-import { foldForSearch, wordsOf } from "./fold";
+import type { Database, Storage } from "../storage";
+import { latestPlausible } from "../wrong-clock";
+import {
+  type EntryInput,
+  entryColumns,
+  isOtherVersion,
+  type ListedDraft,
+} from "./entry";
+import { excerptOf } from "./excerpt";
+import {
+  filterDrafts,
+  parseSearch,
+  refoldStaleEntries,
+  type Search,
+} from "./search";
 
 const PAGE_SIZE = 20;
-const EXCERPT_LENGTH = 240;
-const WORDS_BEFORE_MATCH = 4;
-const LETTERS_BEFORE_MATCH = 20;
-/** A hundred words at most, well inside SQLite's limit on nested conditions. */
-const MAX_QUERY_LENGTH = 200;
 
-export interface EntrySummary {
+export type EntryStatus =
+  | "saved"
+  | "other-version"
+  | "draft"
+  | "other-draft"
+  | "unsaved-edit"
+  | "not-stored";
+
+export interface EntrySummary extends Omit<EntryInput, "body"> {
   excerpt: string;
-  id: string;
-  isEarlierVersion: boolean;
-  localDate: string;
-  questionDayIndex: number | null;
+  status: EntryStatus;
+}
+
+export interface EntryFilter extends Search {
+  /** Only this date's. */
+  date?: string;
+  /** "YYYY-MM": that month's, then the earlier ones. */
+  fromMonth?: string;
 }
 
 export interface EntryPage {
+  /** On the first page only. An entry with an unsaved edit is here instead of among the entries. */
+  drafts: EntrySummary[];
   entries: EntrySummary[];
   nextOffset: number | null;
 }
 
-/** The words from just before the first that holds `term`, and whether any were passed over. */
-function fromMatch(words: string[], term: string) {
-  const match = words.findIndex((word) => foldForSearch(word).includes(term));
-  const matched = words[match] ?? "";
-  // Chinese, Japanese and Thai have no spaces, so one "word" can be a whole entry.
-  const skipped = foldForSearch(matched).indexOf(term) - LETTERS_BEFORE_MATCH;
-  if (skipped > 0) {
-    const rest = [...matched].slice(skipped).join("");
-    return { isCut: true, shown: [rest, ...words.slice(match + 1)] };
+const { id, localDate, createdAt } = journalEntry;
+
+/** Latest first, except that dates from a wrong clock come last. Both parts follow the index. */
+function selectPage(
+  db: Database,
+  { where, offset, limit }: { limit: string; offset: number; where?: SQL }
+) {
+  const part = (dates: SQL) =>
+    db.select().from(
+      db
+        .select(entryColumns)
+        .from(journalEntry)
+        .where(and(dates, where))
+        .orderBy(desc(localDate), desc(createdAt), desc(id))
+        .limit(offset + PAGE_SIZE + 1)
+        .as("part")
+    );
+  return part(lte(localDate, limit))
+    .unionAll(part(gt(localDate, limit)))
+    .limit(PAGE_SIZE + 1)
+    .offset(offset);
+}
+
+function draftStatus(draft: ListedDraft, isEdit: boolean): EntryStatus {
+  if (!draft.isStored) {
+    return "not-stored";
   }
-  const start = Math.max(0, match - WORDS_BEFORE_MATCH);
-  return { isCut: start > 0, shown: words.slice(start) };
+  if (draft.isOtherVersion) {
+    return "other-draft";
+  }
+  return isEdit ? "unsaved-edit" : "draft";
 }
 
-/** The start of a text on one line, or the part that holds `term`. */
-function excerptOf(body: string, term: string): string {
-  // Room for any entry. Only a draft can be longer.
-  const words = wordsOf(body.slice(0, 2 * MAX_ENTRY_LENGTH));
-  const { isCut, shown } = fromMatch(words, term);
-  const letters = [...shown.slice(0, EXCERPT_LENGTH).join(" ")];
-  return [
-    isCut ? "… " : "",
-    ...letters.slice(0, EXCERPT_LENGTH),
-    letters.length > EXCERPT_LENGTH ? "…" : "",
-  ].join("");
-}
-
-const wordsSought = (query: string) =>
-  wordsOf(storable(query.slice(0, MAX_QUERY_LENGTH)));
-
-/** A word that folds to nothing, such as an apostrophe, is sought as typed. */
-function needleOf(word: string) {
-  const folded = foldForSearch(word);
-  return folded === ""
-    ? ({ text: word, within: "body" } as const)
-    : ({ text: folded, within: "searchText" } as const);
-}
-
-// instr, unlike LIKE, gives % and _ no meaning.
-function holds(word: string) {
-  const { text, within } = needleOf(word);
-  return sql`instr(${journalEntry[within]}, ${text})`;
-}
-
-const summaryOf = (
-  { id, localDate, questionDayIndex, body }: Writing,
-  [firstWord = ""]: string[]
-): EntrySummary => ({
-  id,
-  localDate,
-  questionDayIndex,
-  excerpt: excerptOf(body, foldForSearch(firstWord)),
-  isEarlierVersion: false,
-});
-
-/** The drafts that hold every word of `query`. Some may be in memory only, out of SQL's reach. */
-export function searchDrafts(drafts: Writing[], query: string): EntrySummary[] {
-  const words = wordsSought(query);
-  const needles = words.map(needleOf);
-  return drafts
-    .filter(({ body }) =>
-      needles.every(({ text, within }) =>
-        (within === "body" ? body : foldForSearch(body)).includes(text)
-      )
-    )
-    .map((draft) => summaryOf(draft, words));
-}
-
-/** A page of the entries that hold every word of `query`, latest first. */
+/** A page of the entries, and of the given drafts, that pass the filter. */
 export async function listEntries(
   storage: Storage,
-  { query = "", offset = 0 }: { query?: string; offset?: number } = {}
+  {
+    date,
+    fromMonth,
+    offset = 0,
+    drafts = [],
+    ...search
+  }: EntryFilter & { drafts?: ListedDraft[]; offset?: number } = {}
 ): Promise<EntryPage> {
-  const words = wordsSought(query);
-  const { id, localDate, questionDayIndex, createdAt, updatedAt, body } =
-    journalEntry;
-  const rows = await storage.read((db) =>
-    db
-      .select({ id, localDate, questionDayIndex, updatedAt, body })
-      .from(journalEntry)
-      .where(and(...words.map(holds)))
-      .orderBy(desc(localDate), desc(createdAt), desc(id))
-      .limit(PAGE_SIZE + 1)
-      .offset(offset)
+  const { term, condition } = parseSearch(search);
+  if (condition) {
+    // On a full disk the search goes on with the older folding.
+    await refoldStaleEntries(storage).catch(() => undefined);
+  }
+  const lastDate = fromMonth && `${fromMonth}-31`;
+  const where = and(
+    condition,
+    date ? eq(localDate, date) : undefined,
+    lastDate ? lte(localDate, lastDate) : undefined
   );
-  return {
-    entries: rows.slice(0, PAGE_SIZE).map((row) => ({
-      ...summaryOf(row, words),
-      isEarlierVersion: isEarlierVersion(row),
-    })),
-    nextOffset: rows.length > PAGE_SIZE ? offset + PAGE_SIZE : null,
-  };
+  const summaryOf = (text: EntryInput, status: EntryStatus): EntrySummary => ({
+    id: text.id,
+    localDate: text.localDate,
+    questionDayIndex: text.questionDayIndex,
+    passageReference: text.passageReference,
+    excerpt: excerptOf(text.body, term),
+    status,
+  });
+
+  return storage.read(async (db) => {
+    const limit = lastDate || latestPlausible(storage.now());
+    const rows = await selectPage(db, { where, offset, limit });
+    const shown = await filterDrafts(db, drafts, where);
+    const edited = new Set(
+      drafts.length > 0
+        ? (
+            await db
+              .select({ id })
+              .from(journalEntry)
+              .where(
+                isAmong(
+                  id,
+                  drafts.map((draft) => draft.id)
+                )
+              )
+          ).map((row) => row.id)
+        : []
+    );
+    return {
+      drafts: (offset === 0 ? shown : []).map((draft) =>
+        summaryOf(draft, draftStatus(draft, edited.has(draft.id)))
+      ),
+      entries: rows
+        .slice(0, PAGE_SIZE)
+        .filter((row) => !shown.some((draft) => draft.id === row.id))
+        .map((row) => {
+          const status = isOtherVersion(row) ? "other-version" : "saved";
+          return summaryOf(row, edited.has(row.id) ? "unsaved-edit" : status);
+        }),
+      nextOffset: rows.length > PAGE_SIZE ? offset + PAGE_SIZE : null,
+    };
+  });
 }
 
-/** Few enough that a save which is waiting its turn is not held up. */
-const ENTRIES_A_READ = 250;
-
-/** Brings the entries into SQLite's cache, so that the first search is as quick as the rest. */
-export async function prepareSearch(
-  storage: Storage,
-  signal: { aborted: boolean }
-): Promise<void> {
-  await storage.read((db) => db.run(sql`PRAGMA cache_size = -32000`));
-  const readAfter = async (rowid: number): Promise<void> => {
-    if (signal.aborted) {
-      return;
-    }
-    const [[last] = []] = await storage.read((db) =>
-      db.values<[number | null]>(
-        sql`select max(rowid), sum(length(text)) from (
-          select rowid, ${journalEntry.searchText} as text from ${journalEntry}
-          where rowid > ${rowid} order by rowid limit ${ENTRIES_A_READ})`
-      )
-    );
-    if (last) {
-      await readAfter(last);
-    }
-  };
-  await readAfter(0);
+/** The months ("YYYY-MM") that have entries, latest first. */
+export async function listEntryMonths(storage: Storage): Promise<string[]> {
+  const month = sql<string>`substr(${localDate}, 1, 7)`;
+  const rows = await storage.read((db) =>
+    db.selectDistinct({ month }).from(journalEntry).orderBy(desc(month))
+  );
+  return rows.map((row) => row.month);
 }

@@ -1,14 +1,16 @@
 import initSqlite from "@sqlite.org/sqlite-wasm";
 import { describe, expect, it } from "vitest";
+import { retryUnsavedDrafts } from "../draft-queue";
 import { openTestStorage } from "../testing";
 import { problemWith } from "./entry";
 import { createJournalWriter } from "./writer";
 
 const sqlite = await initSqlite();
-const writing = (body) => ({
+const input = (body) => ({
   id: "one",
   localDate: "2027-01-06",
   questionDayIndex: null,
+  passageReference: null,
   body,
 });
 
@@ -20,13 +22,18 @@ async function setUp(options) {
       "one"
     );
   };
-  return { ...storage, writer: createJournalWriter(storage), afterRestart };
+  return {
+    ...storage,
+    storage,
+    writer: createJournalWriter(storage),
+    afterRestart,
+  };
 }
 
 describe("a draft", () => {
   it("is whole after a restart, however long", async () => {
     const { writer, afterRestart } = await setUp();
-    const long = writing("word ".repeat(10_000));
+    const long = input("word ".repeat(10_000));
     await writer.keepDraft(long);
     expect(await afterRestart()).toMatchObject({ entry: null, draft: long });
   });
@@ -35,7 +42,7 @@ describe("a draft", () => {
     const { writer, driver, afterRestart } = await setUp();
     driver.statements.length = 0;
     await Promise.all(
-      ["a", "ab", "abc"].map((body) => writer.keepDraft(writing(body)))
+      ["a", "ab", "abc"].map((body) => writer.keepDraft(input(body)))
     );
     expect(driver.statements.filter((sql) => sql === "COMMIT")).toHaveLength(1);
     expect((await afterRestart()).draft.body).toBe("abc");
@@ -43,51 +50,53 @@ describe("a draft", () => {
 
   it("goes when the text is back to what was saved, or to nothing", async () => {
     const { writer } = await setUp();
-    await writer.save(writing("Saved"));
+    await writer.save(input("Saved"));
     for (const body of ["Saved", " "]) {
-      await writer.keepDraft(writing("Changed"));
-      await writer.keepDraft(writing(body));
+      await writer.keepDraft(input("Changed"));
+      await writer.keepDraft(input(body));
       expect(await writer.listDrafts()).toEqual([]);
     }
   });
 
   it("is held in memory while the disk is full, and stored once there is room", async () => {
     const { writer, driver, afterRestart } = await setUp();
-    await writer.keepDraft(writing("Old"));
+    await writer.keepDraft(input("Old"));
     driver.setFull(true);
-    await expect(writer.keepDraft(writing("New"))).rejects.toThrow("full");
+    await expect(writer.keepDraft(input("New"))).rejects.toThrow("full");
     expect((await writer.open("one")).draft.body).toBe("New");
-    expect(await writer.listDrafts()).toEqual([writing("New")]);
-    expect(writer.isHeld("one")).toBe(true);
+    expect(await writer.listDrafts()).toMatchObject([
+      { body: "New", isStored: false },
+    ]);
+    expect(writer.isUnsaved("one")).toBe(true);
 
     driver.setFull(false);
     await writer.listDrafts();
-    expect(writer.isHeld("one")).toBe(false);
+    expect(writer.isUnsaved("one")).toBe(false);
     expect((await afterRestart()).draft.body).toBe("New");
   });
 
   it("is not brought back by a retry that follows its discarding", async () => {
-    const { writer, driver } = await setUp();
+    const { writer, driver, storage } = await setUp();
     driver.failNextWrite();
-    await expect(writer.keepDraft(writing("New"))).rejects.toThrow("full");
-    await Promise.all([writer.discardDraft("one"), writer.storeHeld()]);
+    await expect(writer.keepDraft(input("New"))).rejects.toThrow("full");
+    await Promise.all([
+      writer.discardDraft("one"),
+      retryUnsavedDrafts(storage),
+    ]);
     expect(await writer.listDrafts()).toEqual([]);
   });
 
   it("ends with a save, but keeps what is typed during it", async () => {
     const { writer, afterRestart } = await setUp();
-    await Promise.all([
-      writer.keepDraft(writing("a")),
-      writer.save(writing("a")),
-    ]);
+    await Promise.all([writer.keepDraft(input("a")), writer.save(input("a"))]);
     expect(await afterRestart()).toMatchObject({
       entry: { body: "a" },
       draft: null,
     });
     await Promise.all([
-      writer.keepDraft(writing("ab")),
-      writer.save(writing("ab")),
-      writer.keepDraft(writing("abc")),
+      writer.keepDraft(input("ab")),
+      writer.save(input("ab")),
+      writer.keepDraft(input("abc")),
     ]);
     expect(await afterRestart()).toMatchObject({
       entry: { body: "ab" },
@@ -106,8 +115,8 @@ describe("an entry", () => {
       null,
       "too-long",
     ]);
-    await writer.save(writing(longest));
-    await expect(writer.save(writing(`${longest}a`))).rejects.toThrow(
+    await writer.save(input(longest));
+    await expect(writer.save(input(`${longest}a`))).rejects.toThrow(
       "journal_entry_length"
     );
     expect((await writer.open("one")).entry.body).toBe(longest);
@@ -115,7 +124,7 @@ describe("an entry", () => {
 
   it("is not cut short by a NUL or half an emoji", async () => {
     const { writer } = await setUp();
-    await writer.save(writing("a\0b\ud83cc"));
+    await writer.save(input("a\0b\ud83cc"));
     expect((await writer.open("one")).entry.body).toBe("a\ufffdb\ufffdc");
   });
 
@@ -123,7 +132,7 @@ describe("an entry", () => {
     let time = "2027-01-06T12:00:00.000Z";
     const { writer } = await setUp({ now: () => new Date(time) });
     const stampOf = async (body) => {
-      await writer.save(writing(body));
+      await writer.save(input(body));
       return (await writer.open("one")).entry.updatedAt;
     };
     await stampOf("First");
@@ -135,8 +144,8 @@ describe("an entry", () => {
   it("leaves no trace in the file once deleted", async () => {
     const { writer, driver } = await setUp();
     const fileHas = (word) => Buffer.from(driver.bytes()).includes(word);
-    await writer.save(writing("a confidence ".repeat(900)));
-    await writer.keepDraft(writing("another confidence"));
+    await writer.save(input("a confidence ".repeat(900)));
+    await writer.keepDraft(input("another confidence"));
     expect(fileHas("confidence")).toBe(true);
     await writer.remove("one");
     expect(fileHas("confidence")).toBe(false);

@@ -2,7 +2,13 @@ import { createDraftQueue } from "../draft-queue";
 import { journalDraft } from "../schema";
 import type { Storage } from "../storage";
 import { latestFirst } from "../wrong-clock";
-import { type Entry, problemWith, type Writing } from "./entry";
+import {
+  type Entry,
+  type EntryInput,
+  isOtherVersion,
+  type ListedDraft,
+  problemWith,
+} from "./entry";
 import {
   deleteDraft,
   deleteEntry,
@@ -13,7 +19,7 @@ import {
 } from "./writes";
 
 export interface OpenedEntry {
-  draft: Writing | null;
+  draft: EntryInput | null;
   entry: Entry | null;
 }
 
@@ -21,27 +27,23 @@ export interface OpenedEntry {
 export interface JournalWriter {
   discardDraft: (id: string) => Promise<void>;
   /** Whether text typed under this id is in memory only. */
-  isHeld: (id: string) => boolean;
+  isUnsaved: (id: string) => boolean;
   /** Call on every change. Text that fails to store is still given by `open`. */
-  keepDraft: (writing: Writing) => Promise<void>;
+  keepDraft: (input: EntryInput) => Promise<void>;
   /** Latest first. */
-  listDrafts: () => Promise<Writing[]>;
+  listDrafts: () => Promise<ListedDraft[]>;
   open: (id: string) => Promise<OpenedEntry>;
   /** Deletes an entry and its draft. */
   remove: (id: string) => Promise<void>;
-  save: (writing: Writing) => Promise<void>;
-  /** Tries again to store text that the disk refused. Never rejects. */
-  storeHeld: () => Promise<void>;
+  save: (input: EntryInput) => Promise<void>;
 }
 
 export function createJournalWriter(storage: Storage): JournalWriter {
   const { keep, end, retry, unsaved } = createDraftQueue(storage, writeDraft);
   return {
     keepDraft: keep,
-    storeHeld: retry,
-    isHeld: (id) => unsaved.has(id),
-    save: (writing) =>
-      end(writing.id, (db) => writeEntry(db, storage, writing)),
+    isUnsaved: (id) => unsaved.has(id),
+    save: (input) => end(input.id, (db) => writeEntry(db, storage, input)),
     discardDraft: (id) => end(id, (db) => deleteDraft(db, storage, id)),
     remove: (id) => end(id, (db) => deleteEntry(db, storage, id)),
     open: async (id) => {
@@ -61,8 +63,18 @@ export function createJournalWriter(storage: Storage): JournalWriter {
           .orderBy(...latestFirst(journalDraft.updatedAt, storage.now()))
       );
       return [
-        ...unsaved.values(),
-        ...stored.filter(({ id }) => !unsaved.has(id)),
+        ...[...unsaved.values()].map((input) => ({
+          ...input,
+          isStored: false,
+          isOtherVersion: false,
+        })),
+        ...stored
+          .filter(({ id }) => !unsaved.has(id))
+          .map((draft) => ({
+            ...draft,
+            isStored: true,
+            isOtherVersion: isOtherVersion(draft),
+          })),
       ].filter(({ body }) => problemWith(body) !== "blank");
     },
   };

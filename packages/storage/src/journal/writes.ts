@@ -5,12 +5,14 @@ import { journalDraft, journalEntry } from "../schema";
 import type { Database, Storage } from "../storage";
 import {
   type Draft,
+  type EntryInput,
   entryColumns,
-  isSameWriting,
+  isOtherVersion,
+  isSameInput,
   problemWith,
   putEntries,
+  recordIdOf,
   storable,
-  type Writing,
 } from "./entry";
 
 export const selectEntry = (db: Database, id: string) =>
@@ -26,15 +28,14 @@ export const selectDraft = (db: Database, id: string) =>
 /** An other version is part of the record that it was kept beside. */
 const deletionOf = (list: "entries" | "drafts", row: Draft) => ({
   list,
-  key: { id: row.otherVersionOf ?? row.id },
+  key: { id: recordIdOf(row) },
   rows: [row],
 });
 
 /** Once edited, an other version is a text of its own. */
-const rowFrom = (writing: Writing, storage: Storage) => ({
-  ...writing,
-  body: storable(writing.body),
-  passageReference: writing.passageReference ?? null,
+const rowFrom = (input: EntryInput, storage: Storage) => ({
+  ...input,
+  body: storable(input.body),
   updatedAt: storage.now().toISOString(),
   otherVersionOf: null,
 });
@@ -63,15 +64,15 @@ export async function deleteEntry(db: Database, storage: Storage, id: string) {
 export async function writeDraft(
   db: Database,
   storage: Storage,
-  writing: Writing
+  input: EntryInput
 ) {
-  const { id } = writing;
+  const { id } = input;
   const entry = await selectEntry(db, id);
-  if (problemWith(writing.body) === "blank" || isSameWriting(writing, entry)) {
+  if (problemWith(input.body) === "blank" || isSameInput(input, entry)) {
     return deleteDraft(db, storage, id);
   }
   const draft = await selectDraft(db, id);
-  if (draft?.otherVersionOf) {
+  if (draft && isOtherVersion(draft)) {
     await recordDeletion(db, storage, deletionOf("drafts", draft));
   }
   const version = await recordEdit(db, storage, {
@@ -81,27 +82,27 @@ export async function writeDraft(
     replaces: [draft],
     isText: true,
   });
-  await putRows(db, journalDraft, [{ ...rowFrom(writing, storage), version }]);
+  await putRows(db, journalDraft, [{ ...rowFrom(input, storage), version }]);
 }
 
 export async function writeEntry(
   db: Database,
   storage: Storage,
-  writing: Writing
+  input: EntryInput
 ) {
-  const { id } = writing;
+  const { id } = input;
   const entry = await selectEntry(db, id);
-  if (isSameWriting(writing, entry)) {
+  if (isSameInput(input, entry)) {
     return deleteDraft(db, storage, id);
   }
   const [draft] = await db
     .delete(journalDraft)
     .where(eq(journalDraft.id, id))
     .returning();
-  if (draft?.otherVersionOf) {
+  if (draft && isOtherVersion(draft)) {
     await recordDeletion(db, storage, deletionOf("drafts", draft));
   }
-  if (entry?.otherVersionOf) {
+  if (entry && isOtherVersion(entry)) {
     await recordDeletion(db, storage, deletionOf("entries", entry));
   }
   const version = await recordEdit(db, storage, {
@@ -110,7 +111,7 @@ export async function writeEntry(
     replaces: [entry, draft],
     isText: true,
   });
-  const row = rowFrom(writing, storage);
+  const row = rowFrom(input, storage);
   const createdAt = entry?.createdAt ?? row.updatedAt;
   await putEntries(db, [{ ...row, createdAt, version }]);
 }

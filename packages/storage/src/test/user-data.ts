@@ -2,8 +2,10 @@ import initSqlite from "@sqlite.org/sqlite-wasm";
 import { createBackup, readBackup, restoreBackup } from "../backup";
 import { HEADER } from "../backup/format";
 import { selectRecords } from "../backup/records";
+import { createJournalWriter } from "../journal";
+import { saveMark } from "../marks";
 import { DEFAULT_SETTINGS } from "../settings";
-import { openTestStorage } from "../testing";
+import { aMark, anEntry, openTestStorage } from "../testing";
 
 export const sqlite = await initSqlite();
 
@@ -13,10 +15,11 @@ export const fileOf = (text, name = "backup.json") => ({
   text: async () => text,
 });
 
-/** The text of a backup file that holds only what is given. */
+/** The text of a version 1 file that holds only what is given. */
 export const backupOf = ({ settings, ...records } = {}) =>
   JSON.stringify({
     ...HEADER,
+    version: 1,
     createdAt: "2027-01-06T12:00:00.000Z",
     settings: { ...DEFAULT_SETTINGS, ...settings },
     devotions: [],
@@ -46,3 +49,40 @@ export async function deviceWith(data) {
 export const recordsOf = (storage) => storage.read(selectRecords);
 export const contentsOf = async (storage) =>
   JSON.parse(await createBackup(storage));
+
+export const PARAGRAPH = "gleanings.5.2";
+
+/** A phone that is used through the app's own writes. Each reading of its clock is a second later. */
+export async function aPhone(time = "2027-01-06T12:00:00Z", { file } = {}) {
+  const clock = { time: Date.parse(time) };
+  const now = () => {
+    clock.time += 1000;
+    return new Date(clock.time);
+  };
+  const storage = await openTestStorage(sqlite, { now, file });
+  const writer = createJournalWriter(storage);
+  return {
+    ...storage,
+    writer,
+    clock,
+    save: (body, id = "one") => writer.save(anEntry({ id, body })),
+    type: (body, id = "one") => writer.keepDraft(anEntry({ id, body })),
+    note: (noteText) => saveMark(storage, aMark(), { kind: "note", noteText }),
+    take: async (other) => restore(storage, await createBackup(other)),
+    /** Each list's texts, a record's main one before its other versions. */
+    async texts() {
+      const { entries, drafts, marks, noteDrafts } = await recordsOf(storage);
+      const of = (rows) =>
+        rows.flatMap((row) => [
+          row.body ?? row.noteText,
+          ...(row.otherVersions ?? []).map(({ text }) => text),
+        ]);
+      return {
+        entries: of(entries),
+        drafts: of(drafts),
+        notes: of(marks.filter(({ kind }) => kind === "note")),
+        noteDrafts: of(noteDrafts),
+      };
+    },
+  };
+}

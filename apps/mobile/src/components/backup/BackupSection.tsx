@@ -1,32 +1,23 @@
-import { clockIn, formatCivil } from "@devotional/almanac";
-import { useAtomValue } from "jotai";
-import { type LayoutChangeEvent, View } from "react-native";
+import { type LayoutChangeEvent, Platform, View } from "react-native";
 import { Group } from "@/components/ui/card";
 import { Row } from "@/components/ui/row";
-import { Text } from "@/components/ui/text";
-import { useSpokenChange } from "@/hooks/useSpokenChange";
 import { useSettings } from "@/lib/db/settings";
-import { zoneAtom } from "@/lib/store/moment";
-import { RestoreReview } from "./RestoreReview";
+import { RestoreProblem, RestoreReview } from "./RestoreReview";
 import { SetAsideRow } from "./SetAsideRow";
-import { useMakeBackup } from "./useMakeBackup";
+import { useDateOf } from "./useDateOf";
+import { CHECK_DOWNLOAD, useMakeBackup } from "./useMakeBackup";
 import { useRestore } from "./useRestore";
 
 export function BackupSection({ scrollTo }: { scrollTo: (y: number) => void }) {
   const { lastBackupAt } = useSettings();
-  const zone = useAtomValue(zoneAtom);
-  const making = useMakeBackup();
+  const dateOf = useDateOf();
+  const backup = useMakeBackup();
   const restore = useRestore();
-  const isBusy = making.isPending || restore.isBusy;
-  const dateOf = (instant: string) =>
-    formatCivil(clockIn({ instant: new Date(instant), zone }).date);
-  useSpokenChange(
-    restore.pending ? "The backup is ready to restore." : restore.problem
-  );
+  const isBusy = backup.isBusy || restore.isBusy;
 
   // The review is taller than the row that it replaces, and its buttons come last.
   function revealReview({ nativeEvent }: LayoutChangeEvent) {
-    if (restore.pending) {
+    if (restore.pending || restore.problem) {
       scrollTo(nativeEvent.layout.y);
     }
   }
@@ -34,7 +25,7 @@ export function BackupSection({ scrollTo }: { scrollTo: (y: number) => void }) {
   return (
     <View onLayout={revealReview}>
       <Group
-        note="Your data is kept out of cloud backups, so this file is the way to a new phone. Anyone who holds it can read it, journal included."
+        note="Your data is kept out of cloud backups, so this file is the way to a new phone. Keep a copy off this device. Anyone who holds it can read it, journal included."
         title="Backup"
       >
         <Row
@@ -44,32 +35,38 @@ export function BackupSection({ scrollTo }: { scrollTo: (y: number) => void }) {
               : "None made yet"
           }
           disabled={isBusy}
-          onPress={() => making.write()}
+          onPress={backup.save}
           title="Make a backup"
         />
+        {backup.checkDownload ? (
+          <Row
+            {...CHECK_DOWNLOAD}
+            disabled={isBusy}
+            onPress={backup.checkDownload}
+          />
+        ) : null}
+        {Platform.OS === "web" ? null : (
+          <Row
+            caption="Sends a copy to another app. It is not counted as made"
+            disabled={isBusy}
+            onPress={backup.share}
+            title="Share a backup"
+          />
+        )}
         {restore.problem ? (
-          <Text
-            className="px-4 py-3"
-            role="alert"
-            tone="danger"
-            variant="caption"
-          >
-            {restore.problem} Nothing has been changed.
-          </Text>
+          <View className="p-4">
+            <RestoreProblem restore={restore} />
+          </View>
         ) : null}
         {restore.isDamaged ? <SetAsideRow /> : null}
         {/* In the row's place, so that it appears where the user is looking. */}
         {restore.pending ? (
-          <RestoreReview
-            isBusy={isBusy}
-            madeOn={dateOf(restore.pending.backup.createdAt)}
-            onCancel={restore.cancel}
-            onRestore={restore.apply}
-            preview={restore.pending.preview}
-          />
+          <View className="p-4">
+            <RestoreReview pending={restore.pending} restore={restore} />
+          </View>
         ) : (
           <Row
-            caption="Shows what it will add first"
+            caption="Shows what it will change first"
             disabled={isBusy}
             onPress={restore.choose}
             title="Restore from a backup"

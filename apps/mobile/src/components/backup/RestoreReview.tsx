@@ -1,61 +1,74 @@
-import type { RestorePreview } from "@devotional/storage/backup";
+import Lock from "lucide-react-native/icons/lock";
+import LockOpen from "lucide-react-native/icons/lock-open";
 import { useState } from "react";
 import { View } from "react-native";
+import { Banner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
 import { SwitchRow } from "@/components/ui/switch-row";
 import { Text } from "@/components/ui/text";
+import { reviewSections } from "./review-lines";
+import { useDateOf } from "./useDateOf";
+import type { PendingRestore, Restore } from "./useRestore";
 
-type Kind = keyof RestorePreview["counts"];
-
-const NAMES: [Kind, one: string, many: string][] = [
-  ["entries", "journal entry", "journal entries"],
-  [
-    "earlierVersions",
-    "earlier version of an entry, kept beside it",
-    "earlier versions of entries, kept beside them",
-  ],
-  ["drafts", "draft", "drafts"],
-  ["devotions", "completed devotion", "completed devotions"],
-  ["marks", "highlight, note or bookmark", "highlights, notes and bookmarks"],
-  ["noteDrafts", "unsaved note", "unsaved notes"],
-  ["positions", "place in a book", "places in books"],
-  ["lessons", "completed lesson", "completed lessons"],
-];
+const UNLOCKED = {
+  icon: LockOpen,
+  title: "Your journal will not be locked here",
+};
+const LOCK_NOTICES = {
+  available: {
+    icon: Lock,
+    title: "The journal lock will be switched on",
+    message: "It was on when this backup was made.",
+  },
+  "no-passcode": {
+    ...UNLOCKED,
+    message:
+      "It was locked in this backup, but this phone has no passcode. Set one, then switch the lock on in Settings.",
+  },
+  browser: {
+    ...UNLOCKED,
+    message: "It was locked in this backup, but the lock needs the phone app.",
+  },
+};
 
 interface Props {
-  isBusy: boolean;
-  madeOn: string;
-  onCancel: () => void;
-  onRestore: (withSettings: boolean) => void;
-  preview: RestorePreview;
+  pending: PendingRestore;
+  restore: Restore;
 }
 
 export function RestoreReview({
-  preview: { counts, changesSettings },
-  madeOn,
-  isBusy,
-  onRestore,
-  onCancel,
+  pending: { backup, preview, lock },
+  restore: { isBusy, apply, cancel },
 }: Props) {
   const [withSettings, setWithSettings] = useState(true);
-  const lines = NAMES.filter(([kind]) => counts[kind] > 0).map(
-    ([kind, one, many]) =>
-      `${counts[kind].toLocaleString("en-GB")} ${counts[kind] === 1 ? one : many}`
-  );
+  const dateOf = useDateOf();
+  const sections = reviewSections(preview.counts);
+  const action = backup.isDamaged ? "Add" : "Restore";
   return (
-    <View aria-live="polite" className="gap-2 p-4">
-      <View>
-        <Text level={3} variant="strong">
-          Backup of {madeOn}
-        </Text>
+    <View aria-live="polite" className="gap-2">
+      <Text level={3} variant="strong">
+        {backup.isDamaged
+          ? "Damaged backup"
+          : `Backup of ${dateOf(backup.createdAt)}`}
+      </Text>
+      {backup.isDamaged ? (
         <Text variant="caption">
-          {lines.length > 0
-            ? "Keeps what you have, and adds or updates:"
-            : "All the entries, devotions and marks in it are already on this device."}
+          Some of its words or dates may be wrong. Nothing that you have will be
+          replaced or removed.
         </Text>
-      </View>
-      {lines.length > 0 ? (
-        <View className="gap-0.5 rounded-control bg-well px-3 py-2">
+      ) : null}
+      {sections.length === 0 ? (
+        <Text variant="caption">
+          All the entries, devotions and marks in it are already on this device,
+          or have been changed here since.
+        </Text>
+      ) : null}
+      {sections.map(({ heading, lines }) => (
+        <View
+          className="gap-0.5 rounded-control bg-well px-3 py-2"
+          key={heading}
+        >
+          <Text variant="caption">{heading}</Text>
           {lines.map((line) => (
             <Text
               className="font-medium"
@@ -67,8 +80,9 @@ export function RestoreReview({
             </Text>
           ))}
         </View>
-      ) : null}
-      {changesSettings ? (
+      ))}
+      {lock ? <Banner accent="dawn" {...LOCK_NOTICES[lock]} /> : null}
+      {preview.changesSettings ? (
         <View className="-mx-4">
           <SwitchRow
             caption="Place, times, reminders, theme"
@@ -83,16 +97,35 @@ export function RestoreReview({
           className="grow"
           disabled={isBusy}
           label="Cancel"
-          onPress={onCancel}
+          onPress={cancel}
           variant="outline"
         />
         <Button
           className="grow"
           disabled={isBusy}
-          label={isBusy ? "Restoring…" : "Restore"}
-          onPress={() => onRestore(withSettings)}
+          label={isBusy ? "Restoring…" : action}
+          onPress={() => apply(withSettings)}
         />
       </View>
+    </View>
+  );
+}
+
+export function RestoreProblem({
+  restore: { problem, reviewDamaged },
+}: Pick<Props, "restore">) {
+  return (
+    <View className="gap-3">
+      <Text role="alert" tone="danger" variant="caption">
+        {problem} Nothing has been changed.
+      </Text>
+      {reviewDamaged ? (
+        <Button
+          label="Add what it still holds"
+          onPress={reviewDamaged}
+          variant="outline"
+        />
+      ) : null}
     </View>
   );
 }

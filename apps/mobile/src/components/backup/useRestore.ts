@@ -6,70 +6,77 @@ import {
   readBackup,
 } from "@devotional/storage/backup";
 import { useMutation } from "@tanstack/react-query";
-import { useAtom } from "jotai";
 import { useState } from "react";
-import { reminderPermissionAtom } from "@/components/reminders/permission";
+import { useReminderPermission } from "@/components/reminders/permission";
 import { useJournalLock } from "@/hooks/useJournalLock";
+import { useSpokenChange } from "@/hooks/useSpokenChange";
+import { useUpdatePosition } from "@/hooks/useUpdatePosition";
 import { useBackupData } from "@/lib/db/backup";
 import { useWrite } from "@/lib/db/write";
 import { pickFile } from "@/lib/device/files";
 import { lockDevice } from "@/lib/device/lock";
-import { deviceReminders } from "@/lib/device/reminders";
 import { notify } from "@/lib/notify";
 
 const DAMAGED =
   "The backup is sound, but the data on this device is damaged, so the two cannot be merged.";
+const UNREADABLE =
+  "That file could not be read. Save a copy of it on this device, then try again.";
 
-interface PendingRestore {
+export interface PendingRestore {
   backup: Backup;
+  /** Whether this device can lock, if the backup's journal is locked and this one is not. */
+  lock: Awaited<ReturnType<typeof lockDevice.availability>> | null;
   preview: RestorePreview;
 }
 
-/** Choosing a file checks it and shows what it holds; only `apply` changes anything. */
-export function useRestore() {
+export type Restore = ReturnType<typeof useRestore>;
+
+/** Choosing a file checks it and shows what it would change; only `apply` changes anything. */
+export function useRestore(onSettingsRestored?: () => Promise<unknown>) {
   const data = useBackupData();
-  const { access, unlock, writeSecureFlag } = useJournalLock();
+  const { access, isOn, unlock, writeSecureFlag } = useJournalLock();
   const [metDamage, setMetDamage] = useState(false);
-  const [permission, setPermission] = useAtom(reminderPermissionAtom);
+  const { askIfWanted } = useReminderPermission();
+  const updatePosition = useUpdatePosition();
   const [pending, setPending] = useState<PendingRestore | null>(null);
   if (pending && access === "locked") {
     setPending(null);
   }
 
-  const choose = useMutation({
-    async mutationFn() {
+  const review = useMutation({
+    async mutationFn(read: () => Promise<Backup | null> | Backup) {
+      setMetDamage(false);
       setPending(null);
-      const file = await pickFile();
-      const backup = file && (await readBackup(file));
+      const backup = await read();
       // Asked after the picker, which on Android would lock the journal again.
       if (backup && (await unlock())) {
-        setPending({ backup, preview: await data.preview(backup) });
+        const bringsLock = backup.settings.journalLock && !isOn;
+        setPending({
+          backup,
+          preview: await data.preview(backup),
+          lock: bringsLock ? await lockDevice.availability() : null,
+        });
       }
     },
+    // A refusal can hold journal text, which must not stay in the cache.
+    gcTime: 0,
   });
 
-  async function restore(backup: Backup, withSettings: boolean) {
-    const canLock = (await lockDevice.availability()) === "available";
-    const { journalLock } = await data.restore({
-      backup,
-      withSettings,
-      canLock,
-    });
-    if (journalLock) {
+  async function restore(
+    { backup, lock }: PendingRestore,
+    withSettings: boolean
+  ) {
+    const canLock = lock === "available";
+    const settings = await data.restore({ backup, withSettings, canLock });
+    if (settings.journalLock) {
       // The flag in the database already holds the lock.
       await writeSecureFlag(true).catch(() => undefined);
     }
-  }
-
-  /** A new phone has not yet been asked, and would stay silent. */
-  function askToRemind({ settings }: Backup) {
-    const isWanted =
-      settings.remindMorning ||
-      settings.remindEvening ||
-      settings.remindFeasts ||
-      settings.remindHolyDays;
-    if (isWanted && permission === "undetermined") {
-      deviceReminders.requestPermission().then(setPermission, console.warn);
+    notify(backup.isDamaged ? "Added what could be read" : "Backup restored");
+    if (withSettings && !backup.isDamaged) {
+      await onSettingsRestored?.();
+      // A new phone has given neither permission. One prompt follows the other.
+      askIfWanted(settings).then(() => updatePosition());
     }
   }
 
@@ -80,11 +87,7 @@ export function useRestore() {
         return;
       }
       try {
-        await restore(pending.backup, withSettings);
-        notify("Backup restored");
-        if (withSettings) {
-          askToRemind(pending.backup);
-        }
+        await restore(pending, withSettings);
       } catch (error) {
         if (!isDamage(error)) {
           throw error;
@@ -95,24 +98,27 @@ export function useRestore() {
     },
   });
 
-  const isDamaged = isDamage(choose.error) || metDamage;
+  const isDamaged = isDamage(review.error) || metDamage;
+  const refusal =
+    review.error instanceof BackupRefusedError ? review.error : null;
+  const problem = isDamaged
+    ? DAMAGED
+    : review.error && (refusal?.message ?? UNREADABLE);
+  const readable = refusal?.readable;
+  useSpokenChange(pending ? "The backup is ready to restore." : problem);
+
   return {
     pending,
     isDamaged,
-    problem: isDamaged
-      ? DAMAGED
-      : choose.error && describeProblem(choose.error),
-    isBusy: choose.isPending || apply.isPending,
-    choose: () => {
-      setMetDamage(false);
-      choose.mutate();
-    },
+    problem,
+    isBusy: review.isPending || apply.isPending,
+    choose: () =>
+      review.mutate(() => pickFile().then((file) => file && readBackup(file))),
+    reviewDamaged: readable && (() => review.mutate(() => readable)),
     apply: apply.write,
-    cancel: () => setPending(null),
+    cancel() {
+      setPending(null);
+      review.reset();
+    },
   };
 }
-
-const describeProblem = (error: Error) =>
-  error instanceof BackupRefusedError
-    ? error.message
-    : "That file could not be read. Save a copy of it on this device, then try again.";

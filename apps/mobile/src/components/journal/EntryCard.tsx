@@ -8,23 +8,30 @@ import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { useDailyQuestion } from "@/lib/db/journal";
 import { cn } from "@/lib/theme/cn";
+import { PassageSource } from "./EntryPassage";
 
-function Question({ dayIndex }: { dayIndex: number }) {
+const TAGS = {
+  saved: null,
+  draft: { label: "Draft", accent: "dawn" },
+  "unsaved-edit": { label: "Unsaved edit", accent: "dawn" },
+  "not-stored": { label: "Not stored yet", accent: "dawn" },
+  "other-version": { label: "Other version" },
+  "other-draft": { label: "Draft, other version" },
+} as const;
+
+function Question({ id }: { id: number }) {
   return (
     <Text className="font-medium" tone="ink" variant="caption">
-      {useDailyQuestion(dayIndex).data}
+      {useDailyQuestion(id).data}
     </Text>
   );
 }
 
-interface Props {
-  entry: EntrySummary;
-  tag?: "Draft" | "Earlier version";
-}
-
-export function EntryCard({ entry, tag }: Props) {
-  const { id, localDate, questionDayIndex, excerpt } = entry;
+export function EntryCard({ entry }: { entry: EntrySummary }) {
+  const { id, localDate, questionDayIndex, passageReference, excerpt, status } =
+    entry;
   const navigation = useNavigation();
+  const tag = TAGS[status];
   return (
     <Touchable
       className={cn(CARD, "gap-1 p-4")}
@@ -34,14 +41,16 @@ export function EntryCard({ entry, tag }: Props) {
         <Text className="shrink font-medium" variant="caption">
           {formatCivil(localDate)}
         </Text>
-        {tag ? (
-          <Chip accent={tag === "Draft" ? "dawn" : undefined} label={tag} />
-        ) : null}
+        {tag ? <Chip {...tag} /> : null}
       </View>
-      {questionDayIndex === null ? null : (
-        <Question dayIndex={questionDayIndex} />
-      )}
+      {questionDayIndex === null ? null : <Question id={questionDayIndex} />}
       <Text numberOfLines={3}>{excerpt}</Text>
+      {passageReference ? <PassageSource reference={passageReference} /> : null}
+      {status === "not-stored" ? (
+        <Text tone="danger" variant="caption">
+          Free some space before closing the app.
+        </Text>
+      ) : null}
     </Touchable>
   );
 }

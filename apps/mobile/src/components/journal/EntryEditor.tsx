@@ -1,8 +1,7 @@
-import { dayIndexOf } from "@devotional/practice";
 import {
-  isSameWriting,
+  type EntryInput,
+  isSameInput,
   problemWith,
-  type Writing,
 } from "@devotional/storage/journal";
 import Trash from "lucide-react-native/icons/trash";
 import Undo from "lucide-react-native/icons/undo-2";
@@ -24,7 +23,7 @@ import { useEntryEditing } from "./useEntryEditing";
 
 const DELETE = {
   title: "Delete this entry?",
-  message: "It cannot be brought back, except from a backup.",
+  message: "It cannot be brought back, even by restoring a backup here.",
   action: "Delete",
 };
 const DISCARD = {
@@ -38,8 +37,8 @@ const canBeSaved = (body: string) =>
 
 interface Props {
   /** The text to begin with: the draft, the saved entry, or a blank page. */
-  initial: Writing;
-  saved: Writing | null;
+  initial: EntryInput;
+  saved: EntryInput | null;
 }
 
 export function EntryEditor({ initial, saved }: Props) {
@@ -52,14 +51,12 @@ export function EntryEditor({ initial, saved }: Props) {
     rules: { validate: canBeSaved },
   });
   const link = useController({ control, name: "questionDayIndex" });
+  const date = useController({ control, name: "localDate" });
   const writes = useEntryEditing(initial.id);
   const { bottom } = useSafeAreaInsets();
-  // From the form, since a blank page's `initial` moves on at midnight.
-  const localDate = getValues("localDate");
-  const dayIndex = link.field.value ?? dayIndexOf(localDate);
   const isChanged =
     problemWith(body.field.value) !== "blank" &&
-    !isSameWriting(getValues(), saved);
+    !isSameInput(getValues(), saved);
 
   function change(setField: (value: unknown) => void, value: unknown) {
     setField(value);
@@ -80,16 +77,14 @@ export function EntryEditor({ initial, saved }: Props) {
           title="Entry"
         />
         <View
-          className="w-full max-w-page flex-1 gap-2 self-center px-4 pt-3"
+          className="w-full max-w-page flex-1 gap-2 self-center px-4 pt-1"
           style={{ paddingBottom: bottom }}
         >
           <EntryHeading
-            dayIndex={dayIndex}
-            isLinked={link.field.value !== null}
-            localDate={localDate}
-            onChange={(isLinked) =>
-              change(link.field.onChange, isLinked ? dayIndex : null)
-            }
+            entry={getValues()}
+            isNew={!saved}
+            onChangeDate={(chosen) => change(date.field.onChange, chosen)}
+            onChangeQuestion={(id) => change(link.field.onChange, id)}
           />
           {/* A page to write on: the caret shows the focus, and scrolled text stops short of the edge. */}
           <View className={cn(CARD, "flex-1 py-2")}>

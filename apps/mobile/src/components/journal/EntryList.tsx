@@ -1,19 +1,22 @@
-import { type EntrySummary, searchDrafts } from "@devotional/storage/journal";
+import type { EntrySummary } from "@devotional/storage/journal";
+import type { FlashListRef } from "@shopify/flash-list";
 import NotebookPen from "lucide-react-native/icons/notebook-pen";
 import SearchX from "lucide-react-native/icons/search-x";
 import Share from "lucide-react-native/icons/share";
-import { useMemo, useState } from "react";
+import { useMemo, useRef, useState } from "react";
 import { View } from "react-native";
 import { AnimatedList } from "@/components/ui/animated-list";
 import { EmptyState } from "@/components/ui/empty-state";
 import { IconButton } from "@/components/ui/icon-button";
 import { Page } from "@/components/ui/page";
 import { Loading } from "@/components/ui/query-state";
+import { Text } from "@/components/ui/text";
 import { TabTopBar } from "@/components/ui/top-bar";
 import { useTitleOnScroll } from "@/hooks/useTitleOnScroll";
-import { useDrafts, useEntries } from "@/lib/db/journal";
+import { useEntries } from "@/lib/db/journal";
 import { EntryCard } from "./EntryCard";
 import { JournalHeader } from "./JournalHeader";
+import { formatMonth, MonthPicker } from "./MonthPicker";
 import { ReadFailure } from "./ReadFailure";
 import { useExportJournal } from "./useExportJournal";
 
@@ -21,44 +24,63 @@ const PADDING = { paddingHorizontal: 16, paddingTop: 4, paddingBottom: 12 };
 // New entries and new results arrive at the top, and should be seen there.
 const UNANCHORED = { disabled: true };
 
-const renderEntry = ({ item }: { item: EntrySummary }) => (
-  <View className="pb-3">
-    <EntryCard
-      entry={item}
-      tag={item.isEarlierVersion ? "Earlier version" : undefined}
-    />
-  </View>
-);
+/** An entry, or the heading of a month ("YYYY-MM"). */
+type Item = EntrySummary | string;
+
+const monthOf = (entry?: EntrySummary) => entry?.localDate.slice(0, 7) ?? "";
+
+const withMonths = (entries: EntrySummary[]): Item[] =>
+  entries.flatMap((entry, at) =>
+    monthOf(entry) === monthOf(entries[at - 1])
+      ? entry
+      : [monthOf(entry), entry]
+  );
+
+const renderItem = ({ item }: { item: Item }) =>
+  typeof item === "string" ? (
+    <Text className="px-1 pt-3 pb-2" level={2} variant="label">
+      {formatMonth(item)}
+    </Text>
+  ) : (
+    <View className="pb-3">
+      <EntryCard entry={item} />
+    </View>
+  );
 
 export function EntryList() {
   const [query, setQuery] = useState("");
+  const [fromMonth, setFromMonth] = useState<string>();
   const sought = query.trim();
-  const entries = useEntries(sought);
-  const drafts = useDrafts();
+  const entries = useEntries({ query: sought, fromMonth });
   const exporting = useExportJournal();
+  const list = useRef<FlashListRef<Item>>(null);
   const { onScroll, titleOpacity } = useTitleOnScroll();
   const rows = useMemo(
     () => entries.data?.pages.flatMap((page) => page.entries) ?? [],
     [entries.data]
   );
-  const draftRows = useMemo(
-    () => searchDrafts(drafts.data ?? [], sought),
-    [drafts.data, sought]
-  );
-  const isEmpty = rows.length + draftRows.length === 0 && !sought;
+  const items = useMemo(() => withMonths(rows), [rows]);
+  const drafts = entries.data?.pages[0]?.drafts ?? [];
+  const isEmpty = rows.length + drafts.length === 0 && !sought && !fromMonth;
 
-  const failed = [entries, drafts].find(({ isError }) => isError);
+  function jumpTo(month?: string) {
+    setFromMonth(month);
+    setQuery("");
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }
+
+  /** A search covers every month. */
+  function search(typed: string) {
+    setQuery(typed);
+    setFromMonth(undefined);
+  }
 
   function whenEmpty() {
-    if (failed || draftRows.length > 0) {
+    if (entries.isError || drafts.length > 0 || fromMonth) {
       return null;
     }
     // Until a cleared search is answered, its empty result stands in.
-    if (
-      entries.isPending ||
-      drafts.isPending ||
-      (entries.isPlaceholderData && !sought)
-    ) {
+    if (entries.isPending || (entries.isPlaceholderData && !sought)) {
       return <Loading />;
     }
     if (sought) {
@@ -83,12 +105,17 @@ export function EntryList() {
     <Page>
       <TabTopBar
         actions={
-          <IconButton
-            disabled={exporting.isPending || isEmpty}
-            icon={Share}
-            label="Export"
-            onPress={() => exporting.write()}
-          />
+          <>
+            {rows.length > 0 ? (
+              <MonthPicker current={monthOf(rows[0])} onChoose={jumpTo} />
+            ) : null}
+            <IconButton
+              disabled={exporting.isPending || isEmpty}
+              icon={Share}
+              label="Export"
+              onPress={() => exporting.write()}
+            />
+          </>
         }
         title="Journal"
         titleOpacity={titleOpacity}
@@ -96,26 +123,33 @@ export function EntryList() {
       <View className="w-full max-w-page flex-1 self-center">
         <AnimatedList
           contentContainerStyle={PADDING}
-          data={rows}
+          data={items}
+          getItemType={(item) => typeof item}
           keyboardDismissMode="on-drag"
           keyboardShouldPersistTaps="handled"
-          keyExtractor={({ id }) => id}
+          keyExtractor={(item, at) =>
+            typeof item === "string" ? `${item} ${at}` : item.id
+          }
           ListEmptyComponent={whenEmpty()}
           ListFooterComponent={
-            failed && <ReadFailure query={failed} what="your entries" />
+            entries.isError ? (
+              <ReadFailure query={entries} what="your entries" />
+            ) : null
           }
           ListHeaderComponent={
             <JournalHeader
-              drafts={draftRows}
+              drafts={drafts}
               entries={rows}
-              onSearch={setQuery}
+              onSearch={search}
+              onShowLatest={fromMonth ? () => jumpTo() : undefined}
               query={query}
             />
           }
           maintainVisibleContentPosition={UNANCHORED}
           onEndReached={() => entries.fetchNextPage({ cancelRefetch: false })}
           onScroll={onScroll}
-          renderItem={renderEntry}
+          ref={list}
+          renderItem={renderItem}
         />
       </View>
     </Page>

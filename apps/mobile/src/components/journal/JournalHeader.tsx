@@ -1,7 +1,10 @@
 import type { EntrySummary } from "@devotional/storage/journal";
+import ArrowUp from "lucide-react-native/icons/arrow-up-to-line";
 import LockOpen from "lucide-react-native/icons/lock-open";
 import { View } from "react-native";
+import { BackupNotice } from "@/components/backup/BackupNotice";
 import { Banner } from "@/components/ui/banner";
+import { Button } from "@/components/ui/button";
 import { LargeTitle } from "@/components/ui/screen";
 import { SearchField } from "@/components/ui/search-field";
 import { useJournalLock } from "@/hooks/useJournalLock";
@@ -12,11 +15,19 @@ interface Props {
   drafts: EntrySummary[];
   entries: EntrySummary[];
   onSearch: (query: string) => void;
+  /** Given while the list begins at an earlier month. */
+  onShowLatest?: () => void;
   query: string;
 }
 
 /** All that stands above the entries. A search clears the way for its results. */
-export function JournalHeader({ drafts, entries, query, onSearch }: Props) {
+export function JournalHeader({
+  drafts,
+  entries,
+  query,
+  onSearch,
+  onShowLatest,
+}: Props) {
   const { lacksPasscode } = useJournalLock();
   return (
     <View className="gap-3 pb-3">
@@ -30,11 +41,22 @@ export function JournalHeader({ drafts, entries, query, onSearch }: Props) {
         />
       ) : null}
       <SearchField label="Search" onChangeText={onSearch} value={query} />
-      {query.trim() === "" ? (
-        <QuestionCard written={[...drafts, ...entries]} />
+      {onShowLatest ? (
+        <Button
+          icon={ArrowUp}
+          label="Back to the latest"
+          onPress={onShowLatest}
+          variant="outline"
+        />
+      ) : null}
+      {query.trim() === "" && !onShowLatest ? (
+        <>
+          <QuestionCard written={[...drafts, ...entries]} />
+          <BackupNotice />
+        </>
       ) : null}
       {drafts.map((draft) => (
-        <EntryCard entry={draft} key={draft.id} tag="Draft" />
+        <EntryCard entry={draft} key={draft.id} />
       ))}
     </View>
   );

@@ -1,4 +1,4 @@
-import { dayIndexOf } from "@devotional/practice";
+import { questionIdOf } from "@devotional/practice";
 import type { EntrySummary } from "@devotional/storage/journal";
 import { useNavigation } from "@react-navigation/native";
 import PenLine from "lucide-react-native/icons/pen-line";
@@ -14,10 +14,13 @@ import { useDailyQuestion } from "@/lib/db/journal";
 export function QuestionCard({ written }: { written: EntrySummary[] }) {
   const navigation = useNavigation();
   const today = useToday();
-  const question = useDailyQuestion(dayIndexOf(today));
+  const questionId = questionIdOf(today);
+  const question = useDailyQuestion(questionId);
   const begun = written.find(
-    ({ localDate, questionDayIndex }) =>
-      localDate === today && questionDayIndex !== null
+    ({ localDate, questionDayIndex, status }) =>
+      localDate === today &&
+      questionDayIndex === questionId &&
+      !status.startsWith("other")
   );
   return (
     <Card>

@@ -82,7 +82,7 @@ describe("after a cancelled prompt", () => {
     expect(authenticateAsync).toHaveBeenCalledTimes(5);
     expect(screen.getByRole("switch", { name: SWITCH })).toBeChecked();
     expect(screen.queryByRole("button", { name: "Restore" })).toBeNull();
-    expect(shareAsync).not.toHaveBeenCalled();
+    expect(mockCalls.writeFile).not.toHaveBeenCalled();
     expect(reads()).toHaveLength(2);
     expectNoSecret();
   });
@@ -155,6 +155,7 @@ describe("an unlocked journal", () => {
   it.each([
     ["journal", "Export"],
     ["settings", /Make a backup/],
+    ["settings", /Share a backup/],
   ])(
     "offers no file from %s that was finished after the lock closed",
     async (link, action) => {
@@ -174,6 +175,7 @@ describe("an unlocked journal", () => {
       await setAppState("active");
       expect(authenticateAsync).toHaveBeenCalledTimes(2);
       expect(shareAsync).not.toHaveBeenCalled();
+      expect(mockPhone.files.size).toBe(0);
     }
   );
 

@@ -1,25 +1,30 @@
-import type { Writing } from "@devotional/storage/journal";
+import type { EntryInput } from "@devotional/storage/journal";
 import { useNavigation } from "@react-navigation/native";
 import { useRef, useState } from "react";
 import { useForeground } from "@/hooks/useForeground";
 import { useJournalLock } from "@/hooks/useJournalLock";
-import { useEntryWrites, useJournalWriter } from "@/lib/db/journal";
+import {
+  useEntryWrites,
+  useJournalWriter,
+  useRetryUnsavedDrafts,
+} from "@/lib/db/journal";
 import { notify } from "@/lib/notify";
 
 /** The editor's writes. Those that end the editing go back once they succeed. */
 export function useEntryEditing(id: string) {
   const writer = useJournalWriter();
   const { saveDraft, save, discardDraft, remove } = useEntryWrites(id);
+  const retryUnsavedDrafts = useRetryUnsavedDrafts();
   const { unlock } = useJournalLock();
   const navigation = useNavigation();
-  const [isDraftStored, setDraftStored] = useState(() => !writer.isHeld(id));
+  const [isDraftStored, setDraftStored] = useState(() => !writer.isUnsaved(id));
   const isEnding = useRef<boolean>(false);
 
   // The user may have gone to free some space.
   useForeground(async () => {
     if (!isDraftStored) {
-      await writer.storeHeld();
-      setDraftStored(!writer.isHeld(id));
+      await retryUnsavedDrafts();
+      setDraftStored(!writer.isUnsaved(id));
     }
   });
 
@@ -41,8 +46,8 @@ export function useEntryEditing(id: string) {
 
   return {
     isDraftStored,
-    keepDraft: (writing: Writing) => saveDraft(writing).then(setDraftStored),
-    save: (writing: Writing) => end(() => save(writing), "Entry saved"),
+    keepDraft: (input: EntryInput) => saveDraft(input).then(setDraftStored),
+    save: (input: EntryInput) => end(() => save(input), "Entry saved"),
     discard: () => end(discardDraft, "Draft discarded"),
     remove: () => end(remove, "Entry deleted"),
   };

@@ -1,12 +1,24 @@
-import { readDailyQuestion } from "@devotional/library";
+import {
+  type CitedText,
+  foldJoined,
+  labelledCitation,
+  listDailyQuestions,
+  readCitedText,
+  readDailyQuestion,
+  textOf,
+} from "@devotional/library";
+import { retryUnsavedDrafts } from "@devotional/storage";
 import {
   createJournalWriter,
+  type EntryFilter,
+  type EntryInput,
   exportJournal,
   listEntries,
-  type Writing,
+  listEntryMonths,
 } from "@devotional/storage/journal";
 import {
   keepPreviousData,
+  queryOptions,
   useInfiniteQuery,
   useQuery,
   useQueryClient,
@@ -19,27 +31,62 @@ import { useWrite } from "./write";
 
 /** The root of every query that holds journal text, so that the lock can drop them all. */
 const JOURNAL_KEY = ["journal"];
-const LISTS_KEY = [...JOURNAL_KEY, "lists"];
+export const JOURNAL_LISTS_KEY = [...JOURNAL_KEY, "lists"];
 
 // One writer for the app, since it holds the drafts that could not be stored.
 const writerAtom = atom((get) => createJournalWriter(get(storageAtom)));
 
 export const useJournalWriter = () => useAtomValue(writerAtom);
 
-export const useDailyQuestion = (dayIndex: number) =>
+export const useDailyQuestion = (id: number) =>
   useQuery({
-    queryKey: ["daily-question", dayIndex],
-    queryFn: () => readDailyQuestion(content, dayIndex),
+    queryKey: ["daily-question", id],
+    queryFn: () => readDailyQuestion(content, id),
   });
 
-// The hooks below belong under a JournalGate. None keeps text that is off screen.
+const foldedQuestionsQuery = queryOptions({
+  queryKey: ["daily-question", "folded"],
+  queryFn: async () =>
+    (await listDailyQuestions(content)).map(({ id, text }) => ({
+      id,
+      text: foldJoined(text),
+    })),
+});
 
-export function useEntries(query: string) {
+export function useRetryUnsavedDrafts() {
   const storage = useStorage();
+  const client = useQueryClient();
+  return useCallback(async () => {
+    if (await retryUnsavedDrafts(storage)) {
+      await client.invalidateQueries({ queryKey: JOURNAL_LISTS_KEY });
+    }
+  }, [client, storage]);
+}
+
+// The hooks below belong behind the lock. None keeps text that is off screen.
+
+export function useEntries(filter: Omit<EntryFilter, "questions">) {
+  const storage = useStorage();
+  const writer = useJournalWriter();
+  // The journal is searched even while the library is slow or unreadable.
+  const { data: questions } = useQuery({
+    ...foldedQuestionsQuery,
+    enabled: "query" in filter,
+  });
   return useInfiniteQuery({
-    queryKey: [...LISTS_KEY, "entries", query],
-    queryFn: ({ pageParam }) =>
-      listEntries(storage, { query, offset: pageParam }),
+    queryKey: [
+      ...JOURNAL_LISTS_KEY,
+      "entries",
+      filter,
+      Boolean(filter.query && questions),
+    ],
+    queryFn: async ({ pageParam: offset }) =>
+      listEntries(storage, {
+        ...filter,
+        offset,
+        questions,
+        drafts: await writer.listDrafts(),
+      }),
     initialPageParam: 0,
     getNextPageParam: (page) => page.nextOffset,
     placeholderData: keepPreviousData,
@@ -47,12 +94,11 @@ export function useEntries(query: string) {
   });
 }
 
-export function useDrafts() {
-  const writer = useJournalWriter();
+export function useEntryMonths() {
+  const storage = useStorage();
   return useQuery({
-    queryKey: [...LISTS_KEY, "drafts"],
-    queryFn: writer.listDrafts,
-    gcTime: 0,
+    queryKey: [...JOURNAL_LISTS_KEY, "months"],
+    queryFn: () => listEntryMonths(storage),
   });
 }
 
@@ -79,7 +125,7 @@ export function useEntryWrites(id: string) {
   const writer = useJournalWriter();
   const client = useQueryClient();
   const refreshLists = useCallback(() => {
-    client.invalidateQueries({ queryKey: LISTS_KEY });
+    client.invalidateQueries({ queryKey: JOURNAL_LISTS_KEY });
   }, [client]);
   // Drafts reach the lists when the editor closes, not at each keystroke.
   useEffect(() => refreshLists, [refreshLists]);
@@ -92,7 +138,7 @@ export function useEntryWrites(id: string) {
     }).write,
     save: useWrite({
       action: "save your entry",
-      run: (writing: Writing) => writer.save(writing).then(refreshLists),
+      run: (input: EntryInput) => writer.save(input).then(refreshLists),
     }).write,
     discardDraft: useWrite({
       action: "save that change",
@@ -105,6 +151,16 @@ export function useEntryWrites(id: string) {
   };
 }
 
+export const sourceOf = ({ author, citation, piece }: CitedText): string =>
+  `${author}, ${labelledCitation(piece ?? { citation })}`;
+
+async function readPassage(reference: string) {
+  const cited = await readCitedText(content, reference);
+  return cited?.piece
+    ? `${textOf(cited.piece)}\n— ${sourceOf(cited)}`
+    : cited && sourceOf(cited);
+}
+
 /** The whole journal as plain text, drafts included. */
 export function useJournalText() {
   const storage = useStorage();
@@ -112,6 +168,7 @@ export function useJournalText() {
   return async () =>
     exportJournal(storage, {
       drafts: await writer.listDrafts(),
-      questionOf: (day) => readDailyQuestion(content, day),
+      questionOf: (id) => readDailyQuestion(content, id),
+      passageOf: readPassage,
     });
 }

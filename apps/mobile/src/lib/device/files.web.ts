@@ -1,6 +1,6 @@
 import type { BackupFile } from "@devotional/storage/backup";
 import { getDocumentAsync } from "expo-document-picker";
-import type { TextFile } from "./text-file";
+import type { SaveFile, TextFile } from "./text-file";
 
 /** Safari reads the blob some time after the click. */
 const RELEASE_AFTER_MS = 60_000;
@@ -19,6 +19,10 @@ export function shareTextFile({
   setTimeout(() => URL.revokeObjectURL(link.href), RELEASE_AFTER_MS);
   return Promise.resolve();
 }
+
+/** The browser itself asks where a download goes, and does not say whether it arrived. */
+export const chooseDestination = (): Promise<SaveFile | null> =>
+  Promise.resolve((file) => shareTextFile(file).then(() => false));
 
 export async function pickFile(): Promise<BackupFile | null> {
   const asset = (await getDocumentAsync({ base64: false })).assets?.[0];

@@ -1,0 +1,103 @@
+import fc from "fast-check";
+import { expect, it } from "vitest";
+import { removeMark, saveNoteDraft } from "../marks";
+import { aPhone, PARAGRAPH, recordsOf, restore } from "../test/user-data";
+import { createBackup } from ".";
+
+const HOUR = 3_600_000;
+const YEAR = 8766 * HOUR;
+
+const allTexts = async (phone) =>
+  Object.values(await phone.texts())
+    .flat()
+    .sort();
+
+/** The id of a text that is on the phone, other versions included, or else a new one. */
+async function idAt(phone, pick) {
+  const { entries, drafts } = await recordsOf(phone);
+  const ids = ["one", ...[...entries, ...drafts].map(({ id }) => id)];
+  return ids[pick % ids.length];
+}
+
+const EDITS = {
+  write: async (phone, text, pick) => phone.save(text, await idAt(phone, pick)),
+  type: async (phone, text, pick) => phone.type(text, await idAt(phone, pick)),
+  remove: (phone) => phone.writer.remove("one"),
+  discard: (phone) => phone.writer.discardDraft("one"),
+  note: (phone, text) => phone.note(text),
+  typeNote: (phone, body) =>
+    saveNoteDraft(phone, { paragraphId: PARAGRAPH, body }),
+  removeNote: (phone) =>
+    removeMark(phone, { paragraphId: PARAGRAPH, kind: "note" }),
+};
+
+const steps = fc.array(
+  fc.record({
+    on: fc.nat(1),
+    pick: fc.nat(9),
+    action: fc.constantFrom(
+      ...Object.keys(EDITS),
+      "take",
+      "take",
+      "old file",
+      "clock",
+      "restart"
+    ),
+    shift: fc.constantFrom(10 * YEAR, -10 * YEAR, HOUR, -HOUR),
+  }),
+  { minLength: 4, maxLength: 30, size: "max" }
+);
+
+/** Plays the steps, and gives the texts that no user has edited away or deleted. */
+async function play(phones, given) {
+  const wanted = new Set();
+  const files = [await createBackup(phones[0])];
+  for (const [at, { on, pick, action, shift }] of given.entries()) {
+    const phone = phones[on];
+    if (action === "clock") {
+      phone.clock.time += shift;
+    } else if (action === "restart") {
+      phones[on] = await aPhone(phone.now().toISOString(), {
+        file: phone.driver.bytes(),
+      });
+    } else if (action === "take") {
+      files.push(await createBackup(phones[1 - on]));
+      await restore(phone, files.at(-1));
+    } else if (action === "old file") {
+      await restore(phone, files[pick % files.length]);
+    } else {
+      // Each text is a shortening of all those before it.
+      const text = "a".repeat(given.length - at);
+      const before = await allTexts(phone);
+      await EDITS[action](phone, text, pick);
+      const after = await allTexts(phone);
+      for (const gone of before.filter((one) => !after.includes(one))) {
+        wanted.delete(gone);
+      }
+      if (after.includes(text)) {
+        wanted.add(text);
+      }
+    }
+  }
+  return { wanted: [...wanted].sort(), files };
+}
+
+it("leaves both phones with just the texts that neither edited away or deleted, whatever their clocks say", () =>
+  fc.assert(
+    fc.asyncProperty(steps, async (given) => {
+      const phones = [await aPhone(), await aPhone()];
+      const { wanted, files } = await play(phones, given);
+      const [a, b] = phones;
+      await a.take(b);
+      await b.take(a);
+      expect(await allTexts(a)).toEqual(wanted);
+      expect(await allTexts(b)).toEqual(wanted);
+
+      const settled = await a.texts();
+      for (const file of files) {
+        await restore(a, file);
+      }
+      expect(await a.texts()).toEqual(settled);
+    }),
+    { seed: 184, numRuns: Number(process.env.RUNS ?? 100) }
+  ));
