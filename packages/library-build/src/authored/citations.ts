@@ -48,7 +48,7 @@ export function createCiter(corpus: Corpus): Citer {
       catalogue.find(([listed]) => listed === reference) ?? [];
     if (!(author && citation)) {
       throw new Error(
-        `data/citations.txt lacks "${reference}"; docs/study.md says how to refresh it.`
+        `data/citations.txt lacks "${reference}"; docs/devotions.md says how to refresh it.`
       );
     }
     return { author, citation, piece };

@@ -1,19 +1,21 @@
 import { BROKEN_RULE, dayCost, devotionCost, repeatCost } from "./costs";
-import { findEchoes } from "./echoes";
 import { GAPS } from "./rules";
 import { findSameTexts } from "./same-text";
 import type { Selection } from "./selections";
-import type { Slot, Stock } from "./slots";
+import { findSimilarities } from "./similarity";
+import type { PlanInput, Slot } from "./slots";
 
 /** Fills one slot at a time with the text that costs least, given the rest. */
-export function createChooser({ edition, required, selections }: Stock) {
+export function createChooser({ edition, required, selections }: PlanInput) {
   const gaps = GAPS[edition];
   const sameTexts = findSameTexts(selections);
-  const echoes = findEchoes(selections);
+  const similarities = findSimilarities(selections);
   /** For each text, the slots that now show it or any of its words. */
-  const rivals = new Map(selections.map((text) => [text, new Set<Slot>()]));
+  const slotsShowing = new Map(
+    selections.map((text) => [text, new Set<Slot>()])
+  );
   /** Grows each time a choice breaks a rule, so that repairs cannot circle. */
-  const strikes = new Map<Slot, Map<Selection, number>>();
+  const penalties = new Map<Slot, Map<Selection, number>>();
   const needs = required.map(({ holders, times }) => ({
     holders,
     times,
@@ -38,24 +40,25 @@ export function createChooser({ edition, required, selections }: Stock) {
     limit = Number.POSITIVE_INFINITY
   ): number {
     let cost = dayCost(selection, slot);
-    for (const rival of rivals.get(selection) ?? []) {
+    for (const other of slotsShowing.get(selection) ?? []) {
       if (cost >= limit) {
         return cost;
       }
-      if (rival !== slot) {
-        cost += repeatCost(selection, slot, rival, gaps);
+      if (other !== slot) {
+        cost += repeatCost(selection, slot, other, gaps);
       }
     }
     if (cost < limit) {
-      cost += devotionCost(selection, slot, echoes);
+      cost += devotionCost(selection, slot, similarities);
     }
-    const struck = cost < BROKEN_RULE ? 0 : strikes.get(slot)?.get(selection);
-    return cost + (struck ?? 0) * BROKEN_RULE;
+    const penalty =
+      cost < BROKEN_RULE ? 0 : penalties.get(slot)?.get(selection);
+    return cost + (penalty ?? 0) * BROKEN_RULE;
   }
 
   function empty(slot: Slot) {
     for (const text of (slot.chosen && sameTexts.get(slot.chosen)) ?? []) {
-      rivals.get(text)?.delete(slot);
+      slotsShowing.get(text)?.delete(slot);
     }
     for (const { metBy } of needsOf(slot.chosen, slot)) {
       metBy.delete(slot);
@@ -70,7 +73,7 @@ export function createChooser({ edition, required, selections }: Stock) {
       metBy.add(slot);
     }
     for (const text of sameTexts.get(selection) ?? []) {
-      rivals.get(text)?.add(slot);
+      slotsShowing.get(text)?.add(slot);
     }
   }
 
@@ -93,8 +96,8 @@ export function createChooser({ edition, required, selections }: Stock) {
       );
     }
     if (lowest >= BROKEN_RULE) {
-      const tally = strikes.get(slot) ?? new Map<Selection, number>();
-      strikes.set(slot, tally.set(best, (tally.get(best) ?? 0) + 1));
+      const tally = penalties.get(slot) ?? new Map<Selection, number>();
+      penalties.set(slot, tally.set(best, (tally.get(best) ?? 0) + 1));
     }
     place(slot, best);
   }

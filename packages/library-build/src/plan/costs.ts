@@ -1,5 +1,4 @@
 import { gapBetween } from "./days";
-import type { Echoes } from "./echoes";
 import {
   belongTogether,
   DEVOTION_WORDS,
@@ -8,6 +7,7 @@ import {
   requiredGap,
 } from "./rules";
 import type { Selection } from "./selections";
+import type { Similarities } from "./similarity";
 import type { Slot } from "./slots";
 import type { Theme } from "./tags";
 
@@ -18,13 +18,13 @@ const COST = {
   /** Outweighs the many returns of a seasonal prayer, so that it still comes first. */
   borrowedInSeason: 650,
   unrelatedPair: 20,
-  noEcho: 14,
+  dissimilarPair: 14,
   noCommonTheme: 30,
   mainThemeNotShared: 6,
   offMonthTheme: 20,
   offMonthName: 8,
-  /** The passage is what Today shows, so it leans hardest. */
-  passageLeaning: 3,
+  /** The passage is what Today shows, so its theme counts most. */
+  passageThemeWeight: 3,
   eachAppearance: 9,
   closeReturn: 80,
   sameCompanion: 20,
@@ -44,54 +44,55 @@ const shareCompanion = (one: Slot, other: Slot) =>
       chosen && other.companions.some((slot) => slot.chosen === chosen)
   );
 
-/** What it costs to put `selection` in `slot` when `rival` shows the same text. */
+/** What it costs to put `selection` in `slot` when `other` shows the same text. */
 export function repeatCost(
   selection: Selection,
   slot: Slot,
-  rival: Slot,
+  other: Slot,
   gaps: Gaps
 ): number {
-  const gap = gapBetween(slot, rival);
+  const gap = gapBetween(slot, other);
   const required = requiredGap(
     gaps,
     { role: slot.role, text: selection },
-    { role: rival.role, text: rival.chosen ?? selection }
+    { role: other.role, text: other.chosen ?? selection }
   );
   if (gap < required) {
     return BROKEN_RULE * (2 - gap / required);
   }
   const closeness = Math.max(0, 1 - gap / COMFORTABLE_GAP);
   return (
-    (slot.role === rival.role ? COST.eachAppearance : 0) +
-    (shareCompanion(slot, rival) ? COST.sameCompanion : 0) +
+    (slot.role === other.role ? COST.eachAppearance : 0) +
+    (shareCompanion(slot, other) ? COST.sameCompanion : 0) +
     COST.closeReturn * closeness ** 2
   );
 }
 
-function leaningCost(themes: Theme[], leaning: Theme[]): number {
-  const [name] = leaning;
+function monthThemeCost(themes: Theme[], monthThemes: Theme[]): number {
+  const [name] = monthThemes;
   if (!name || themes[0] === name) {
     return 0;
   }
-  return leaning.some((theme) => themes.includes(theme))
+  return monthThemes.some((theme) => themes.includes(theme))
     ? COST.offMonthName
     : COST.offMonthName + COST.offMonthTheme;
 }
 
 /** How ill a text suits the day and hour, whatever else is chosen. */
 export function dayCost(selection: Selection, slot: Slot): number {
-  const leaning = leaningCost(selection.themes, slot.day.leaning);
+  const themeCost = monthThemeCost(selection.themes, slot.day.monthThemes);
   if (slot.role === "passage") {
     const wordsOver = Math.max(0, selection.words - COMFORTABLE_PASSAGE_WORDS);
     return (
-      leaning * COST.passageLeaning + wordsOver * COST.eachWordOverLongPassage
+      themeCost * COST.passageThemeWeight +
+      wordsOver * COST.eachWordOverLongPassage
     );
   }
   if (selection.seasons.length > 0) {
-    return leaning;
+    return themeCost;
   }
   return (
-    leaning +
+    themeCost +
     (slot.day.seasons.length > 0 ? COST.borrowedInSeason : 0) +
     (slot.isForHourPrayer && !selection.isHourPrayer ? COST.notOfTheHour : 0)
   );
@@ -109,7 +110,7 @@ function pairCost(one: Theme[], other: Theme[]): number {
 
 function wholeCost(devotion: Selection[], { day }: Slot): number {
   const words = devotion.reduce((sum, piece) => sum + piece.words, 0);
-  const wordsAstray = Math.max(
+  const wordsOutOfRange = Math.max(
     DEVOTION_WORDS.min - words,
     words - DEVOTION_WORDS.max
   );
@@ -120,7 +121,7 @@ function wholeCost(devotion: Selection[], { day }: Slot): number {
     devotion.every(({ themes }) => themes.includes(theme))
   );
   return (
-    (wordsAstray > 0 ? BROKEN_RULE + wordsAstray : 0) +
+    (wordsOutOfRange > 0 ? BROKEN_RULE + wordsOutOfRange : 0) +
     (hasManifestation ? 0 : BROKEN_RULE) +
     (day.seasons.length > 0 || belongTogether(devotion) ? 0 : BROKEN_RULE) +
     (hasCommonTheme ? 0 : COST.noCommonTheme) +
@@ -133,7 +134,7 @@ function wholeCost(devotion: Selection[], { day }: Slot): number {
 export function devotionCost(
   selection: Selection,
   slot: Slot,
-  echoes: Echoes
+  similarities: Similarities
 ): number {
   const devotion = [selection];
   let cost = 0;
@@ -143,7 +144,9 @@ export function devotionCost(
     }
     devotion.push(chosen);
     cost += pairCost(selection.themes, chosen.themes);
-    cost += COST.noEcho * (1 - (echoes.get(chosen)?.get(selection) ?? 0));
+    cost +=
+      COST.dissimilarPair *
+      (1 - (similarities.get(chosen)?.get(selection) ?? 0));
     const longerBy = selection.words - chosen.words;
     if (
       (slot.role === "quote" && role === "reading" && longerBy >= 0) ||

@@ -10,7 +10,7 @@ export interface Day {
   /** False where a Birthday may take its place, or the year may skip it. */
   isInEveryYear: boolean;
   latest: number;
-  leaning: Theme[];
+  monthThemes: Theme[];
   /** Whose texts it takes, the most particular first; none on an ordinary day. */
   seasons: Season[];
 }
@@ -70,7 +70,7 @@ function dayAt(index: number): Day {
       index !== FIFTH_OF_AYYAM_I_HA &&
       (index < BIRTHDAY_SPAN.earliest || index > BIRTHDAY_SPAN.latest),
     seasons: holyDay ? [holyDay] : seasonsAt(index),
-    leaning: holyDay ? [] : (MONTHS[monthAt(index) - 1]?.themes ?? []),
+    monthThemes: holyDay ? [] : (MONTHS[monthAt(index) - 1]?.themes ?? []),
   };
 }
 
@@ -81,7 +81,7 @@ export const DAYS: Day[] = [
     holyDay,
     isInEveryYear: true,
     seasons: [holyDay],
-    leaning: [],
+    monthThemes: [],
   })),
 ];
 

@@ -4,9 +4,9 @@ import {
   labelledCitation,
   type Piece,
   readDayPlan,
+  textOf,
 } from "@devotional/library";
 import { devotionDayOf } from "@devotional/practice";
-import { textOf } from "../references";
 import { datesOfYear } from "./year-dates";
 
 /** The calendar took its present form in 172. */

@@ -52,7 +52,7 @@ export const FAST_MEDITATIONS = [7, 56, 85, 177, 178];
 export const MAX_TALKS = 70;
 
 interface Month {
-  /** What it leans toward, nearest its name first. */
+  /** The themes that its days prefer, the nearest to its name first. */
   themes: Theme[];
   /** Its name, as its Feast's passage, quotes and readings must say it. */
   word: RegExp;
@@ -85,7 +85,10 @@ export const MONTHS: Month[] = [
 ];
 
 /** The least share of a month's ordinary texts that touch its themes. */
-export const MONTH_LEAN: Record<Edition, number> = { full: 0.4, starter: 0.2 };
+export const MIN_MONTH_THEME_SHARE: Record<Edition, number> = {
+  full: 0.4,
+  starter: 0.2,
+};
 
 /** One of a devotion's pieces must share a theme with each of the others. */
 export const belongTogether = (pieces: { themes: Theme[] }[]): boolean =>

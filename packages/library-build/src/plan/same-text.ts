@@ -1,5 +1,4 @@
-import { type Piece, referencedSectionId } from "@devotional/library";
-import { textOf } from "../references";
+import { type Piece, referencedSectionId, textOf } from "@devotional/library";
 
 const RUN_LENGTH = 8;
 /** About two lines' worth: more than the closing formulas that prayers share. */

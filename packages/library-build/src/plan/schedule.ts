@@ -2,7 +2,12 @@ import { type PlanSlot, planKeyOf } from "@devotional/library";
 import { createChooser } from "./chooser";
 import { DAY_COUNT, DAYS, type Day } from "./days";
 import type { Selection } from "./selections";
-import { createSlots, type Slot, type Stock, takesOnlyItsOwn } from "./slots";
+import {
+  createSlots,
+  type PlanInput,
+  type Slot,
+  takesOnlyItsOwn,
+} from "./slots";
 import type { Role } from "./tags";
 
 /** Keyed as the content database is: by day index, or by a Holy Day's id. */
@@ -14,7 +19,7 @@ const STRIDE = 139;
 /** Prayers are scarcest, so they choose first. */
 const ROLE_ORDER: Role[] = ["prayer", "reading", "quote", "passage"];
 
-/** Holy Days and Feasts go first, then seasons; other days are scattered, so that no month gets the leavings. */
+/** Holy Days and Feasts go first, then seasons; other days are scattered, so that no month gets only what is left. */
 function inFillingOrder(slots: Slot[]): Slot[] {
   const turnOf = (day: Day) =>
     day.seasons.length > 0
@@ -43,11 +48,11 @@ function toPlan(slots: Slot[]): Plan {
  * a rule choose again. Nothing is random, so the same pools give the same plan.
  * `checkPlan` judges the result.
  */
-export function schedule(stock: Stock): Plan {
-  const slots = DAYS.flatMap((day) => createSlots(day, stock));
+export function schedule(input: PlanInput): Plan {
+  const slots = DAYS.flatMap((day) => createSlots(day, input));
   const order = inFillingOrder(slots);
   const { choose, chooseDevotion, placeRequired, breaksRule } =
-    createChooser(stock);
+    createChooser(input);
 
   order.forEach(choose);
   order.forEach(choose);

@@ -1,11 +1,6 @@
-import type { Piece } from "@devotional/library";
+import { countWords, type Piece, textOf } from "@devotional/library";
 import type { Corpus } from "../corpus";
-import {
-  checkContext,
-  countWords,
-  resolveScripture,
-  textOf,
-} from "../references";
+import { checkContext, resolveScripture } from "../references";
 import type { PoolEntry } from "./pools";
 import { MAX_WORDS, PRAYER_GAPS } from "./rules";
 import { faultOfWording } from "./wording";

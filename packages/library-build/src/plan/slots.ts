@@ -28,7 +28,7 @@ export function roleOf(name: PlanSlot): Role {
 const occasionOf = (name: PlanSlot) =>
   OCCASIONS.find((occasion) => name.startsWith(occasion));
 
-export interface Stock {
+export interface PlanInput {
   edition: Edition;
   required: RequiredText[];
   selections: Selection[];
@@ -52,7 +52,7 @@ function hourPrayerOn(day: Day, prayers: Selection[]): Selection | undefined {
 /** The day's own texts if it has any; else its season's, and what that may borrow. */
 function candidatesFor(
   { name, day, role }: Slot,
-  { edition, selections }: Stock
+  { edition, selections }: PlanInput
 ) {
   const occasion = occasionOf(name);
   const ofTheRole = selections.filter(
@@ -81,7 +81,7 @@ function candidatesFor(
   );
 }
 
-export function createSlots(day: Day, stock: Stock): Slot[] {
+export function createSlots(day: Day, input: PlanInput): Slot[] {
   const slots: Slot[] = PLAN_SLOTS.map((name) => ({
     name,
     day,
@@ -94,7 +94,7 @@ export function createSlots(day: Day, stock: Stock): Slot[] {
     companions: [],
   }));
   for (const slot of slots) {
-    slot.candidates = candidatesFor(slot, stock);
+    slot.candidates = candidatesFor(slot, input);
     slot.companions = slots.filter(
       (other) =>
         other !== slot && occasionOf(other.name) === occasionOf(slot.name)

@@ -2,8 +2,8 @@ import { splitSentences } from "@devotional/library";
 import type { PoolEntry } from "./pools";
 import { OCCASIONS, type Occasion } from "./tags";
 
-/** Signs that a text leans on what comes before it in its book. */
-const LEANINGS: [sign: RegExp, fault: string][] = [
+/** Signs that a text depends on what comes before it in its book. */
+const OUT_OF_CONTEXT: [sign: RegExp, fault: string][] = [
   [
     /^(?:And|But|Hence|However|In like manner|Likewise|Moreover|Then|Therefore|Therein|Thus|Wherefore)\b/,
     "it opens in the middle of an argument",
@@ -54,12 +54,12 @@ function hasDanglingPronoun(text: string): boolean {
   return PRONOUN.test(opening) && !NAMED.test(text);
 }
 
-/** The weaknesses that a text's own words betray. The rest take reading. */
+/** The faults that a pattern can find. Others are found only by reading. */
 export function faultOfWording(
   text: string,
   { occasions, roles }: PoolEntry
 ): string | undefined {
-  const signs = roles.includes("prayer") ? PARTICULAR_PRAYERS : LEANINGS;
+  const signs = roles.includes("prayer") ? PARTICULAR_PRAYERS : OUT_OF_CONTEXT;
   const [, fault] = signs.find(([sign]) => sign.test(text)) ?? [];
   if (fault) {
     return fault;

@@ -39,7 +39,7 @@ export function resolveReference(
 export const isScripture = ({ kind }: Paragraph) =>
   kind === "text" || kind === "verse";
 
-/** The text without the rubrics and attribution around it; one inside it cannot go unseen. */
+/** The text without the rubrics and attribution around it; throws if one lies inside it. */
 export function resolveScripture(
   corpus: Corpus,
   reference: string
@@ -59,9 +59,9 @@ export function resolveScripture(
     corpus,
     first === last ? first.id : `${first.id}-${last.ordinal}`
   );
-  const intruder = trimmed?.paragraphs.find((one) => !isScripture(one));
-  if (intruder) {
-    throw new Error(`it runs across the ${intruder.kind} ${intruder.id}`);
+  const inside = trimmed?.paragraphs.find((one) => !isScripture(one));
+  if (inside) {
+    throw new Error(`it runs across the ${inside.kind} ${inside.id}`);
   }
   return trimmed;
 }

@@ -1,6 +1,11 @@
-import { type Piece, PLAN_SLOTS } from "@devotional/library";
+import {
+  countWords,
+  type Piece,
+  PLAN_SLOTS,
+  textOf,
+} from "@devotional/library";
 import type { Corpus } from "../../corpus";
-import { countWords, isScripture, textOf } from "../../references";
+import { isScripture } from "../../references";
 import {
   DEVOTION_WORDS,
   MANIFESTATIONS,

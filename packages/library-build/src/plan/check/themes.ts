@@ -1,12 +1,12 @@
 import type { Edition } from "@devotional/library";
-import { belongTogether, MONTH_LEAN, MONTHS } from "../rules";
+import { belongTogether, MIN_MONTH_THEME_SHARE, MONTHS } from "../rules";
 import { devotionsOf } from "./day-rules";
 import type { ShownDay } from "./shown-days";
 
 /** A season's texts are bound by the season, so only ordinary days are judged. */
 export function faultsOfTheme(days: ShownDay[], edition: Edition): string[] {
   const ordinary = days.filter(({ seasons }) => seasons.length === 0);
-  const strangers = ordinary.flatMap((day) =>
+  const unrelated = ordinary.flatMap((day) =>
     devotionsOf(day)
       .filter(
         ({ quote, reading, prayer }) =>
@@ -14,19 +14,19 @@ export function faultsOfTheme(days: ShownDay[], edition: Edition): string[] {
       )
       .map(({ occasion }) => `${day.date}: the ${occasion} lacks a theme`)
   );
-  const strayMonths = MONTHS.flatMap(({ themes: leaning }, index) => {
+  const offThemeMonths = MONTHS.flatMap(({ themes: monthThemes }, index) => {
     const month = index + 1;
     const texts = ordinary
       .filter((day) => day.month === month)
       .flatMap(({ pieces }) => [...pieces.values()]);
-    const leaningTexts = texts.filter(({ themes }) =>
-      themes.some((theme) => leaning.includes(theme))
+    const onTheme = texts.filter(({ themes }) =>
+      themes.some((theme) => monthThemes.includes(theme))
     );
-    return leaningTexts.length < texts.length * MONTH_LEAN[edition]
+    return onTheme.length < texts.length * MIN_MONTH_THEME_SHARE[edition]
       ? [
-          `month ${month}: only ${leaningTexts.length} of ${texts.length} texts are on ${leaning.join(" or ")}`,
+          `month ${month}: only ${onTheme.length} of ${texts.length} texts are on ${monthThemes.join(" or ")}`,
         ]
       : [];
   });
-  return [...strangers, ...strayMonths];
+  return [...unrelated, ...offThemeMonths];
 }

@@ -1,8 +1,8 @@
 import { wordsOf } from "./same-text";
 import type { Selection } from "./selections";
 
-/** For each text, how far others echo its words and images, from 0 to 1. */
-export type Echoes = Map<Selection, Map<Selection, number>>;
+/** For each text, how much of its vocabulary each other text shares, from 0 to 1. */
+export type Similarities = Map<Selection, Map<Selection, number>>;
 
 /** Enough of a word to match "illumine" with "illumined". */
 const STEM_LENGTH = 6;
@@ -12,7 +12,7 @@ const FAINT = 0.04;
 const CLEAR = 0.2;
 
 /** Cosine similarity of the texts' words, the rarer words weighing more. */
-export function findEchoes(selections: Selection[]): Echoes {
+export function findSimilarities(selections: Selection[]): Similarities {
   const holders = new Map<string, number[]>();
   for (const [index, { piece }] of selections.entries()) {
     const stems = wordsOf(piece).map((word) => word.slice(0, STEM_LENGTH));
@@ -38,16 +38,16 @@ export function findEchoes(selections: Selection[]): Echoes {
 
   return new Map(
     selections.map((selection, one) => {
-      const echoes = new Map<Selection, number>();
+      const similarities = new Map<Selection, number>();
       for (const [other, text] of selections.entries()) {
         const cosine =
           productOf(one, other) /
           Math.sqrt(productOf(one, one) * productOf(other, other));
         if (cosine > FAINT) {
-          echoes.set(text, Math.min(1, cosine / CLEAR));
+          similarities.set(text, Math.min(1, cosine / CLEAR));
         }
       }
-      return [selection, echoes];
+      return [selection, similarities];
     })
   );
 }
