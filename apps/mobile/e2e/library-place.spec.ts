@@ -58,7 +58,47 @@ async function openGleanings(page: Page) {
 
 test.beforeEach(({ page }) => onboard(page, { at: "2027-01-06T07:00:00Z" }));
 
-test("a visit keeps the saved place until the user reads on", async ({
+/** Reads to the middle of a paragraph that is several screens long. */
+async function readIntoLongParagraph(page: Page) {
+  await page.goto("/read?paragraphId=gleanings.13.1&isReading=true");
+  await button(page, "Mark paragraph 1").waitFor();
+  const { text, depth } = await scrollIntoRow(page, 5000);
+  await expect(page).toHaveURL(PLACE_IN_ADDRESS);
+  return { text, depth: expect.closeTo(depth, 2) };
+}
+
+async function expectToContinueAt(page: Page, line: object) {
+  await button(page, "Back").click();
+  await openGleanings(page);
+  await continueReading(page).click();
+  await expect.poll(() => topLine(page)).toMatchObject(line);
+  await settle(page);
+  expect(await topLine(page)).toMatchObject(line);
+}
+
+test("Continue reading returns to the line after a restart", async ({
+  page,
+}) => {
+  const line = await readIntoLongParagraph(page);
+  await page.goto("/settings");
+  await expectToContinueAt(page, line);
+});
+
+for (const [way, link] of [
+  ["a visit to another section", "gleanings.14.2"],
+  ["a visit to the same section", "gleanings.13.2"],
+  ["the same section's contents row", "gleanings.13.1&isReading=true"],
+]) {
+  test(`${way} leaves the saved place alone`, async ({ page }) => {
+    const line = await readIntoLongParagraph(page);
+    await page.goto(`/read?paragraphId=${link}`);
+    await button(page, "Mark paragraph 2").waitFor();
+    await scrollBy(page, 1500);
+    await expectToContinueAt(page, line);
+  });
+}
+
+test("a visitor who reads on can move the place, and turning the page does", async ({
   page,
 }) => {
   await openGleanings(page);
@@ -70,18 +110,31 @@ test("a visit keeps the saved place until the user reads on", async ({
 
   await page.goto("/read?paragraphId=gleanings.14.8");
   await expect(pointedOut(page)).toBeInViewport();
-  await scrollBy(page, -900);
-  await button(page, "Back").click();
-  await openGleanings(page);
-  await expect(continueReading(page)).toHaveText("Continue readingIII");
-
-  await page.goto("/read?paragraphId=gleanings.14.8");
-  await expect(pointedOut(page)).toBeInViewport();
   const { text } = await scrollIntoRow(page, 900);
+  await button(page, "Move my place here").click();
+  await expectToContinueAt(page, { text });
+});
+
+test("a match far down a long paragraph is in view on a slow CPU", async ({
+  page,
+  context,
+}) => {
+  await page.goto("/read?paragraphId=gleanings.13.7");
+  const words = (await pointedOut(page).innerText()).split(" ");
   await button(page, "Back").click();
-  await openGleanings(page);
-  await continueReading(page).getByText("XIV").click();
-  await expect.poll(() => topLine(page)).toMatchObject({ text });
+  await openTab(page, "Library");
+  await page.getByRole("searchbox").fill(words.slice(-60, -52).join(" "));
+  const hit = page.getByTestId("hit").filter({ hasText: "Gleanings" }).first();
+  await hit.waitFor();
+  const devTools = await context.newCDPSession(page);
+  await devTools.send("Emulation.setCPUThrottlingRate", { rate: 8 });
+  await hit.click();
+  const match = pointedOut(page)
+    .getByTestId("match")
+    .filter({ hasText: / .* / });
+  await expect(match).toBeInViewport();
+  await settle(page);
+  await expect(match).toBeInViewport();
 });
 
 test("the place holds through new text sizes, a turned screen and a reload", async ({

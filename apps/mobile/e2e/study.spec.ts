@@ -52,3 +52,28 @@ test("a lesson's passage opens in the Reader, and Back keeps the place", async (
   await page.goBack();
   await expect(citation).toBeInViewport();
 });
+
+test("a lesson reopens where it was left, and at its top once finished", async ({
+  page,
+}) => {
+  await onboard(page);
+  await page.goto("/study/pilgrimage");
+  const lesson = button(page, /^Mount Carmel/);
+  const title = page.getByRole("heading", { name: "Mount Carmel" });
+  const titleTop = async () => (await title.boundingBox())?.y ?? 0;
+  await lesson.click();
+  await title.hover();
+  const left = (await titleTop()) - 2000;
+  await page.mouse.wheel(0, 2000);
+  await expect.poll(titleTop).toBeCloseTo(left, -1);
+  await button(page, "Back").click();
+  await lesson.click();
+  await expect.poll(titleTop).toBeCloseTo(left, -1);
+  await page.reload();
+  await expect.poll(titleTop).toBeCloseTo(left, -1);
+
+  await button(page, "Mark complete").click();
+  await button(page, "Back to the course").click();
+  await lesson.click();
+  await expect(title).toBeInViewport();
+});

@@ -1,6 +1,10 @@
-import { listCourses, readLesson } from "@devotional/library";
+import {
+  countWords,
+  listCourses,
+  readLesson,
+  textOf,
+} from "@devotional/library";
 import { describe, expect, it } from "vitest";
-import { countWords, textOf } from "../references";
 import { buildContent, hasFullSources } from "../test/build-content";
 import { writeCourses } from "./write-courses";
 

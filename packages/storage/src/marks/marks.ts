@@ -63,6 +63,7 @@ export async function saveMark(
     if (isNote && !draft && noteText === mark?.noteText) {
       return;
     }
+    const others = [mark, draft].flatMap((row) => row?.otherVersions ?? []);
     const now = storage.now().toISOString();
     const set = {
       ...content,
@@ -70,11 +71,15 @@ export async function saveMark(
       citation,
       openingWords,
       updatedAt: now,
-      otherVersions: [mark, draft].flatMap((row) => row?.otherVersions ?? []),
+      otherVersions: others.filter(({ text }) => text !== noteText),
       version: await recordEdit(db, storage, {
         list: "marks",
         key,
-        replaces: [mark, draft],
+        replaces: [
+          mark,
+          draft,
+          ...others.filter(({ text }) => text === noteText),
+        ],
         isText: isNote,
       }),
     };

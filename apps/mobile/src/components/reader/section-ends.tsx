@@ -7,6 +7,7 @@ import {
 } from "@devotional/library";
 import { useMemo } from "react";
 import { View } from "react-native";
+import { Footnotes } from "@/components/scripture/Footnotes";
 import { PieceActions } from "@/components/scripture/PieceActions";
 import { CARD } from "@/components/ui/card";
 import { Text } from "@/components/ui/text";
@@ -85,6 +86,7 @@ export function SectionFooter({
         </View>
         {length > LONGEST_SHARED ? null : <PieceActions piece={piece} />}
       </View>
+      <Footnotes sectionId={section.id} />
       <View className="flex-row flex-wrap gap-3">
         <Step
           direction="Previous"

@@ -51,13 +51,13 @@ export function LessonText({ lesson }: { lesson: Lesson }) {
         ) : null}
       </View>
       <Part label="Read">
+        {absent.length > 0 ? <AbsentPassages passages={absent} /> : null}
         {pieces.map((piece, position) => (
           <Fragment key={piece.paragraphs[0]?.id}>
             {position > 0 ? <Divider /> : null}
             <PieceView piece={piece} />
           </Fragment>
         ))}
-        {absent.length > 0 ? <AbsentPassages passages={absent} /> : null}
       </Part>
       <Part label="Reflect">
         <Text className="font-medium" variant="heading">

@@ -39,6 +39,28 @@ describe("studying", () => {
     expect(screen.queryByText(/finished this course/)).toBeNull();
   });
 
+  it("undoes a finished lesson", async () => {
+    const { storage } = await launch({ link: "study/pilgrimage/going-home" });
+    await press("Mark complete");
+    await press("Undo");
+    expect(await seen("Mark complete")).toBeOnTheScreen();
+    expect(await listCompletedLessons(storage)).toEqual([]);
+  });
+
+  it("says on the tab and in a course what needs the full library", async () => {
+    await launch({ link: "study" });
+    const isStarter = (await readEdition(content)) === "starter";
+    await seen("The Fire Tablet");
+    expect(screen.queryAllByText(/needs? the full library/)).toHaveLength(
+      isStarter ? 7 : 0
+    );
+    await press(/^The Fire Tablet/);
+    await seen("Begin the course");
+    expect(screen.queryAllByText(/^Lesson \d · Part needs/)).toHaveLength(
+      isStarter ? 6 : 0
+    );
+  });
+
   it("says when progress cannot be saved, and saves on a second try", async () => {
     const { driver, storage } = await launch({
       link: "study/pilgrimage/setting-out",
