@@ -69,9 +69,9 @@ export function useSaveLessonPosition(key: LessonKey) {
   return useWrite({
     action: "save your place",
     toast: "first",
-    async run(depth: number) {
-      await saveLessonPosition(storage, { ...key, depth });
+    run(depth: number) {
       client.setQueryData(positionKey(key), depth);
+      return saveLessonPosition(storage, { ...key, depth });
     },
   }).write;
 }

@@ -215,16 +215,13 @@ export function useMarkList(kind: MarkKind | null) {
 }
 
 /** The ids of all bookmarked paragraphs, the latest first. */
-export function useBookmarkedIds() {
-  const storage = useStorage();
-  return useQuery({
-    queryKey: [...LISTS_KEY, "bookmarked"],
-    queryFn: async () =>
-      (await listAllMarks(storage, "bookmark")).map(
-        ({ paragraphId }) => paragraphId
-      ),
-  });
-}
+export const bookmarkedIdsQuery = (storage: Storage) => ({
+  queryKey: [...LISTS_KEY, "bookmarked"],
+  queryFn: async () =>
+    (await listAllMarks(storage, "bookmark")).map(
+      ({ paragraphId }) => paragraphId
+    ),
+});
 
 /** The drafts, and the latest 30 notes, that hold every typed word. */
 export function useNoteSearch(typed: string) {

@@ -31,12 +31,13 @@ export function useSaveReadingPosition() {
   return useWrite({
     action: "save your place",
     toast: "first",
-    async run(position: ReadingPosition) {
-      await saveReadingPosition(storage, position);
+    run(position: ReadingPosition) {
+      // First, since the book may be reopened before the write ends.
       client.setQueryData(
         positionQuery(storage, position.bookId).queryKey,
         position
       );
+      return saveReadingPosition(storage, position);
     },
   }).write;
 }
