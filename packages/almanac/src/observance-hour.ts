@@ -52,7 +52,7 @@ export function observanceHour({
   zone,
 }: {
   holyDay: HolyDay;
-  place: Place | null;
+  place: (Place & { name: string }) | null;
   zone: string;
 }): ObservanceHour | null {
   if (id === "declaration-of-the-bab") {
@@ -71,7 +71,7 @@ export function observanceHour({
     const clock = clockIn({ instant, zone });
     // A city on another clock says nothing of the sunset where the user is.
     return clock.utcOffsetMinutes === sunset.utcOffsetMinutes
-      ? { ...eve, ...clock }
+      ? { ...clock, custom: `${eve.custom} in ${place.name}` }
       : eve;
   }
   const standard = STANDARD_TIMES[id];

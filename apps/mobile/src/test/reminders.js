@@ -2,7 +2,7 @@ import { createMemoryScheduler } from "@devotional/practice/reminders";
 
 const listeners = new Set();
 
-const UNTOUCHED = {
+const FRESH_INSTALL = {
   permission: "undetermined",
   /** What the user will say to the system's prompt. */
   answer: "granted",
@@ -35,4 +35,4 @@ export function tapReminder(target) {
 }
 
 export const resetReminders = () =>
-  Object.assign(deviceReminders, { ...UNTOUCHED, pending: [] });
+  Object.assign(deviceReminders, { ...FRESH_INSTALL, pending: [], shown: [] });

@@ -1,90 +1,154 @@
+// The words name dates and never say "today": after a flight, a reminder may
+// ring on a different date from the one that it was planned for.
 import {
   addDays,
   type CivilDate,
   clockIn,
-  formatCivil,
+  daysInMonth,
+  fastingHours,
+  feastsOf,
+  formatTime,
+  formatWithoutYear,
   fromBadi,
   type HolyDay,
-  type HolyDayId,
   holyDaysOf,
   instantAt,
+  MONTH_OF_FASTING,
   monthOf,
-  sunTimes,
+  type ObservanceHour,
+  observanceHour,
+  sunClocks,
 } from "@devotional/almanac";
-import type { DatedReminder, PlanContext } from "./reminder";
+import type { Notice, PlanContext } from "./reminder";
 
 export const FEAST_TIME = "18:00";
 export const HOLY_DAY_TIME = "09:00";
 const EVE_TIME = "12:00";
-/** Android may deliver up to an hour late. */
-const LEAST_NOTICE_MS = 3_600_000;
-const MONTHS = Array.from({ length: 19 }, (_, at) => at + 1);
+const MINUTES_BEFORE_SUNSET = 60;
+/** Leaves half an hour to eat, even if Android delivers an hour late. */
+export const MINUTES_BEFORE_SUNRISE = 90;
 
-/** Observances that are over by 09:00 on their own date. */
-const KEPT_AT_NIGHT: Partial<Record<HolyDayId, string>> = {
-  "declaration-of-the-bab": "about two hours after sunset",
-  "ascension-of-bahaullah": "at 03:00 standard time tonight",
-  "ascension-of-abdul-baha": "at 01:00 standard time tonight",
-};
-
-/** Noon, or an hour before sunset where the winter day ends sooner than that. */
-function noticeOnEve(eve: CivilDate, { zone, place }: PlanContext): Date {
-  const noon = instantAt({ date: eve, time: EVE_TIME, zone });
-  const offsetIn = (name: string) =>
-    clockIn({ instant: noon, zone: name }).utcOffsetMinutes;
-  // A traveller's saved city says nothing of the sunset where they are now.
-  const isThere = place !== null && offsetIn(place.zone) === offsetIn(zone);
-  const sunset = isThere ? sunTimes({ ...place, date: eve }).sunset : null;
-  return sunset
-    ? new Date(Math.min(noon.getTime(), sunset.getTime() - LEAST_NOTICE_MS))
-    : noon;
+function clockBefore(instant: Date, minutes: number, zone: string) {
+  const { date, time } = clockIn({
+    instant: new Date(instant.getTime() - minutes * 60_000),
+    zone,
+  });
+  return { date, time };
 }
 
-function remindersOf(day: HolyDay, context: PlanContext): DatedReminder[] {
-  const about = {
-    kind: "holyDay",
-    targetDate: day.date,
-    title: day.name,
-  } as const;
-  const onTheDay = {
-    ...about,
-    id: `holy-day-${day.date}`,
-    body: `Today, until sunset.${day.workSuspended ? " Work is suspended." : ""}`,
-    fireAt: instantAt({
-      date: day.date,
-      time: HOLY_DAY_TIME,
-      zone: context.zone,
-    }),
-  };
-  const hour = KEPT_AT_NIGHT[day.id];
-  if (!hour) {
-    return [onTheDay];
+/** Noon, or an hour before sunset where the winter day ends sooner than that. */
+function timeOnEve(date: CivilDate, { zone, place }: PlanContext): string {
+  const sunset = place && sunClocks({ date, place }).sunset;
+  // A city on another clock says nothing of the sunset where the user is.
+  if (
+    !sunset ||
+    instantAt({ ...sunset, zone }).getTime() !== sunset.instant.getTime()
+  ) {
+    return EVE_TIME;
   }
-  const onTheEve = {
-    ...about,
-    id: `holy-day-eve-${day.date}`,
-    body: `Begins at sunset today, and is observed ${hour}.`,
-    fireAt: noticeOnEve(addDays(day.date, -1), context),
-  };
-  return [onTheEve, onTheDay];
+  const before = clockBefore(sunset.instant, MINUTES_BEFORE_SUNSET, zone);
+  return before.date === date && before.time < EVE_TIME
+    ? before.time
+    : EVE_TIME;
+}
+
+function describeHour(
+  hour: ObservanceHour,
+  saidOn: CivilDate,
+  { hourCycle }: PlanContext
+): string {
+  if (hour.time === null) {
+    return `Observed about ${hour.custom}.`;
+  }
+  const day = hour.date === saidOn ? "" : ` on ${formatWithoutYear(hour.date)}`;
+  return `Observed at about ${formatTime(hour.time, hourCycle)}${day} (${hour.custom}).`;
+}
+
+function noticesOf(holyDay: HolyDay, context: PlanContext): Notice[] {
+  const { date, name, workSuspended } = holyDay;
+  const about = { title: name, target: { date }, time: HOLY_DAY_TIME };
+  const eve = addDays(date, -1);
+  const hour = observanceHour({ ...context, holyDay });
+  const isAtNight =
+    hour !== null && (hour.date === eve || (hour.time ?? "") < HOLY_DAY_TIME);
+  const sentences = [
+    `${formatWithoutYear(date)}, until sunset.`,
+    hour && !isAtNight && describeHour(hour, date, context),
+    workSuspended && "Work is suspended.",
+  ];
+  const notices = [
+    {
+      ...about,
+      id: `holy-day-${date}`,
+      date,
+      body: sentences.filter(Boolean).join(" "),
+    },
+  ];
+  if (isAtNight) {
+    notices.push({
+      ...about,
+      id: `holy-day-eve-${date}`,
+      date: eve,
+      time: timeOnEve(eve, context),
+      body: `Begins at sunset on ${formatWithoutYear(eve)}. ${describeHour(hour, eve, context)}`,
+    });
+  }
+  if (workSuspended) {
+    notices.push({
+      ...about,
+      id: `holy-day-week-${date}`,
+      date: addDays(date, -7),
+      title: `Next week: ${name}`,
+      body: `Work is suspended on ${formatWithoutYear(date)}, from the sunset before.`,
+    });
+  }
+  return notices;
 }
 
 export const holyDayReminders = (year: number, context: PlanContext) =>
-  holyDaysOf(year).flatMap((day) => remindersOf(day, context));
+  holyDaysOf(year).flatMap((day) => noticesOf(day, context));
 
-export const feastReminders = (
-  year: number,
-  { zone }: PlanContext
-): DatedReminder[] =>
-  MONTHS.map((month) => {
-    const date = fromBadi({ year, month, day: 1 });
-    const { name, meaning } = monthOf(month);
+export const feastReminders = (year: number): Notice[] =>
+  feastsOf(year).map(({ date, month, name }) => {
+    const eve = addDays(date, -1);
     return {
       id: `feast-${date}`,
-      kind: "feast",
-      targetDate: date,
-      title: `Feast of ${name} (${meaning})`,
-      body: `From sunset today until sunset on ${formatCivil(date)}.`,
-      fireAt: instantAt({ date: addDays(date, -1), time: FEAST_TIME, zone }),
+      title: `${name} (${monthOf(month).meaning})`,
+      body: `From sunset on ${formatWithoutYear(eve)} until sunset on ${formatWithoutYear(date)}.`,
+      target: { date },
+      date: eve,
+      time: FEAST_TIME,
     };
   });
+
+/** Only for the coming twelve months, since every day costs a sunrise and a sunset. */
+export function fastReminders(
+  year: number,
+  { place, now, zone, hourCycle }: PlanContext
+): Notice[] {
+  const month = { year, month: MONTH_OF_FASTING };
+  const length = daysInMonth(month);
+  const yesterday = addDays(clockIn({ instant: now, zone }).date, -1);
+  const horizon = addDays(yesterday, 365);
+  return Array.from({ length }, (_, at) => at + 1).flatMap((day) => {
+    const date = fromBadi({ ...month, day });
+    if (!place || date < yesterday || date >= horizon) {
+      return [];
+    }
+    const { begins, ends, byClock } = fastingHours({ date, place });
+    const from = formatTime(begins.time, hourCycle);
+    const until =
+      formatTime(ends.time, hourCycle) +
+      (ends.date === begins.date ? "" : ` on ${formatWithoutYear(ends.date)}`);
+    const hours = byClock
+      ? `${from} to ${until}, by the clock`
+      : `sunrise ${from}, sunset ${until}`;
+    return {
+      ...clockBefore(begins.instant, MINUTES_BEFORE_SUNRISE, zone),
+      id: `fast-${date}`,
+      title: `The Fast, day ${day} of ${length}`,
+      body: `${formatWithoutYear(begins.date)} in ${place.name}: ${hours}.`,
+      target: { date },
+    };
+  });
+}

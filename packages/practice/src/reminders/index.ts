@@ -8,9 +8,8 @@ export { createMemoryScheduler } from "./memory-scheduler";
 export { planReminders } from "./plan";
 export { createRebuilder } from "./rebuild";
 export type {
-  DailyReminder,
-  DatedReminder,
   Reminder,
   ReminderPermission,
   ReminderScheduler,
+  ReminderTarget,
 } from "./reminder";

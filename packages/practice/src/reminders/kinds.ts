@@ -3,16 +3,19 @@ import {
   formatTime,
   type HourCycle,
   holyDayOn,
+  isFastDay,
   isFeastDay,
 } from "@devotional/almanac";
 import type { Occasion } from "../occasion";
 import {
   FEAST_TIME,
+  fastReminders,
   feastReminders,
   HOLY_DAY_TIME,
   holyDayReminders,
+  MINUTES_BEFORE_SUNRISE,
 } from "./dated";
-import type { DatedReminder, PlanContext } from "./reminder";
+import type { Notice, PlanContext } from "./reminder";
 
 interface Kind<Setting> {
   /** What its switch says beneath the title. */
@@ -21,10 +24,11 @@ interface Kind<Setting> {
   channel: { id: string; name: string };
   /** The days whose page offers its switch. */
   isAbout?: (date: CivilDate) => boolean;
+  needsPlace?: boolean;
   /** For a daily kind: the devotion that it announces. */
   occasion?: Occasion;
   /** For a dated kind: its reminders for one Badí‘ year. */
-  planYear?: (year: number, context: PlanContext) => DatedReminder[];
+  planYear?: (year: number, context: PlanContext) => Notice[];
   setting: Setting;
   title: string;
 }
@@ -52,7 +56,7 @@ const KINDS = [
     setting: "remindHolyDays",
     title: "Every Holy Day",
     caption: (hourCycle) =>
-      `At ${formatTime(HOLY_DAY_TIME, hourCycle)}, and on the eve of those kept at night`,
+      `At ${formatTime(HOLY_DAY_TIME, hourCycle)}. Also a week ahead if work is suspended, and on the eve if it is kept at night`,
     channel: { id: "holyDay", name: "Holy Days" },
     isAbout: (date) => holyDayOn(date) !== null,
     planYear: holyDayReminders,
@@ -65,6 +69,15 @@ const KINDS = [
     channel: { id: "feast", name: "Feasts" },
     isAbout: isFeastDay,
     planYear: feastReminders,
+  },
+  {
+    setting: "remindFast",
+    title: "Every day of the Fast",
+    caption: () => `${MINUTES_BEFORE_SUNRISE} minutes before sunrise`,
+    channel: { id: "fast", name: "The Fast" },
+    isAbout: isFastDay,
+    needsPlace: true,
+    planYear: fastReminders,
   },
 ] as const satisfies readonly Kind<string>[];
 

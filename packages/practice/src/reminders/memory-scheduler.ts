@@ -7,6 +7,8 @@ import type {
 export interface MemoryScheduler extends ReminderScheduler {
   pending: Reminder[];
   permission: ReminderPermission;
+  /** Delivered, and still in the notification centre. */
+  shown: Reminder[];
 }
 
 /** The scheduler for tests, which set its permission and read what is pending. */
@@ -16,7 +18,9 @@ export function createMemoryScheduler(
   const scheduler: MemoryScheduler = {
     permission,
     pending: [],
+    shown: [],
     permissionStatus: () => Promise.resolve(scheduler.permission),
+    pendingIds: () => Promise.resolve(scheduler.pending.map(({ id }) => id)),
     schedule: (reminder) => {
       if (scheduler.permission === "granted") {
         scheduler.pending = [
@@ -29,6 +33,13 @@ export function createMemoryScheduler(
     cancelAll: (options) => {
       scheduler.pending = scheduler.pending.filter(({ id }) =>
         options?.except.includes(id)
+      );
+      return Promise.resolve();
+    },
+    dismiss: (occasion) => {
+      scheduler.shown = scheduler.shown.filter(
+        ({ target }) =>
+          occasion && !("occasion" in target && target.occasion === occasion)
       );
       return Promise.resolve();
     },

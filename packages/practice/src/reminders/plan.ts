@@ -1,37 +1,107 @@
-import { clockIn, toBadi } from "@devotional/almanac";
-import { dailyReminder } from "./daily";
-import { kindsSwitchedOn, type ReminderSwitches } from "./kinds";
-import type { DatedReminder, PlanContext, Reminder } from "./reminder";
+import { clockIn, instantAt, toBadi } from "@devotional/almanac";
+import type { Occasion } from "../occasion";
+import { type DailyPlan, planDaily } from "./daily";
+import {
+  kindsSwitchedOn,
+  type ReminderKind,
+  type ReminderSwitches,
+} from "./kinds";
+import {
+  LATEST_DELIVERY_MS,
+  type Notice,
+  type PlanContext,
+  type Reminder,
+} from "./reminder";
 
-/** With the two daily reminders this stays under iOS's limit of 64 pending. */
+/** What iOS keeps. */
+const MOST_PENDING = 64;
 const MOST_DATED = 60;
+/** Enough for 60 Feasts, counting the year that is nearly over. */
+const MOST_YEARS = 5;
 
 export type ReminderContext = PlanContext & { settings: ReminderSwitches };
 
-function datedReminders(context: ReminderContext): DatedReminder[] {
-  const { now, zone, settings } = context;
-  const planners = kindsSwitchedOn(settings).flatMap(
-    ({ planYear }) => planYear ?? []
-  );
-  const coming: DatedReminder[] = [];
-  let { year } = toBadi(clockIn({ instant: now, zone }).date);
-  while (planners.length > 0 && coming.length < MOST_DATED) {
-    const ofYear = planners.flatMap((planYear) => planYear(year, context));
-    coming.push(...ofYear.filter(({ fireAt }) => fireAt > now));
-    year += 1;
-  }
-  return coming
-    .sort((a, b) => a.fireAt.getTime() - b.fireAt.getTime())
-    .slice(0, MOST_DATED);
+export interface ReminderPlan extends Pick<DailyPlan, "late" | "silenced"> {
+  /** Devotions whose reminder, if it is showing, should be cleared. */
+  answered: Occasion[];
+  /** All that should be pending: the daily reminders, then the dated ones in order. */
+  coming: Reminder[];
 }
 
-/** Everything that should be pending: the daily reminders, then the next 60 dated ones. */
-export function planReminders(context: ReminderContext): Reminder[] {
-  const { settings } = context;
-  return [
-    ...kindsSwitchedOn(settings).flatMap(({ occasion }) =>
-      occasion ? dailyReminder(occasion, settings[`${occasion}Time`]) : []
-    ),
-    ...datedReminders(context),
-  ];
+/** The kinds that are switched on and have what they need. */
+export const activeKinds = ({ settings, place }: ReminderContext) =>
+  kindsSwitchedOn(settings).filter(({ needsPlace }) => place || !needsPlace);
+
+const toReminder = (
+  notice: Notice,
+  kind: ReminderKind,
+  zone: string
+): Reminder => ({
+  ...notice,
+  setting: kind.setting,
+  channelId: kind.channel.id,
+  fireAt: instantAt({ date: notice.date, time: notice.time, zone }),
+});
+
+const sortable = ({ date, time }: Pick<Notice, "date" | "time">) =>
+  `${date} ${time}`;
+
+function planDated(context: ReminderContext, room: number) {
+  const { now, zone } = context;
+  const kinds = activeKinds(context);
+  const clock = clockIn({ instant: now, zone });
+  const present = sortable(clock);
+  const overdue = sortable(
+    clockIn({ instant: new Date(now.getTime() - LATEST_DELIVERY_MS), zone })
+  );
+  const noticesIn = (year: number) =>
+    kinds.flatMap((kind) =>
+      (kind.planYear?.(year, context) ?? []).map((notice) => ({
+        kind,
+        notice,
+        at: sortable(notice),
+      }))
+    );
+
+  const first = toBadi(clock.date).year;
+  const coming: ReturnType<typeof noticesIn> = [];
+  const late: string[] = [];
+  for (let ahead = 0; ahead < MOST_YEARS && coming.length < room; ahead += 1) {
+    for (const found of noticesIn(first + ahead)) {
+      if (found.at > present) {
+        coming.push(found);
+      } else if (found.at > overdue) {
+        late.push(found.notice.id);
+      }
+    }
+  }
+  return {
+    late,
+    coming: coming
+      .sort((a, b) => Number(a.at > b.at) - Number(a.at < b.at))
+      .slice(0, room)
+      .map(({ notice, kind }) => toReminder(notice, kind, zone)),
+  };
+}
+
+export function planReminders(context: ReminderContext): ReminderPlan {
+  const devotions = activeKinds(context).flatMap((kind) => {
+    const { occasion } = kind;
+    return occasion ? { ...planDaily(occasion, context), occasion, kind } : [];
+  });
+  const daily = devotions.flatMap(({ notices, kind }) =>
+    notices.map((notice) => toReminder(notice, kind, context.zone))
+  );
+  const dated = planDated(
+    context,
+    Math.min(MOST_DATED, MOST_PENDING - daily.length)
+  );
+  return {
+    coming: [...daily, ...dated.coming],
+    late: [...devotions.flatMap(({ late }) => late), ...dated.late],
+    silenced: devotions.flatMap(({ silenced }) => silenced),
+    answered: devotions
+      .filter(({ isAnswered }) => isAnswered)
+      .map(({ occasion }) => occasion),
+  };
 }

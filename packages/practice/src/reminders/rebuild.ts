@@ -1,42 +1,111 @@
-import { planReminders, type ReminderContext } from "./plan";
-import type { DatedReminder, ReminderScheduler } from "./reminder";
+import { AsyncQueuer } from "@tanstack/pacer/async-queuer";
+import type { ReminderKind } from "./kinds";
+import {
+  activeKinds,
+  planReminders,
+  type ReminderContext,
+  type ReminderPlan,
+} from "./plan";
+import type { Reminder, ReminderScheduler } from "./reminder";
 
-interface RebuilderNeeds {
+interface RebuilderOptions {
   log: (error: unknown) => void;
-  /** Keeps the list of dated reminders that are now pending. */
-  record: (pending: DatedReminder[]) => Promise<void>;
+  /** Stores the list of reminders that are now pending. */
+  record: (pending: Reminder[]) => Promise<unknown>;
   scheduler: ReminderScheduler;
 }
 
+export interface RebuildResult {
+  hasFailed: boolean;
+  /** Kinds that are switched on, but have no reminder known to be pending. */
+  unscheduled: ReminderKind[];
+}
+
 /**
- * Makes the function that replaces every pending reminder with a fresh plan.
+ * Makes the function that brings the pending reminders into line with the plan.
  * Rebuilds run one at a time, each reading its context when its turn comes.
- * None rejects: an error is logged, and the next rebuild tries again.
+ * An error is logged and reported in the result, and the next rebuild tries again.
  */
-export function createRebuilder({ scheduler, record, log }: RebuilderNeeds) {
-  async function rebuild(readContext: () => ReminderContext) {
-    const isAllowed = (await scheduler.permissionStatus()) === "granted";
-    // Planning comes first, so that a failure leaves the old reminders standing.
-    const plan = isAllowed ? planReminders(readContext()) : [];
-    // The rest are replaced in place, since the app may be closed at any moment.
-    await scheduler.cancelAll({ except: plan.map(({ id }) => id) });
-    const results = await Promise.allSettled(
-      plan.map((reminder) => scheduler.schedule(reminder))
-    );
-    const failure = results.find((result) => result.status === "rejected");
-    if (failure) {
-      log(failure.reason);
-    }
-    await record(
-      plan
-        .filter((_, at) => results[at]?.status === "fulfilled")
-        .filter((reminder) => reminder.kind !== "daily")
+export function createRebuilder({ scheduler, record, log }: RebuilderOptions) {
+  // Empty at launch, so everything is scheduled once: after a force-stop,
+  // Android still lists reminders whose alarms are gone.
+  let scheduled = new Map<string, Reminder>();
+
+  function isUpToDate(reminder: Reminder, plan: ReminderPlan): boolean {
+    const { id, title, body, fireAt, isWeekly } = reminder;
+    const known = scheduled.get(id);
+    const repeatsByItself = isWeekly && !plan.silenced.includes(id);
+    return (
+      known?.title === title &&
+      known.body === body &&
+      (repeatsByItself || known.fireAt.getTime() === fireAt.getTime())
     );
   }
 
-  let queue = Promise.resolve();
-  return (readContext: () => ReminderContext): Promise<void> => {
-    queue = queue.then(() => rebuild(readContext)).catch(log);
-    return queue;
-  };
+  /** Returns the reminders that are pending afterwards. */
+  async function apply(
+    plan: ReminderPlan,
+    errors: unknown[]
+  ): Promise<Reminder[]> {
+    // Reminders are replaced in place, since the app may be closed at any moment.
+    await scheduler.cancelAll({
+      except: [...plan.coming.map(({ id }) => id), ...plan.late],
+    });
+    const pendingIds = new Set(await scheduler.pendingIds());
+    scheduled = new Map([...scheduled].filter(([id]) => pendingIds.has(id)));
+    // Scheduling a late weekly reminder again would move it to next week.
+    const isLate = ({ id }: Reminder) =>
+      pendingIds.has(id) && plan.late.includes(id);
+    const results = await Promise.allSettled(
+      plan.coming
+        .filter((reminder) => !(isLate(reminder) || isUpToDate(reminder, plan)))
+        .map(async (reminder) => {
+          await scheduler.schedule(reminder);
+          scheduled.set(reminder.id, reminder);
+          pendingIds.add(reminder.id);
+        })
+    );
+    errors.push(
+      ...results.flatMap((result) =>
+        result.status === "rejected" ? [result.reason] : []
+      )
+    );
+    return plan.coming.filter(({ id }) => pendingIds.has(id));
+  }
+
+  async function rebuild(context: ReminderContext): Promise<RebuildResult> {
+    const errors: unknown[] = [];
+    let pending = [...scheduled.values()];
+    try {
+      if ((await scheduler.permissionStatus()) !== "granted") {
+        await scheduler.cancelAll();
+        await record([]).catch(log);
+        return { hasFailed: false, unscheduled: [] };
+      }
+      // Planning comes first, so that a failure leaves the old reminders in place.
+      const plan = planReminders(context);
+      pending = await apply(plan, errors);
+      await Promise.all([
+        record(pending),
+        ...plan.answered.map((occasion) => scheduler.dismiss(occasion)),
+      ]).catch(log);
+    } catch (error) {
+      errors.push(error);
+    }
+    if (errors.length > 0) {
+      log(errors[0]);
+    }
+    return {
+      hasFailed: errors.length > 0,
+      unscheduled: activeKinds(context).filter(
+        (kind) => !pending.some(({ setting }) => setting === kind.setting)
+      ),
+    };
+  }
+
+  const queue = new AsyncQueuer((task: () => Promise<void>) => task());
+  return (readContext: () => ReminderContext) =>
+    new Promise<RebuildResult>((resolve) => {
+      queue.addItem(() => rebuild(readContext()).then(resolve));
+    });
 }

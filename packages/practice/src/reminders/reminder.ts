@@ -1,36 +1,45 @@
-import type { CivilDate, Place } from "@devotional/almanac";
+import type { CivilDate, HourCycle, Place } from "@devotional/almanac";
+import type { Logs, Occasion } from "../occasion";
+
+/** Android may deliver an hour late, and later still when it is saving battery. */
+export const LATEST_DELIVERY_MS = 2 * 3_600_000;
 
 export interface PlanContext {
+  hourCycle: HourCycle;
+  /** The devotions completed lately. */
+  logs: Logs;
   now: Date;
   /** The user's chosen location, if any. */
-  place: Place | null;
+  place: (Place & { name: string }) | null;
   settings: { eveningTime: string; morningTime: string };
-  /** The phone's zone: reminders keep the clock that the user lives by. */
+  /** The phone's zone, whose clock the reminders follow. */
   zone: string;
 }
 
-interface Notice {
+/** What a tap opens: a devotion, or a day of the calendar. */
+export type ReminderTarget = { occasion: Occasion } | { date: CivilDate };
+
+/** What a reminder says, and when it rings by the phone's clock. */
+export interface Notice {
   body: string;
+  date: CivilDate;
   /** The same in every plan, so scheduling it again replaces it. */
   id: string;
+  /** Rings again every week after `date`. */
+  isWeekly?: boolean;
+  target: ReminderTarget;
+  /** "HH:mm" */
+  time: string;
   title: string;
 }
 
-export interface DatedReminder extends Notice {
+export interface Reminder extends Notice {
+  channelId: string;
+  /** `date` and `time` as an instant. */
   fireAt: Date;
-  kind: "feast" | "holyDay";
-  targetDate: CivilDate;
+  /** The setting that switches it on. */
+  setting: string;
 }
-
-/** Repeats by the phone's clock, so it goes on while the app stays closed. */
-export interface DailyReminder extends Notice {
-  hour: number;
-  kind: "daily";
-  minute: number;
-  occasion: "morning" | "evening";
-}
-
-export type Reminder = DatedReminder | DailyReminder;
 
 /** "undetermined" has yet to be asked; "unavailable" is a browser. */
 export type ReminderPermission =
@@ -41,6 +50,9 @@ export type ReminderPermission =
 
 export interface ReminderScheduler {
   cancelAll: (options?: { except: string[] }) => Promise<void>;
+  /** Clears the reminders already shown: all of them, or one devotion's. */
+  dismiss: (occasion?: Occasion) => Promise<void>;
+  pendingIds: () => Promise<string[]>;
   permissionStatus: () => Promise<ReminderPermission>;
   /** Replaces any with the same id. Does nothing unless permission is granted. */
   schedule: (reminder: Reminder) => Promise<void>;

@@ -1,8 +1,8 @@
 import { useOpenFromReminder } from "./useOpenFromReminder";
-import { useReminderUpkeep } from "./useReminderUpkeep";
+import { useReminderSync } from "./useReminderSync";
 
 export function ReminderKeeper() {
-  useReminderUpkeep();
+  useReminderSync();
   useOpenFromReminder();
   return null;
 }

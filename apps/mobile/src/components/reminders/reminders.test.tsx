@@ -2,7 +2,7 @@ import { clockIn } from "@devotional/almanac";
 import { listScheduledReminders, readSettings } from "@devotional/storage";
 import { act, screen } from "@testing-library/react-native";
 import { Linking } from "react-native";
-import { launch, press, resume, wait } from "@/test/launch";
+import { LONDON, launch, press, resume, wait } from "@/test/launch";
 import { deviceReminders, tapReminder } from "@/test/reminders";
 
 const EVERYTHING = {
@@ -10,10 +10,16 @@ const EVERYTHING = {
   remindHolyDays: true,
   remindMorning: true,
   remindEvening: true,
+  remindFast: true,
 };
 
 const switches = () => screen.getAllByRole("switch", { name: /^Every / });
-const dated = () => deviceReminders.pending.filter(({ fireAt }) => fireAt);
+const dated = () => deviceReminders.pending.filter(({ target }) => target.date);
+const dueOn = (day) =>
+  deviceReminders.pending
+    .filter(({ date }) => date === day)
+    .map(({ title }) => title)
+    .sort();
 const clocksIn = (zone) =>
   dated().map(({ id, fireAt }) => {
     const { date, time } = clockIn({ instant: fireAt, zone });
@@ -25,10 +31,24 @@ function launchAllowed(options) {
   return launch({ settings: EVERYTHING, ...options });
 }
 
+/** Returns the function that ends the refusal, and checks that it was logged. */
+function refuseScheduling() {
+  const error = new Error("Busy");
+  const warn = jest.spyOn(console, "warn").mockReturnValue();
+  const schedule = jest
+    .spyOn(deviceReminders, "schedule")
+    .mockRejectedValue(error);
+  return () => {
+    expect(warn).toHaveBeenCalledWith("Could not schedule reminders", error);
+    schedule.mockRestore();
+    warn.mockRestore();
+  };
+}
+
 describe("the reminder switches", () => {
   it("are off, and ask nothing, until one is switched on", async () => {
-    const { storage } = await launch({ link: "settings" });
-    expect(switches()).toHaveLength(4);
+    const { storage } = await launch({ link: "settings", settings: LONDON });
+    expect(switches()).toHaveLength(5);
     for (const control of switches()) {
       expect(control).toBeEnabled();
       expect(control).not.toBeChecked();
@@ -53,7 +73,7 @@ describe("the reminder switches", () => {
   it("acceptance 11: are disabled, with a link to system settings, when notifications are denied", async () => {
     deviceReminders.permission = "denied";
     await launch({ link: "settings", settings: EVERYTHING });
-    expect(switches()).toHaveLength(4);
+    expect(switches()).toHaveLength(5);
     for (const control of switches()) {
       expect(control).toBeDisabled();
     }
@@ -64,7 +84,7 @@ describe("the reminder switches", () => {
     deviceReminders.permission = "granted";
     await resume({ at: "2027-01-06T07:01Z" });
     expect(switches()[0]).toBeEnabled();
-    expect(deviceReminders.pending).toHaveLength(62);
+    expect(deviceReminders.pending).toHaveLength(64);
   });
 
   it("stay off when the prompt is refused", async () => {
@@ -90,7 +110,32 @@ describe("the reminder switches", () => {
     expect(screen.getByText(/every day of this kind/)).toBeVisible();
     await press(/Every Holy Day/, "switch");
     expect((await readSettings(storage)).remindHolyDays).toBe(true);
-    expect(deviceReminders.pending[0].title).toBe("Naw-Rúz");
+    expect(deviceReminders.pending[0].title).toBe("Next week: Naw-Rúz");
+  });
+
+  it("offer the Fast's only once there is a place, for its sunrise", async () => {
+    const name = /Every day of the Fast/;
+    await launch({ link: "calendar/2027-03-14" });
+    expect(screen.getByRole("switch", { name })).toBeDisabled();
+    await launch({ link: "calendar/2027-03-14", settings: LONDON });
+    await press(name, "switch");
+    expect(deviceReminders.pending).toHaveLength(19);
+    expect(deviceReminders.pending[0].body).toMatch(
+      /^Tuesday 2 March in London: sunrise 06:4\d, sunset 17:4\d/
+    );
+  });
+
+  it("go off again, and say so, when nothing could be scheduled", async () => {
+    const { storage } = await launch({ link: "settings" });
+    const recover = refuseScheduling();
+    await press(/Every Feast/, "switch");
+    await wait(100);
+    recover();
+    expect(screen.getByText(/Could not schedule that reminder/)).toBeVisible();
+    expect(
+      screen.getByRole("switch", { name: /Every Feast/ })
+    ).not.toBeChecked();
+    expect((await readSettings(storage)).remindFeasts).toBe(false);
   });
 });
 
@@ -99,7 +144,7 @@ describe("pending reminders", () => {
     await launchAllowed({ zone: "America/Chicago" });
     const inChicago = clocksIn("America/Chicago");
     await resume({ at: "2027-01-07T09:00Z", zone: "Europe/London" });
-    expect(inChicago).toHaveLength(60);
+    expect(inChicago).toHaveLength(50);
     expect(clocksIn("Europe/London")).toEqual(inChicago);
   });
 
@@ -107,28 +152,56 @@ describe("pending reminders", () => {
     await launchAllowed();
     const { storage } = await launchAllowed({ at: "2027-01-20T07:00Z" });
     const ids = deviceReminders.pending.map(({ id }) => id);
-    expect(ids).toHaveLength(62);
-    expect(new Set(ids).size).toBe(62);
+    expect(ids).toHaveLength(64);
+    expect(new Set(ids).size).toBe(64);
     expect(dated().filter(({ fireAt }) => fireAt <= new Date())).toEqual([]);
     expect((await listScheduledReminders(storage)).map(({ id }) => id)).toEqual(
-      ids.slice(2)
+      dated().map(({ id }) => id)
     );
   });
 
-  it("are tried again at the next launch after an error", async () => {
-    const warn = jest.spyOn(console, "warn").mockReturnValue();
-    const schedule = jest
-      .spyOn(deviceReminders, "schedule")
-      .mockRejectedValue(new Error("Busy"));
-    await launchAllowed();
-    expect(warn).toHaveBeenCalledWith(
-      "Could not schedule reminders",
-      new Error("Busy")
-    );
+  it("are reported when they fail at launch, and tried again on return", async () => {
+    const recover = refuseScheduling();
+    await launchAllowed({ link: "settings" });
+    recover();
+    expect(screen.getByText(/Could not schedule your reminders/)).toBeVisible();
+    expect(screen.getByText(/Some reminders could not/)).toBeVisible();
+    await resume({ at: "2027-01-06T07:05Z" });
+    expect(deviceReminders.pending).toHaveLength(64);
+    expect(screen.queryByText(/Some reminders could not/)).toBeNull();
+  });
+
+  it("are left alone by a return with nothing changed", async () => {
+    await launchAllowed({ settings: { ...EVERYTHING, ...LONDON } });
+    const before = deviceReminders.pending;
+    const schedule = jest.spyOn(deviceReminders, "schedule");
+    await resume({ at: "2027-01-06T20:30Z" });
+    await resume({ at: "2027-01-07T06:30Z" });
+    expect(schedule).not.toHaveBeenCalled();
+    expect(deviceReminders.pending).toEqual(before);
     schedule.mockRestore();
-    warn.mockRestore();
-    await launchAllowed();
-    expect(deviceReminders.pending).toHaveLength(62);
+  });
+});
+
+describe("a devotion that is done", () => {
+  it("silences that day's reminder, and Undo brings it back", async () => {
+    await launchAllowed({ at: "2027-01-06T05:40Z", link: "devotion/morning" });
+    expect(dueOn("2027-01-06")).toEqual(["Evening", "Morning"]);
+    await press("Mark complete");
+    expect(dueOn("2027-01-06")).toEqual(["Evening"]);
+    expect(dueOn("2027-01-07")).toEqual(["Evening", "Morning"]);
+    await wait();
+    await press(/^Undo/);
+    expect(dueOn("2027-01-06")).toEqual(["Evening", "Morning"]);
+    expect(deviceReminders.pending).toHaveLength(64);
+  });
+
+  it("clears its reminder if that is showing, and no other", async () => {
+    await launchAllowed({ at: "2027-01-06T06:20Z", link: "devotion/morning" });
+    const feast = { target: { date: "2026-12-31" } };
+    deviceReminders.shown = [feast, { target: { occasion: "morning" } }];
+    await press("Mark complete");
+    expect(deviceReminders.shown).toEqual([feast]);
   });
 });
 

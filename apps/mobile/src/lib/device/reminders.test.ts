@@ -9,6 +9,10 @@ jest.mock("expo-notifications/build/NotificationScheduler", () => ({
   __esModule: true,
   default: mockNative,
 }));
+jest.mock("expo-notifications/build/NotificationPresenterModule", () => ({
+  __esModule: true,
+  default: mockNative,
+}));
 // jest-expo poses as Expo Go, where importing the library warns about push.
 jest.mock("expo", () => ({
   ...jest.requireActual("expo"),
@@ -21,23 +25,26 @@ const ALLOWED = { status: "granted", granted: true, canAskAgain: true };
 
 const FEAST = {
   id: "feast-2027-01-19",
-  kind: "feast",
-  targetDate: "2027-01-19",
+  channelId: "feast",
+  target: { date: "2027-01-19" },
   title: "Feast",
   body: "From sunset",
-  fireAt: new Date("2027-01-18T18:00Z"),
+  date: "2027-01-18",
+  time: "18:00",
+  fireAt: new Date("2027-01-19T00:00Z"),
 };
-const MORNING = {
-  id: "daily-morning",
-  kind: "daily",
-  occasion: "morning",
+const SUNDAY_MORNING = {
+  id: "morning-Sunday",
+  channelId: "daily",
+  target: { occasion: "morning" },
   title: "Morning",
   body: "",
-  hour: 5,
-  minute: 45,
+  date: "2027-01-10",
+  time: "05:45",
+  isWeekly: true,
 };
 
-function phoneThatSays(permission, { os = "ios", lastTap = null } = {}) {
+function mockPhone(permission, { os = "ios", lastTap = null } = {}) {
   jest.resetModules();
   const channels = jest.fn(() => Promise.resolve(null));
   let tap = lastTap;
@@ -70,24 +77,24 @@ describe("permission", () => {
     ],
     ["a grant", ALLOWED, "granted"],
   ])("on %s", async (_, reported, expected) => {
-    expect(await phoneThatSays(reported).permissionStatus()).toBe(expected);
+    expect(await mockPhone(reported).permissionStatus()).toBe(expected);
   });
 
   it("is asked for on Android after its channels exist, and a refusal is then denied", async () => {
-    const phone = phoneThatSays(FRESH_ANDROID, { os: "android" });
+    const phone = mockPhone(FRESH_ANDROID, { os: "android" });
     expect(await phone.requestPermission()).toBe("denied");
     expect(await phone.permissionStatus()).toBe("denied");
-    expect(phone.channels.mock.invocationCallOrder[2]).toBeLessThan(
+    expect(phone.channels.mock.invocationCallOrder.at(-1)).toBeLessThan(
       mockNative.requestPermissionsAsync.mock.invocationCallOrder[0]
     );
   });
 });
 
 describe("scheduling", () => {
-  it("gives the system an instant for a Feast and a clock time for a devotion", async () => {
-    const phone = phoneThatSays(ALLOWED, { os: "android" });
+  it("gives Android an instant for a Feast and a clock time for a devotion", async () => {
+    const phone = mockPhone(ALLOWED, { os: "android" });
     await phone.schedule(FEAST);
-    await phone.schedule(MORNING);
+    await phone.schedule(SUNDAY_MORNING);
     expect(mockNative.scheduleNotificationAsync.mock.calls).toMatchObject([
       [
         FEAST.id,
@@ -95,31 +102,69 @@ describe("scheduling", () => {
         { type: "date", timestamp: FEAST.fireAt.getTime(), channelId: "feast" },
       ],
       [
-        MORNING.id,
+        SUNDAY_MORNING.id,
         { data: { occasion: "morning" } },
-        { type: "daily", hour: 5, minute: 45, channelId: "daily" },
+        { type: "weekly", weekday: 1, hour: 5, minute: 45, channelId: "daily" },
       ],
     ]);
     expect(phone.channels.mock.calls.map(([id]) => id)).toEqual([
       "daily",
       "holyDay",
       "feast",
+      "fast",
     ]);
   });
 
+  it("gives iOS a date and time with no zone, so that it follows the local clock", async () => {
+    await mockPhone(ALLOWED).schedule(FEAST);
+    expect(mockNative.scheduleNotificationAsync.mock.calls[0][2]).toEqual({
+      type: "calendar",
+      repeats: false,
+      year: 2027,
+      month: 1,
+      day: 18,
+      hour: 18,
+      minute: 0,
+      channelId: "feast",
+    });
+  });
+
+  it.each([
+    ["morning", [SUNDAY_MORNING]],
+    ["evening", []],
+    [undefined, [FEAST, SUNDAY_MORNING]],
+  ])("clears what is shown for %s", async (occasion, cleared) => {
+    const phone = mockPhone(ALLOWED);
+    mockNative.getPresentedNotificationsAsync = async () =>
+      [FEAST, SUNDAY_MORNING].map(({ id, target }) => ({
+        request: {
+          identifier: id,
+          content: { dataString: JSON.stringify(target) },
+        },
+      }));
+    mockNative.dismissNotificationAsync = jest.fn();
+    await phone.dismiss(occasion);
+    expect(mockNative.dismissNotificationAsync.mock.calls).toEqual(
+      cleared.map(({ id }) => [id])
+    );
+  });
+
   it("cancels only what has left the plan", async () => {
-    const phone = phoneThatSays(ALLOWED);
+    const phone = mockPhone(ALLOWED);
     mockNative.getAllScheduledNotificationsAsync = async () =>
-      [FEAST, MORNING].map(({ id }) => ({ identifier: id, content: {} }));
+      [FEAST, SUNDAY_MORNING].map(({ id }) => ({
+        identifier: id,
+        content: {},
+      }));
     mockNative.cancelScheduledNotificationAsync = jest.fn();
-    await phone.cancelAll({ except: [MORNING.id] });
+    await phone.cancelAll({ except: [SUNDAY_MORNING.id] });
     expect(mockNative.cancelScheduledNotificationAsync.mock.calls).toEqual([
       [FEAST.id],
     ]);
   });
 
   it("does nothing without permission", async () => {
-    await phoneThatSays(FRESH_IOS).schedule(FEAST);
+    await mockPhone(FRESH_IOS).schedule(FEAST);
     expect(mockNative.scheduleNotificationAsync).not.toHaveBeenCalled();
   });
 });
@@ -132,7 +177,7 @@ describe("the tap that launched the app", () => {
     [undefined, []],
   ])("with %j is reported at most once", (data, calls) => {
     const lastTap = { notification: { request: { content: { data } } } };
-    const phone = phoneThatSays(ALLOWED, { lastTap });
+    const phone = mockPhone(ALLOWED, { lastTap });
     const listener = jest.fn();
     phone.onOpen(listener)();
     phone.onOpen(listener)();

@@ -1,17 +1,20 @@
-import { isCivilDate } from "@devotional/almanac";
+import { isCivilDate, parseTime } from "@devotional/almanac";
 import {
   REMINDER_KINDS,
   type Reminder,
   type ReminderPermission,
+  type ReminderTarget,
 } from "@devotional/practice/reminders";
 import {
   AndroidImportance,
   addNotificationResponseReceivedListener,
   cancelScheduledNotificationAsync,
   clearLastNotificationResponse,
+  dismissNotificationAsync,
   getAllScheduledNotificationsAsync,
   getLastNotificationResponse,
   getPermissionsAsync,
+  getPresentedNotificationsAsync,
   type NotificationResponse,
   type NotificationTriggerInput,
   requestPermissionsAsync,
@@ -21,7 +24,7 @@ import {
   setNotificationHandler,
 } from "expo-notifications";
 import { Platform } from "react-native";
-import type { DeviceReminders, ReminderTarget } from "./reminders-interface";
+import type { DeviceReminders } from "./reminders-interface";
 
 const CHANNELS = new Set(REMINDER_KINDS.map(({ channel }) => channel));
 
@@ -72,20 +75,32 @@ async function permissionStatus(): Promise<ReminderPermission> {
 }
 
 function triggerFor(reminder: Reminder): NotificationTriggerInput {
-  const channelId = reminder.kind;
-  return reminder.kind === "daily"
+  const { channelId, fireAt } = reminder;
+  const day = new Date(reminder.date);
+  const atTime = { channelId, ...parseTime(reminder.time) };
+  if (reminder.isWeekly) {
+    return {
+      ...atTime,
+      type: SchedulableTriggerInputTypes.WEEKLY,
+      weekday: day.getUTCDay() + 1,
+    };
+  }
+  // With no zone, a calendar trigger follows the local clock. Android has none.
+  return Platform.OS === "ios"
     ? {
-        type: SchedulableTriggerInputTypes.DAILY,
-        hour: reminder.hour,
-        minute: reminder.minute,
-        channelId,
+        ...atTime,
+        type: SchedulableTriggerInputTypes.CALENDAR,
+        year: day.getUTCFullYear(),
+        month: day.getUTCMonth() + 1,
+        day: day.getUTCDate(),
       }
-    : {
-        type: SchedulableTriggerInputTypes.DATE,
-        date: reminder.fireAt,
-        channelId,
-      };
+    : { channelId, type: SchedulableTriggerInputTypes.DATE, date: fireAt };
 }
+
+const pendingIds = async () =>
+  (await getAllScheduledNotificationsAsync()).map(
+    ({ identifier }) => identifier
+  );
 
 function targetOf({
   notification,
@@ -99,13 +114,24 @@ function targetOf({
 
 export const deviceReminders: DeviceReminders = {
   permissionStatus,
+  pendingIds,
 
   async cancelAll(options) {
-    const pending = await getAllScheduledNotificationsAsync();
     await Promise.all(
-      pending
-        .filter(({ identifier }) => !options?.except.includes(identifier))
-        .map(({ identifier }) => cancelScheduledNotificationAsync(identifier))
+      (await pendingIds())
+        .filter((id) => !options?.except.includes(id))
+        .map((id) => cancelScheduledNotificationAsync(id))
+    );
+  },
+
+  async dismiss(occasion) {
+    await Promise.all(
+      (await getPresentedNotificationsAsync())
+        .map(({ request }) => request)
+        .filter(
+          ({ content }) => !occasion || content.data?.occasion === occasion
+        )
+        .map(({ identifier }) => dismissNotificationAsync(identifier))
     );
   },
 
@@ -123,16 +149,12 @@ export const deviceReminders: DeviceReminders = {
     if ((await permissionStatus()) !== "granted") {
       return;
     }
-    const { id, title, body } = reminder;
-    const data: ReminderTarget =
-      reminder.kind === "daily"
-        ? { occasion: reminder.occasion }
-        : { date: reminder.targetDate };
+    const { id, title, body, target } = reminder;
     // Older Android grants permission unasked, so the channel may not exist yet.
     await createChannels();
     await scheduleNotificationAsync({
       identifier: id,
-      content: { title, body, data, sound: true },
+      content: { title, body, data: target, sound: true },
       trigger: triggerFor(reminder),
     });
   },

@@ -6,5 +6,7 @@ export const deviceReminders: DeviceReminders = {
   requestPermission: () => Promise.resolve("unavailable"),
   schedule: () => Promise.resolve(),
   cancelAll: () => Promise.resolve(),
+  dismiss: () => Promise.resolve(),
+  pendingIds: () => Promise.resolve([]),
   onOpen: () => () => undefined,
 };
