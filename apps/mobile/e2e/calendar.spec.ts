@@ -153,12 +153,22 @@ test("a Holy Day's reading opens in the Reader", async ({ page }) => {
   await openCalendar(page);
   await button(page, /^Ascension of Bahá’u’lláh/).click();
   await expect(heading(page, "Customary time")).toBeVisible();
-  await heading(page, "Readings")
-    .locator("..")
-    .getByRole("button")
+  await page
+    .getByRole("region", { name: "Readings" })
+    .getByRole("button", { name: /^Bahá’u’lláh/ })
     .first()
     .click();
   await expect(page).toHaveURL(/\/read\?paragraphId=/);
+});
+
+test("what is coming is in view, and leads to the Feast's readings", async ({
+  page,
+}) => {
+  await openCalendar(page, { at: "2027-01-09T15:00:00Z" });
+  const feast = button(page, /^Feast of Sulṭán.*In 10 days/);
+  await expect(feast).toBeInViewport();
+  await feast.click();
+  await expect(heading(page, "Readings for the Feast")).toBeInViewport();
 });
 
 test("a browser says that reminders need the phone app", async ({ page }) => {

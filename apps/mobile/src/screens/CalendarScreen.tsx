@@ -1,9 +1,10 @@
 import { type BadiMonth, formatBadi, toBadi } from "@devotional/almanac";
-import { useNavigation } from "@react-navigation/native";
+import { useNavigation, useNavigationState } from "@react-navigation/native";
 import Compass from "lucide-react-native/icons/compass";
 import Printer from "lucide-react-native/icons/printer";
 import { useCallback, useState } from "react";
 import { View } from "react-native";
+import { ComingUp } from "@/components/calendar/ComingUp";
 import { MonthCard } from "@/components/calendar/MonthCard";
 import { NewDayLine } from "@/components/calendar/NewDayLine";
 import { YearLists } from "@/components/calendar/YearLists";
@@ -21,7 +22,15 @@ export function CalendarScreen() {
   const today = useToday();
   // Until the user moves, the grid follows today into each new month.
   const [chosen, setChosen] = useState<BadiMonth | null>(null);
-  const { year, month } = chosen ?? toBadi(today);
+  // Leaving the tab resets it, since Today's streak and beads lead to this month.
+  const isCurrentTab = useNavigationState(
+    ({ routes, index }) => routes[index]?.name === "Calendar"
+  );
+  if (chosen && !isCurrentTab) {
+    setChosen(null);
+  }
+  const badiToday = toBadi(today);
+  const { year, month } = chosen ?? badiToday;
   const hasLargeText = useHasLargeText();
   const { scrollRef, scrollTo } = useScroller();
   const revealMonth = useCallback(
@@ -49,7 +58,7 @@ export function CalendarScreen() {
         </>
       }
       scrollRef={scrollRef}
-      subtitle={`Today is ${formatBadi(toBadi(today))}`}
+      subtitle={`Today is ${formatBadi(badiToday)}`}
       title="Calendar"
     >
       <NewDayLine />
@@ -70,6 +79,7 @@ export function CalendarScreen() {
         />
       </View>
       <MonthCard onChange={setChosen} shown={{ year, month }} today={today} />
+      {year === badiToday.year && <ComingUp today={today} />}
       <YearLists onShowMonth={revealMonth} year={year} />
     </TabScreen>
   );

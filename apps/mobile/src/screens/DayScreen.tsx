@@ -1,50 +1,55 @@
-import {
-  type CivilDate,
-  formatBadi,
-  formatCivil,
-  monthOf,
-} from "@devotional/almanac";
-import {
-  calendarDay,
-  cautionFor,
-  isCalendarDate,
-  observancesOf,
-} from "@devotional/almanac/calendar";
-import { View } from "react-native";
+import { type CivilDate, formatBadi, formatCivil } from "@devotional/almanac";
+import { calendarDay, isCalendarDate } from "@devotional/almanac/calendar";
+import { useState } from "react";
+import { DayHeading } from "@/components/calendar/DayHeading";
+import { FastLinks } from "@/components/calendar/FastLinks";
+import { FeastReadings } from "@/components/calendar/FeastReadings";
 import { NotInCalendar } from "@/components/calendar/NotInCalendar";
 import { ProgrammeView } from "@/components/calendar/ProgrammeView";
 import { SunTimes } from "@/components/calendar/SunTimes";
+import { DayDevotions } from "@/components/devotion/DayDevotions";
 import { DayReminderSwitches } from "@/components/reminders/ReminderSettings";
+import { TextSizeControl } from "@/components/scripture/TextSizeControl";
 import { Screen } from "@/components/ui/screen";
 import { Text } from "@/components/ui/text";
+import { useToday } from "@/hooks/useMoment";
 import type { ScreenProps } from "@/lib/routes";
 
 function Day({ date }: { date: CivilDate }) {
   const day = calendarDay(date);
-  const { badi, holyDay } = day;
-  const month = monthOf(badi.month);
-  const [headline, ...others] = observancesOf(day);
-  const work =
-    holyDay &&
-    (holyDay.workSuspended ? "Work is suspended" : "Work is not suspended");
-  const details = [...others, work].filter(Boolean).join(" · ");
-  const caution = cautionFor(badi.year);
+  const { badi, holyDay, isFast, isFeast } = day;
+  const hasReadings = holyDay !== null || isFeast;
+  // A past day opens on the user's own record, and a coming one on its
+  // programme. Decided once, so that midnight moves nothing mid-reading.
+  const today = useToday();
+  const [isRecordFirst] = useState(!hasReadings || date < today);
+  const record = (
+    <>
+      <Text className="-mb-1 px-1 pt-3" level={2} variant="label">
+        Devotions
+      </Text>
+      <DayDevotions date={date} />
+    </>
+  );
 
   return (
-    <Screen subtitle={formatCivil(date)} title={formatBadi(badi)}>
-      <View className="gap-0.5 px-1 pt-3">
-        <Text level={2} variant="title">
-          {headline ?? `Day ${badi.day} of the month of ${month.meaning}`}
-        </Text>
-        {details ? <Text tone="ink-soft">{details}</Text> : null}
-      </View>
-      {caution ? (
-        <Text className="px-1" variant="caption">
-          {caution}
-        </Text>
+    <Screen
+      actions={hasReadings ? <TextSizeControl /> : null}
+      subtitle={formatCivil(date)}
+      title={formatBadi(badi)}
+    >
+      <DayHeading day={day} />
+      {isFast ? (
+        <>
+          <SunTimes day={day} />
+          <FastLinks />
+        </>
       ) : null}
-      <SunTimes day={day} />
+      {isRecordFirst ? record : null}
       {holyDay ? <ProgrammeView holyDay={holyDay} /> : null}
+      {isFeast ? <FeastReadings month={badi.month} /> : null}
+      {isFast ? null : <SunTimes day={day} />}
+      {!isRecordFirst && record}
       <DayReminderSwitches date={date} />
     </Screen>
   );
@@ -53,7 +58,7 @@ function Day({ date }: { date: CivilDate }) {
 export function DayScreen({ route }: ScreenProps<"Day">) {
   const { date } = route.params;
   return isCalendarDate(date) ? (
-    <Day date={date} />
+    <Day date={date} key={date} />
   ) : (
     <NotInCalendar what="day" />
   );

@@ -2,6 +2,7 @@ import { assert, integer, property, string } from "fast-check";
 import { describe, expect, it } from "vitest";
 import { addDays } from "../civil-date";
 import { SEEDED } from "../test/arbitraries";
+import { comingUp } from "./coming-up";
 import { eventsOf } from "./day-events";
 import {
   calendarDay,
@@ -78,6 +79,26 @@ describe("what a link may ask for", () => {
     expect(
       [Number.NaN, 0, 1, 183.5, 1000, 1001].filter(isCalendarYear)
     ).toEqual([1, 1000]);
+  });
+});
+
+describe("what is coming up", () => {
+  it("on 9 January 2027 runs from the next Feast to Naw-Rúz", () => {
+    expect(
+      comingUp("2027-01-09").map(({ title, caption }) => `${title}: ${caption}`)
+    ).toEqual([
+      "Feast of Sulṭán: In 10 days · Tuesday 19 January",
+      "Feast of Mulk: In 29 days · Sunday 7 February",
+      "First day of Ayyám-i-Há: In 48 days · Friday 26 February",
+      "Feast of ‘Alá’ · First day of the Fast: In 52 days · Tuesday 2 March",
+      "Naw-Rúz · Feast of Bahá: In 71 days · Sunday 21 March\nWork is suspended",
+    ]);
+  });
+
+  it("starts with today, and always reaches a Holy Day", () => {
+    const days = comingUp("2027-07-13");
+    expect(days[0].caption).toBe("Today · Tuesday 13 July");
+    expect(days.at(-1).title).toBe("Birth of the Báb");
   });
 });
 
@@ -174,6 +195,12 @@ describe("the printed year", () => {
     expect(polar.rows[0].slice(2)).toEqual(["06:00 †", "18:00 †"]);
     expect(polar.notes.join()).toContain("No sunrise/sunset");
     expect(sheetFor().fast.notes.join()).not.toContain("No sunrise/sunset");
+  });
+
+  it("cites the prayers for the Fast and the exemptions", () => {
+    expect(sheetHtml(sheetFor())).toMatch(
+      /Prayers for the Fast: .* Exemptions from fasting: .*note 31/
+    );
   });
 
   it("refers to nothing outside itself", () => {

@@ -1,4 +1,5 @@
 // What the calendar screens need, kept out of the start-up path.
+export { comingUp } from "./coming-up";
 export { eventsOf } from "./day-events";
 export {
   type CalendarDay,
@@ -13,6 +14,7 @@ export { sheetHtml } from "./sheet-html";
 export {
   cautionFor,
   clockRule,
+  FAST_EXEMPTIONS,
   formatSpan,
   gregorianYearsOf,
   observancesOf,

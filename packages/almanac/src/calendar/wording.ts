@@ -42,7 +42,7 @@ export function gregorianYearsOf(year: number): string {
   return `${first}–${first + 1}`;
 }
 
-/** What a day is kept as, the weightiest first. */
+/** What a day is kept as, the most important first. */
 export const observancesOf = (day: CalendarDay): string[] =>
   [
     day.holyDay?.name,
@@ -60,6 +60,11 @@ export function cautionFor(year: number): string | null {
     ? `Computed. Dates after ${LAST_FIXED_YEAR} B.E. have yet to be fixed by the Universal House of Justice.`
     : null;
 }
+
+export const FAST_EXEMPTIONS = {
+  reference: "aqdas.note-31.1",
+  citation: "The Kitáb-i-Aqdas, note 31",
+};
 
 export const NO_SUN = "No sunrise/sunset";
 

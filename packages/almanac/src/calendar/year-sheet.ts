@@ -7,6 +7,7 @@ import { type CalendarMonth, calendarYear } from "./months";
 import {
   cautionFor,
   clockRule,
+  FAST_EXEMPTIONS,
   formatShort,
   formatSpan,
   NO_SUN,
@@ -100,6 +101,7 @@ function fastTable(
     ]),
     notes: [
       "Fast times are by the local clock. Sunrise is rounded down and sunset up.",
+      `Prayers for the Fast: Bahá’í Prayers, The Fast. Exemptions from fasting: ${FAST_EXEMPTIONS.citation}.`,
       ...(days.some((day) => day.byClock)
         ? [`† ${NO_SUN}. ${clockRule(hourCycle)}`]
         : []),

@@ -4,6 +4,9 @@ import {
   observancesOf,
   shortParts,
 } from "@devotional/almanac/calendar";
+import type { DayState } from "@devotional/practice";
+import { useNavigation } from "@react-navigation/native";
+import { memo } from "react";
 import { View } from "react-native";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
@@ -11,6 +14,7 @@ import { Touchable } from "@/components/ui/touchable";
 import { useHasLargeText } from "@/hooks/useHasLargeText";
 import { cn } from "@/lib/theme/cn";
 import { WASH } from "@/lib/theme/colors";
+import { DAY_STATE_NAMES, KeptMark } from "./KeptMark";
 import { markersOf } from "./markers";
 
 /** Beyond this, a month's name would no longer fit a third of the screen. */
@@ -19,19 +23,22 @@ const LARGEST_TEXT = 2.5;
 interface Props {
   day: CalendarDay;
   isToday: boolean;
-  onPress: () => void;
+  state?: DayState;
 }
 
-export function DayCell({ day, isToday, onPress }: Props) {
+/** Memoised, so that the logs arriving redraws only the days that were kept. */
+export const DayCell = memo(({ day, isToday, state }: Props) => {
+  const navigation = useNavigation();
   const hasLargeText = useHasLargeText();
   const civil = shortParts(day.date);
   const markers = markersOf(day);
-  const [weightiest] = markers;
+  const [mainMarker] = markers;
   // The name holds the visible words in order, so that voice control finds it.
   const name = [
     `${monthOf(day.badi.month).name} ${day.badi.day}`,
     `${civil.weekday} ${civil.day} ${civil.month}`,
     ...observancesOf(day),
+    ...(state ? [DAY_STATE_NAMES[state]] : []),
     ...(isToday ? ["today"] : []),
   ];
   return (
@@ -41,10 +48,10 @@ export function DayCell({ day, isToday, onPress }: Props) {
         aria-label={name.join(", ")}
         className={cn(
           "grow items-center rounded-control border-2 py-1",
-          weightiest && WASH[weightiest.accent],
+          mainMarker && WASH[mainMarker.accent],
           isToday ? "border-action" : "border-transparent"
         )}
-        onPress={onPress}
+        onPress={() => navigation.navigate("Day", { date: day.date })}
       >
         <Text
           maxFontSizeMultiplier={LARGEST_TEXT}
@@ -65,7 +72,10 @@ export function DayCell({ day, isToday, onPress }: Props) {
             <Icon icon={icon} key={label} size={14} tone={accent} />
           ))}
         </View>
+        {state ? (
+          <KeptMark className="absolute top-1.5 right-1" state={state} />
+        ) : null}
       </Touchable>
     </View>
   );
-}
+});

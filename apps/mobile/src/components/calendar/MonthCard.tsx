@@ -1,16 +1,19 @@
-import type { BadiMonth, CivilDate } from "@devotional/almanac";
+import { addDays, type BadiMonth, type CivilDate } from "@devotional/almanac";
 import {
   calendarMonth,
   formatSpan,
   isCalendarYear,
   shiftMonth,
 } from "@devotional/almanac/calendar";
-import { useNavigation } from "@react-navigation/native";
+import { useMemo } from "react";
 import { View } from "react-native";
 import { Card, Divider } from "@/components/ui/card";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
+import { useDayStates } from "@/lib/db/devotions";
+import { useSettings } from "@/lib/db/settings";
 import { DayCell } from "./DayCell";
+import { DAY_STATE_NAMES, KeptMark } from "./KeptMark";
 import { MARKERS } from "./markers";
 import { Stepper } from "./Stepper";
 
@@ -22,8 +25,17 @@ interface Props {
 
 /** Five days to a row: every month has one shape, and Ayyám-i-Há fits a line. */
 export function MonthCard({ shown, today, onChange }: Props) {
-  const navigation = useNavigation();
-  const month = calendarMonth(shown);
+  const month = useMemo(
+    () => calendarMonth({ year: shown.year, month: shown.month }),
+    [shown.year, shown.month]
+  );
+  // With the months on either side, a step shows its marks at once.
+  const states = useDayStates({
+    from: addDays(month.first, -19),
+    to: addDays(month.last, 19),
+  });
+  // A run of marked days is a streak by another name.
+  const { hideStreak } = useSettings();
   return (
     <Card className="gap-1 p-1.5">
       <Stepper
@@ -39,21 +51,33 @@ export function MonthCard({ shown, today, onChange }: Props) {
             day={day}
             isToday={day.date === today}
             key={day.badi.day}
-            onPress={() => navigation.navigate("Day", { date: day.date })}
+            state={hideStreak ? undefined : states[day.date]}
           />
         ))}
       </View>
       <Divider className="mx-2.5" />
       <View
         aria-hidden
-        className="flex-row flex-wrap justify-center gap-x-5 py-1.5"
+        className="flex-row flex-wrap justify-center gap-x-3 py-1.5"
       >
         {MARKERS.map(({ label, icon, accent }) => (
-          <View className="flex-row items-center gap-1.5" key={label}>
+          <View className="flex-row items-center gap-1" key={label}>
             <Icon icon={icon} size={14} tone={accent} />
-            <Text variant="caption">{label}</Text>
+            <Text className="text-label" tone="ink-soft">
+              {label}
+            </Text>
           </View>
         ))}
+        {hideStreak
+          ? null
+          : (["kept", "full"] as const).map((state) => (
+              <View className="flex-row items-center gap-1" key={state}>
+                <KeptMark state={state} />
+                <Text className="text-label" tone="ink-soft">
+                  {DAY_STATE_NAMES[state]}
+                </Text>
+              </View>
+            ))}
       </View>
     </Card>
   );

@@ -1,60 +1,70 @@
-import type { HolyDay } from "@devotional/almanac";
+import {
+  formatWithoutYear,
+  type HolyDay,
+  observanceHour,
+} from "@devotional/almanac";
 import type { Programme } from "@devotional/library";
-import { useNavigation } from "@react-navigation/native";
+import { useAtomValue } from "jotai";
+import Clock from "lucide-react-native/icons/clock";
 import { View } from "react-native";
 import { Group } from "@/components/ui/card";
+import { Part } from "@/components/ui/part";
 import { QueryState } from "@/components/ui/query-state";
 import { Row } from "@/components/ui/row";
 import { Text } from "@/components/ui/text";
+import { usePlace } from "@/hooks/usePlace";
+import { useTimeFormat } from "@/hooks/useTimeFormat";
 import { useProgramme } from "@/lib/db/programmes";
+import { zoneAtom } from "@/lib/store/moment";
+import { Readings } from "./Readings";
+import { SourceRow } from "./SourceRow";
 
-const ONLY_IN_FULL = "In the full library";
+function CustomaryTime({ holyDay }: { holyDay: HolyDay }) {
+  const showTime = useTimeFormat();
+  const hour = observanceHour({
+    holyDay,
+    place: usePlace(),
+    zone: useAtomValue(zoneAtom),
+  });
+  if (!hour) {
+    return null;
+  }
+  const day = formatWithoutYear(hour.date);
+  return (
+    <Group title="Customary time">
+      <Row
+        caption={`Observed about ${hour.custom}`}
+        icon={Clock}
+        title={hour.time ? `${day}, about ${showTime(hour.time)}` : day}
+      />
+    </Group>
+  );
+}
 
-function Sections({ programme }: { programme: Programme }) {
-  const navigation = useNavigation();
-  const opening = (paragraphId?: string | null) =>
-    paragraphId
-      ? () => navigation.navigate("Reader", { paragraphId })
-      : undefined;
-  const { customaryTime, history, readings, reflection, sources } = programme;
+function Sections({ history, readings, reflection, sources }: Programme) {
   return (
     <>
-      {customaryTime ? (
-        <Group title="Customary time">
-          <Text className="p-4">{customaryTime}</Text>
-        </Group>
-      ) : null}
-      <Group title="History">
-        <View className="gap-3 p-4">
+      <View className="gap-9 px-1 py-4">
+        <Part label="History">
           {history.map((paragraph) => (
             <Text key={paragraph}>{paragraph}</Text>
           ))}
-        </View>
-      </Group>
-      <Group title="Readings">
-        {readings.map(({ title, author, citation, start }) => (
-          <Row
-            caption={[author, citation, ...(start ? [] : [ONLY_IN_FULL])].join(
-              "\n"
-            )}
-            key={`${title} ${citation}`}
-            onPress={opening(start?.paragraphId)}
-            title={title}
-          />
-        ))}
-      </Group>
-      <Group title="Reflection">
-        <Text className="p-4">{reflection}</Text>
-      </Group>
+        </Part>
+        <Part label="Readings">
+          <Readings readings={readings} />
+        </Part>
+        <Part label="Reflection">
+          <Text>{reflection}</Text>
+        </Part>
+      </View>
       <Group
         note="The history and the reflection are this app’s own words, not the Writings."
         title="Sources of the history"
       >
         {sources.map(({ citation, paragraphId }) => (
-          <Row
-            caption={paragraphId ? undefined : ONLY_IN_FULL}
+          <SourceRow
             key={citation}
-            onPress={opening(paragraphId)}
+            paragraphId={paragraphId}
             title={citation}
           />
         ))}
@@ -64,10 +74,12 @@ function Sections({ programme }: { programme: Programme }) {
 }
 
 export function ProgrammeView({ holyDay }: { holyDay: HolyDay }) {
-  const query = useProgramme(holyDay.id);
   return (
-    <QueryState query={query} what="this day’s programme">
-      {(programme) => <Sections programme={programme} />}
-    </QueryState>
+    <>
+      <CustomaryTime holyDay={holyDay} />
+      <QueryState query={useProgramme(holyDay.id)} what="this day’s programme">
+        {(programme) => <Sections {...programme} />}
+      </QueryState>
+    </>
   );
 }

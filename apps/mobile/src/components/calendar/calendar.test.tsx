@@ -1,4 +1,4 @@
-import { holyDaysOf } from "@devotional/almanac";
+import { completeDevotion } from "@devotional/storage";
 import { screen } from "@testing-library/react-native";
 import { printAsync } from "expo-print";
 import { LONDON, launch, press, resume } from "@/test/launch";
@@ -27,6 +27,55 @@ describe("the Calendar", () => {
     expect(heading(/^Sulṭán/)).toBeVisible();
   });
 
+  it("returns to this month from another tab, but not from a day's page", async () => {
+    await launch({ link: "calendar" });
+    await press("Next month");
+    await press(/^Sulṭán 2,/);
+    await press("Back");
+    expect(heading(/^Sulṭán/)).toBeVisible();
+    await press(/^Today/, "tab");
+    await press(/^Calendar/, "tab");
+    expect(screen.getByRole("button", { name: /, today$/ })).toBeVisible();
+  });
+
+  it("lists what is coming before the Holy Days that are past", async () => {
+    await launch({ link: "calendar", at: "2027-01-09T12:00Z" });
+    const [first] = screen.getAllByRole("button", {
+      name: /^(Feast of|Naw-Rúz)/,
+    });
+    expect(first).toHaveTextContent(/^Feast of Sulṭán.*In 10 days/);
+  });
+
+  it("marks kept and full days, unless the streak is hidden", async () => {
+    const marked = () =>
+      screen
+        .queryAllByLabelText(/, (Kept|Full day)$/)
+        .map(({ props }) => props.accessibilityLabel);
+    await launch({
+      link: "calendar",
+      prepare: (storage) =>
+        Promise.all(
+          [
+            ["2027-01-02", "evening"],
+            ["2027-01-04", "morning"],
+            ["2027-01-04", "evening"],
+          ].map(([localDate, occasion]) =>
+            completeDevotion(storage, {
+              localDate,
+              occasion,
+              utcOffsetMinutes: 0,
+            })
+          )
+        ),
+    });
+    expect(marked()).toEqual([
+      "Sharaf 3, Sat 2 Jan, Kept",
+      "Sharaf 5, Mon 4 Jan, Full day",
+    ]);
+    await launch({ link: "calendar", settings: { hideStreak: true } });
+    expect(marked()).toEqual([]);
+  });
+
   it.each(["1970-01-01", "2200-01-01"])(
     "opens when a wrong clock says %s, and says that the dates are computed",
     async (date) => {
@@ -44,42 +93,6 @@ describe("the Calendar", () => {
   ])("explains the bad link %s", async (link) => {
     await launch({ link });
     expect(heading(/The calendar has no such/)).toBeVisible();
-  });
-});
-
-describe("a day", () => {
-  it.each(holyDaysOf(184))(
-    "shows the programme for $name",
-    async ({ date, name, workSuspended }) => {
-      await launch({ link: `calendar/${date}` });
-      for (const title of [name, "History", "Readings", "Reflection"]) {
-        expect(
-          await screen.findByRole("heading", { name: title })
-        ).toBeVisible();
-      }
-      expect(
-        screen.getByText(
-          workSuspended ? /Work is suspended$/ : /Work is not suspended$/
-        )
-      ).toBeVisible();
-    }
-  );
-
-  it("labels each time as Ṭihrán's until a location is set", async () => {
-    await launch({ link: "calendar/2027-03-14" });
-    expect(screen.getAllByText("in Ṭihrán")).toHaveLength(3);
-    await launch({ link: "calendar/2027-03-14", settings: LONDON });
-    expect(screen.queryByText(/Ṭihrán/)).toBeNull();
-  });
-
-  it("warns when the phone does not know the place's clock changes", async () => {
-    await launch({
-      link: "calendar/2027-03-14",
-      settings: { ...LONDON, tz: "Europe/Unheard_Of" },
-    });
-    expect(
-      screen.getByText("times use UTC+00:00 all year", { exact: false })
-    ).toBeVisible();
   });
 });
 

@@ -47,9 +47,7 @@ export function ReminderSwitches({ kinds, note }: Props) {
         const caption = kind.caption(hourCycle, settings);
         return (
           <SwitchRow
-            caption={
-              lacksPlace ? `${caption}. Set your location first` : caption
-            }
+            caption={lacksPlace ? `${caption}. Set your place first` : caption}
             disabled={isBlocked || lacksPlace}
             key={kind.setting}
             onChange={(isOn) => change(kind, isOn)}

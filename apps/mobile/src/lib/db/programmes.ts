@@ -1,5 +1,5 @@
 import type { HolyDayId } from "@devotional/almanac";
-import { readProgramme } from "@devotional/library";
+import { readFeastReadings, readProgramme } from "@devotional/library";
 import { useQuery } from "@tanstack/react-query";
 import { content } from "./content";
 
@@ -7,4 +7,10 @@ export const useProgramme = (holyDayId: HolyDayId) =>
   useQuery({
     queryKey: ["programme", holyDayId],
     queryFn: () => readProgramme(content, holyDayId),
+  });
+
+export const useFeastReadings = (month: number) =>
+  useQuery({
+    queryKey: ["feast-readings", month],
+    queryFn: () => readFeastReadings(content, month),
   });

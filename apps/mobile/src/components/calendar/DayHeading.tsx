@@ -1,0 +1,35 @@
+import { formatSeasonDay, monthOf, seasonDayOf } from "@devotional/almanac";
+import {
+  type CalendarDay,
+  cautionFor,
+  observancesOf,
+} from "@devotional/almanac/calendar";
+import { View } from "react-native";
+import { Text } from "@/components/ui/text";
+
+export function DayHeading({ day }: { day: CalendarDay }) {
+  const { badi, holyDay } = day;
+  const season = seasonDayOf(day.date);
+  const [headline, ...details] = [
+    ...observancesOf(day),
+    // The Holy Days of Riḍván already say which of its days they are.
+    season && !holyDay && formatSeasonDay(season),
+    holyDay &&
+      (holyDay.workSuspended ? "Work is suspended" : "Work is not suspended"),
+  ].filter(Boolean);
+  const caution = cautionFor(badi.year);
+  return (
+    <View className="gap-0.5 px-1 pt-3">
+      <Text level={2} variant="title">
+        {headline ??
+          `Day ${badi.day} of the month of ${monthOf(badi.month).meaning}`}
+      </Text>
+      {details.length > 0 && <Text tone="ink-soft">{details.join(" · ")}</Text>}
+      {caution ? (
+        <Text className="pt-2" variant="caption">
+          {caution}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
