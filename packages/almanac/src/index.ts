@@ -46,7 +46,6 @@ export {
   CLOCK_DAY,
   type FastingHours,
   fastingHours,
-  fastTimes,
   type Place,
   solarNoon,
   sunClocks,

@@ -164,8 +164,3 @@ export function fastingHours({ date, place }: DayAtPlace): FastingHours {
     byClock: true,
   };
 }
-
-export function fastTimes(day: DayAtPlace) {
-  const { begins, ends, byClock } = fastingHours(day);
-  return { begins: begins.time, ends: ends.time, byClock };
-}
