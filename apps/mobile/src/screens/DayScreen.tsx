@@ -2,16 +2,14 @@ import { type CivilDate, formatBadi, formatCivil } from "@devotional/almanac";
 import { calendarDay, isCalendarDate } from "@devotional/almanac/calendar";
 import { useState } from "react";
 import { DayHeading } from "@/components/calendar/DayHeading";
+import { DayRecord } from "@/components/calendar/DayRecord";
 import { FastLinks } from "@/components/calendar/FastLinks";
 import { FeastReadings } from "@/components/calendar/FeastReadings";
 import { NotInCalendar } from "@/components/calendar/NotInCalendar";
 import { ProgrammeView } from "@/components/calendar/ProgrammeView";
 import { SunTimes } from "@/components/calendar/SunTimes";
-import { DayDevotions } from "@/components/devotion/DayDevotions";
 import { DayReminderSwitches } from "@/components/reminders/ReminderSettings";
-import { TextSizeControl } from "@/components/scripture/TextSizeControl";
 import { Screen } from "@/components/ui/screen";
-import { Text } from "@/components/ui/text";
 import { useToday } from "@/hooks/useMoment";
 import type { ScreenProps } from "@/lib/routes";
 
@@ -23,21 +21,9 @@ function Day({ date }: { date: CivilDate }) {
   // programme. Decided once, so that midnight moves nothing mid-reading.
   const today = useToday();
   const [isRecordFirst] = useState(!hasReadings || date < today);
-  const record = (
-    <>
-      <Text className="-mb-1 px-1 pt-3" level={2} variant="label">
-        Devotions
-      </Text>
-      <DayDevotions date={date} />
-    </>
-  );
 
   return (
-    <Screen
-      actions={hasReadings ? <TextSizeControl /> : null}
-      subtitle={formatCivil(date)}
-      title={formatBadi(badi)}
-    >
+    <Screen subtitle={formatCivil(date)} title={formatBadi(badi)}>
       <DayHeading day={day} />
       {isFast ? (
         <>
@@ -45,11 +31,11 @@ function Day({ date }: { date: CivilDate }) {
           <FastLinks />
         </>
       ) : null}
-      {isRecordFirst ? record : null}
+      {isRecordFirst ? <DayRecord day={day} /> : null}
       {holyDay ? <ProgrammeView holyDay={holyDay} /> : null}
       {isFeast ? <FeastReadings month={badi.month} /> : null}
       {isFast ? null : <SunTimes day={day} />}
-      {!isRecordFirst && record}
+      {isRecordFirst ? null : <DayRecord day={day} />}
       <DayReminderSwitches date={date} />
     </Screen>
   );

@@ -1,9 +1,12 @@
-import { formatSeasonDay, monthOf, seasonDayOf } from "@devotional/almanac";
 import {
-  type CalendarDay,
-  cautionFor,
-  observancesOf,
-} from "@devotional/almanac/calendar";
+  addDays,
+  feastOn,
+  formatSeasonDay,
+  formatWithoutYear,
+  monthOf,
+  seasonDayOf,
+} from "@devotional/almanac";
+import { type CalendarDay, cautionFor } from "@devotional/almanac/calendar";
 import { View } from "react-native";
 import { Text } from "@/components/ui/text";
 
@@ -11,7 +14,8 @@ export function DayHeading({ day }: { day: CalendarDay }) {
   const { badi, holyDay } = day;
   const season = seasonDayOf(day.date);
   const [headline, ...details] = [
-    ...observancesOf(day),
+    holyDay?.name,
+    feastOn(day.date),
     // The Holy Days of Riḍván already say which of its days they are.
     season && !holyDay && formatSeasonDay(season),
     holyDay &&
@@ -25,6 +29,11 @@ export function DayHeading({ day }: { day: CalendarDay }) {
           `Day ${badi.day} of the month of ${monthOf(badi.month).meaning}`}
       </Text>
       {details.length > 0 && <Text tone="ink-soft">{details.join(" · ")}</Text>}
+      {holyDay || day.isFeast ? (
+        <Text tone="ink-soft">
+          From sunset on {formatWithoutYear(addDays(day.date, -1))}
+        </Text>
+      ) : null}
       {caution ? (
         <Text className="pt-2" variant="caption">
           {caution}

@@ -9,6 +9,7 @@ import { createJournalWriter } from "@devotional/storage/journal";
 import { screen } from "@testing-library/react-native";
 import { content } from "@/lib/db/content";
 import { passageOn } from "@/lib/db/day-plan";
+import { stored } from "@/test/devotions";
 import { LONDON, launch, press } from "@/test/launch";
 
 const squash = (text) => text.replace(/\s/g, "");
@@ -74,6 +75,16 @@ describe("a day", () => {
     await press("Close");
     expect(screen.getByRole("button", { name: "Evening, Done" })).toBeVisible();
     expect(screen.queryByRole("button", { name: "Morning, Done" })).toBeNull();
+  });
+
+  it("offers a Holy Day's own Evening, which is logged on its eve", async () => {
+    const { storage } = await launch({
+      link: "calendar/2027-05-24",
+      at: "2027-05-23T20:00Z",
+    });
+    await press(/^The evening before, .*Declaration of the Báb/);
+    await press(/^Mark/);
+    expect(await stored(storage)).toEqual(["2027-05-23 evening"]);
   });
 
   it("gives a Holy Day's hour on the user's clock", async () => {

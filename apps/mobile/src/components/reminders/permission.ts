@@ -10,7 +10,7 @@ import { deviceReminders } from "@/lib/device/reminders";
 import { notifyFailure } from "@/lib/notify";
 
 /** Null until the system has answered. */
-export const reminderPermissionAtom = atom<ReminderPermission | null>(null);
+const reminderPermissionAtom = atom<ReminderPermission | null>(null);
 
 /** The permission to notify, read again on each return from the system's settings. */
 export function useReminderPermission() {
