@@ -1,5 +1,6 @@
 import { sectionIdOf } from "./books";
 import type { ContentDatabase } from "./content-database";
+import { isInPrayer } from "./sharing";
 
 /** Rowids give the topics' order. `prayer_ids` is a JSON list, in the order shown. */
 export const PRAYERS_SCHEMA = `
@@ -76,5 +77,7 @@ export const readPrayers = (
 ): Promise<Prayer[]> =>
   readPrayersById(
     db,
-    JSON.stringify([...new Set(paragraphIds.map(sectionIdOf))])
+    JSON.stringify([
+      ...new Set(paragraphIds.filter(isInPrayer).map(sectionIdOf)),
+    ])
   );

@@ -32,7 +32,7 @@ export function LibraryScreen() {
   const isStarter = useShelves().data?.edition === "starter";
   const { open, sheet } = useMarksSheet();
 
-  const results = useSearchListing(typed);
+  const results = useSearchListing(typed, open);
   const marks = useMarkListing(filter === "book" ? null : filter, open);
   const shelves = useShelfListing();
   const { rows, status, empty, footer, onEndReached } =

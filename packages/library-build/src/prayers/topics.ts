@@ -1,7 +1,7 @@
+import { countWords, isInPrayer } from "@devotional/library";
 import { z } from "zod";
 import { prose, readDataFile } from "../authored/data-file";
 import type { Corpus, CorpusSection } from "../corpus";
-import { countWords } from "../references";
 import { PRAYER_BOOK } from "../sources/books/prayer-book";
 import { MEDITATIONS } from "../sources/books/starter-books";
 
@@ -47,8 +47,6 @@ export interface Topic {
   title: string;
 }
 
-const PRAYER_ID =
-  /^(?:prayers|prayers-meditations)\.|^selections-bab\.prayers-/;
 const LAST_NUMBER = /[ -]\d+$/;
 
 /** The prayer book's own title or subheading for a prayer. */
@@ -70,7 +68,7 @@ export function readPrayerBook(corpus: Corpus): {
   );
   const prayers = corpus.books
     .flatMap(({ sections }) => sections)
-    .filter(({ id }) => PRAYER_ID.test(id))
+    .filter(({ id }) => isInPrayer(id))
     .map((section) => {
       const text = section.paragraphs
         .filter(({ kind }) => kind === "text" || kind === "verse")

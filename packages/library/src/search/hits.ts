@@ -8,6 +8,7 @@ export interface Hit {
   /** The query is its reference or its topic, so its text need not hold the words. */
   isNamed?: true;
   paragraphId: string;
+  printedNumber: string | null;
   sectionTitle: string;
   /** The paragraph, or the section's or book's title if that is what matched. */
   text: string;
@@ -17,6 +18,7 @@ export interface Hit {
 const READ_HITS = `
   select json_group_array(json_object(
     'paragraphId', p.id, 'bookTitle', b.title, 'sectionTitle', s.title,
+    'printedNumber', p.printed_number,
     'author', case hit.value / ${TIER_STRIDE}
       when ${TIER.bookTitle} then null
       when ${TIER.sectionTitle} then s.author

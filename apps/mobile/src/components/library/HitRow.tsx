@@ -26,6 +26,14 @@ interface Props {
 
 const NO_WORDS: Query = { terms: [] };
 
+function sourceOf({ bookTitle, sectionTitle, printedNumber }: Hit): string {
+  const source = [...new Set([bookTitle, sectionTitle])].join(" · ");
+  // A Hidden Word's number is in its title already.
+  return printedNumber && !source.endsWith(` ${printedNumber}`)
+    ? `${source} · ¶${printedNumber}`
+    : source;
+}
+
 export const HitRow = memo(({ hit, prayer, query }: Props) => {
   const navigation = useNavigation();
   // The "for" of "prayer for healing" is not something to point out.
@@ -34,9 +42,10 @@ export const HitRow = memo(({ hit, prayer, query }: Props) => {
 
   function read() {
     Keyboard.dismiss();
+    const search = queryAsFound(hit.text, marked);
     navigation.navigate("Reader", {
       paragraphId: hit.paragraphId,
-      search: queryAsFound(hit.text, marked) || undefined,
+      ...(search ? { search } : prayer && { isReading: false }),
     });
   }
 
@@ -50,7 +59,7 @@ export const HitRow = memo(({ hit, prayer, query }: Props) => {
         {prayer ? (
           <MatchedText runs={markMatches(prayer.citation, marked)} />
         ) : (
-          [...new Set([hit.bookTitle, hit.sectionTitle])].join(" · ")
+          sourceOf(hit)
         )}
       </Text>
       <Extract>

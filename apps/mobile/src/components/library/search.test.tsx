@@ -1,4 +1,5 @@
 import { readEdition } from "@devotional/library";
+import { aMark, seed } from "@devotional/storage/testing";
 import { act, fireEvent, screen, within } from "@testing-library/react-native";
 import { content } from "@/lib/db/content";
 import { launch, press, wait } from "@/test/launch";
@@ -33,7 +34,7 @@ it("says which word it took a slip for", async () => {
   await launch({ link: "library" });
   await type("forgivness");
   expect(screen.getByRole("status")).toHaveTextContent(
-    /^Searched for “forgiveness” instead of “forgivness”\./
+    /^Searched the library for “forgiveness” instead of “forgivness”\./
   );
   expect(screen.getAllByTestId("hit")[0]).toHaveTextContent(/ · \d+ min$/);
 });
@@ -52,6 +53,28 @@ it("opens a reference with none of its words marked", async () => {
   await openFirstHit();
   const paragraph = screen.getByTestId("paragraph-hidden-words.arabic-12.1");
   expect(within(paragraph).queryByTestId("match")).toBeNull();
+});
+
+it("finds the user's own notes, two at first", async () => {
+  const marks = ["Zoë’s kayak", "Kayaking", "A kayak!", "A canoe"].map(
+    (noteText, i) =>
+      aMark({ paragraphId: `gleanings.${i + 1}.1`, kind: "note", noteText })
+  );
+  await launch({
+    link: "library",
+    prepare: (storage) => seed(storage, { marks }),
+  });
+  await type("kayak");
+  expect(screen.getByRole("status")).toHaveTextContent("3 results");
+  expect(screen.getAllByText(/kayak/i)).toHaveLength(2);
+  await press("Show more notes");
+  expect(screen.getAllByText(/kayak/i)).toHaveLength(3);
+
+  await type("zoes");
+  await press(/Zoë’s kayak/);
+  expect(
+    await screen.findByTestId("paragraph-gleanings.1.1")
+  ).toBeOnTheScreen();
 });
 
 it("says, in the starter alone, that only three books were searched", async () => {

@@ -5,9 +5,12 @@ import {
 } from "@devotional/library/search";
 import Search from "lucide-react-native/icons/search";
 import { useMemo } from "react";
+import type { OpenMarks } from "@/components/marks/useMarksSheet";
 import { EmptyState } from "@/components/ui/empty-state";
 import { useEdition } from "@/lib/db/library";
+import { useNoteSearch } from "@/lib/db/marks";
 import { useSearch } from "@/lib/db/search";
+import { FoundNotes } from "./FoundNotes";
 import { HitRow } from "./HitRow";
 import { type Listing, unready } from "./listing";
 
@@ -21,15 +24,17 @@ const NOTHING_FOUND =
 const ONLY_THREE_BOOKS =
   "Only the starter edition’s three books were searched: The Hidden Words, Gleanings, and Prayers and Meditations.";
 
-function summaryOf(result: SearchResult): string {
+function summaryOf(result: SearchResult, noteCount: number): string {
   const { hits, corrections, isCapped, isApproximate } = result;
-  if (hits.length === 0) {
+  const total = hits.length + noteCount;
+  if (total === 0) {
     return "";
   }
-  const count = hits.length === 1 ? "1 result" : `${hits.length} results`;
+  const count = total === 1 ? "1 result" : `${total} results`;
   return [
     ...corrections.map(
-      ({ typed, meant }) => `Searched for “${meant}” instead of “${typed}”.`
+      ({ typed, meant }) =>
+        `Searched the library for “${meant}” instead of “${typed}”.`
     ),
     ...(isApproximate
       ? ["No passage has those exact words; these come closest."]
@@ -40,10 +45,14 @@ function summaryOf(result: SearchResult): string {
   ].join(" ");
 }
 
-export function useSearchListing(typed: string): Listing | null {
+export function useSearchListing(
+  typed: string,
+  openMarks: OpenMarks
+): Listing | null {
   const isStarter = useEdition().data === "starter";
   const parsed = useMemo(() => parseQuery(typed), [typed]);
   const search = useSearch(typeof parsed === "string" ? null : parsed);
+  const noteSearch = useNoteSearch(typeof parsed === "string" ? "" : typed);
   if (typed.trim() === "") {
     return null;
   }
@@ -54,18 +63,39 @@ export function useSearchListing(typed: string): Listing | null {
     return unready(search, "the library");
   }
   const { hits, prayers, query } = search.data;
-  return {
-    status: summaryOf(search.data),
-    rows: hits.map((hit) => (
-      <HitRow
-        hit={hit}
-        key={hit.paragraphId}
-        prayer={prayers.find(
-          ({ firstParagraphId }) => firstParagraphId === hit.paragraphId
-        )}
-        query={query}
+  const notes = noteSearch.data ?? [];
+  if (
+    hits.length + notes.length === 0 &&
+    (noteSearch.isFetching || noteSearch.isError)
+  ) {
+    return unready(noteSearch, "your notes");
+  }
+  const rows = hits.map((hit) => (
+    <HitRow
+      hit={hit}
+      key={hit.paragraphId}
+      prayer={prayers.find(
+        ({ firstParagraphId }) => firstParagraphId === hit.paragraphId
+      )}
+      query={query}
+    />
+  ));
+  if (notes.length > 0) {
+    const namedCount = hits.filter(({ isNamed }) => isNamed).length;
+    rows.splice(
+      namedCount,
+      0,
+      <FoundNotes
+        hasHitsBelow={hits.length > namedCount}
+        key="notes"
+        notes={notes}
+        openMarks={openMarks}
       />
-    )),
+    );
+  }
+  return {
+    status: summaryOf(search.data, notes.length),
+    rows,
     empty: (
       <EmptyState
         icon={Search}

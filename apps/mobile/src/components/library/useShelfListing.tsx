@@ -7,7 +7,7 @@ import { ShelfGroup } from "./ShelfGroup";
 /** The starter has no prayer book on its shelves, but has its topics. */
 const STARTER_PRAYERS: Shelf = {
   author: "Prayers",
-  books: [{ id: PRAYER_BOOK_ID, title: "Prayers by topic", author: "" }],
+  books: [{ id: PRAYER_BOOK_ID, title: "Prayer book", author: "" }],
 };
 
 export function useShelfListing(): Listing {

@@ -21,7 +21,10 @@ export function PrayerRow({ prayer, label }: Props) {
     <Touchable
       className={cn(CARD, "mb-2 gap-1 px-4 py-3")}
       onPress={() =>
-        navigation.navigate("Reader", { paragraphId: prayer.firstParagraphId })
+        navigation.navigate("Reader", {
+          paragraphId: prayer.firstParagraphId,
+          isReading: false,
+        })
       }
       testID="prayer"
     >

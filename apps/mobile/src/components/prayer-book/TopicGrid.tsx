@@ -1,5 +1,4 @@
 import type { PrayerTopic } from "@devotional/library";
-import { StackActions, useNavigation } from "@react-navigation/native";
 import { View } from "react-native";
 import { CARD } from "@/components/ui/card";
 import { Icon } from "@/components/ui/icon";
@@ -9,9 +8,13 @@ import { useHasLargeText } from "@/hooks/useHasLargeText";
 import { cn } from "@/lib/theme/cn";
 import { topicIcon } from "./topic-icons";
 
+interface Props {
+  onOpen: (topicId: string) => void;
+  topics: PrayerTopic[];
+}
+
 /** The topics that have prayers, under their headings, then the names of any that need the full library. */
-export function TopicGrid({ topics }: { topics: PrayerTopic[] }) {
-  const navigation = useNavigation();
+export function TopicGrid({ topics, onOpen }: Props) {
   const hasLargeText = useHasLargeText();
   const filled = topics.filter(({ prayerCount }) => prayerCount > 0);
   const empty = topics.filter(({ prayerCount }) => prayerCount === 0);
@@ -31,15 +34,7 @@ export function TopicGrid({ topics }: { topics: PrayerTopic[] }) {
             {filled
               .filter((topic) => topic.heading === heading)
               .map(({ id, title }) => (
-                <Touchable
-                  className={tile}
-                  key={id}
-                  onPress={() =>
-                    navigation.dispatch(
-                      StackActions.push("PrayerBook", { topic: id })
-                    )
-                  }
-                >
+                <Touchable className={tile} key={id} onPress={() => onOpen(id)}>
                   {hasLargeText ? null : (
                     <Icon icon={topicIcon(id)} tone="action" />
                   )}
