@@ -1,4 +1,4 @@
-export const APOSTROPHES = "'’‘ʼʻ`´";
+export const APOSTROPHES = "'’‘ʼʻ`´\u1ffd";
 const APOSTROPHE = new RegExp(`[${APOSTROPHES}]`, "g");
 /** Every apostrophe but a possessive's. */
 const SILENT_APOSTROPHE = /'(?!s(?<=[\p{L}\p{N}]'s)(?![\p{L}\p{N}]))/gu;
@@ -32,6 +32,7 @@ const PLAIN: Record<string, string> = {
   ي: "ی",
   ة: "ه",
   ە: "ه",
+  "`": "'",
   "\u02bc": "'",
   "\u2010": "-",
 };

@@ -39,6 +39,8 @@ describe.for(["starter", "full"])("references in the %s edition", (edition) => {
     ["K149", "aqdas.text.150"],
     ["Kitab-i-Aqdas, n. 54", "aqdas.note-54.1"],
     ["aqdas q&a 12", "aqdas.questions.23"],
+    ["Kitáb-i-Íqán, ¶213", "iqan.2.112"],
+    ["iqan 27–42", "iqan.1.28"],
     ["SAQ 12.3", "some-answered-questions.12.3"],
     ["will and testament 1.21", "will-testament.1.22"],
     ["tablet of carmel", "tablets.1.1"],
@@ -105,6 +107,7 @@ describe.for(["starter", "full"])("references in the %s edition", (edition) => {
   test.for([
     ["departed", "the departed"],
     ["prayer for the sick", "healing"],
+    ["prayer for heali", "healing"],
     ["gratitude", "praise and gratitude"],
   ])("takes %s for the topic %s", async ([typed, topic]) => {
     const prayers = await named(topic);

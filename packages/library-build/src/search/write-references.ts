@@ -125,25 +125,35 @@ function tierOf({ bookId, paragraphs: [first] }: CorpusSection): number {
     : TIER.scripture;
 }
 
+/** The source prints no numbers, but the publisher's footnotes count on from its invocation. */
+const numberedInIqan = (corpus: Corpus) =>
+  ["iqan.1", "iqan.2"]
+    .flatMap((id) => corpus.section(id)?.paragraphs ?? [])
+    .filter(({ kind }) => kind === "text")
+    .slice(1);
+
 export function writeReferences(
   db: Database,
   corpus: Corpus,
   rowOf: (tier: number, paragraphId: string) => number
 ): void {
   const references = new Map<string, Set<number>>();
-  for (const [names, sections] of listNamings(corpus)) {
+  function add(names: string[], rows: number[]) {
     const keys = names
       .flatMap((name) => parseReferenceName(foldedWords(name)) ?? [])
       .map(referenceKey);
-    for (const section of sections) {
-      const row = rowOf(tierOf(section), `${section.id}.1`);
-      for (const key of keys) {
-        references.set(
-          key,
-          (references.get(key) ?? new Set<number>()).add(row)
-        );
-      }
+    for (const key of keys) {
+      references.set(key, new Set([...(references.get(key) ?? []), ...rows]));
     }
+  }
+  for (const [names, sections] of listNamings(corpus)) {
+    add(
+      names,
+      sections.map((section) => rowOf(tierOf(section), `${section.id}.1`))
+    );
+  }
+  for (const [index, { id }] of numberedInIqan(corpus).entries()) {
+    add([`Kitáb-i-Íqán, ¶${index + 1}`], [rowOf(TIER.scripture, id)]);
   }
   db.exec({
     sql: "insert into reference select value ->> 0, value ->> 1 from json_each(?) order by 1",

@@ -81,13 +81,6 @@ export async function keepPresentParagraphs(
   return new Set(rows.map(({ id }) => id));
 }
 
-/** Names the author only beside the author's own words, never an editor's note or a heading. */
-export const citationOf = (
-  { author, citation }: Pick<Section, "author" | "citation">,
-  { kind }: Paragraph
-): string =>
-  kind === "text" || kind === "verse" ? `${author}, ${citation}` : citation;
-
 /** The book's name as its citations give it: "Gleanings", or "Message of 4 January 2026". */
 export const shortTitleOf = ({ citation }: Pick<Section, "citation">): string =>
   citation.split(",", 1).join("");

@@ -46,7 +46,7 @@ const SAME_WORDS: [word: string, pattern: string][] = [
   ["persian", String.raw`(?:p|per|pers|farsi)(?= \d)`],
   ["note", String.raw`notes|n(?= \d)`],
   ["question", String.raw`questions(?: answers)?|q ?a?(?= \d)`],
-  ["prayer", "(?:bahai )?prayers?"],
+  ["prayer", "(?:bahai )?pray(?:er?s?)?"],
   ["message", "messages"],
   ["naw ruz", "nawruz|now ?ruz|noruz"],
   ["ridvan", "ridwan|rezvan|rizvan"],
@@ -60,14 +60,14 @@ const SAME_WORD = new RegExp(
 );
 
 const FILLER =
-  /\b(?:a(?! \d)|about|an|and|at|by|ch|chap|chapter|during|for|from|in|is|my|no|number|of|on|our|para?|paragraph|s|sec|section|selection|talk|the|to|verse) /g;
+  /\b(?:a(?! \d)|about|an|and|at|by|ch|chap|chapter|during|for|from|in|is|my|no|number|of|on|our|para?|paragraph|s|sec|section|selection|talk|the|to|verse|when) /g;
 /** What the app prints after a citation, and the era after a Badí‘ year. */
 const SUFFIX = /(?: recorded talk| excerpt|(?<=\d) b ?e)+$/;
 /** "Of the fast" and "unity of" are pieces of sentences. */
 const MID_SENTENCE =
   /^(?:and|at|by|in|is|no|of|to) | (?:a|and|for|in|is|of|the|to)$/;
 const AUTHOR =
-  /\b(?:baha ?u? ?llah|bab|abdul ?baha|shoghi effendi|(?:behalf )?(?:universal )?house justice|uhj|editors)(?= |$)(?<!@\S*)/g;
+  /\b(?:baha ?u? ?llah|bab|abdul ?baha|shoghi effendi|(?:behalf )?(?:universal )?house justice|uhj|editors|laura clifford barney)(?= |$)(?<!@\S*)/g;
 /** Without one of these, "teachings of Bahá’u’lláh" is about Him and not by Him. */
 const NAMES_A_TEXT = /[@\d]|\b(?:prayer|tablet)\b/;
 

@@ -2,7 +2,11 @@ import type { ContentDatabase } from "../content-database";
 import { foldedWords } from "../fold";
 import { TIER_STRIDE } from "./index-schema";
 import type { Query } from "./query";
-import { parseReferenceName, referenceKey } from "./reference-key";
+import {
+  parseReferenceName,
+  type ReferenceName,
+  referenceKey,
+} from "./reference-key";
 
 interface NamedSection {
   author: string;
@@ -39,9 +43,30 @@ async function findParagraph(
     return numbered ? [numbered.row] : [];
   }
   const counted =
+    sections[0]?.sectionId.endsWith(`.${sectionNumber}`) &&
     paragraphs.every(({ printed }) => printed === null) &&
     paragraphs[first - 1];
   return (counted ? [counted] : sections).map(({ row }) => row);
+}
+
+const UNFINISHED_NEED = /\bprayers? (?:for|about) (?:\w+ )*([a-z]{3,})$/;
+
+/** The key that a "prayer for…" will have once its last word is finished. */
+async function completeNeed(
+  db: ContentDatabase,
+  typed: string[],
+  name: ReferenceName
+) {
+  const [, last] = UNFINISHED_NEED.exec(typed.join(" ")) ?? [];
+  if (!last) {
+    return [];
+  }
+  const words = name.words.map((word) => (word === last ? `${word}*` : word));
+  const found = await db.all<{ key: string }>(
+    "select key from reference where key glob ? order by length(key) limit 1",
+    [referenceKey({ ...name, words })]
+  );
+  return found.map(({ key }) => key);
 }
 
 /** The index rows of the passage, or the prayers of the topic, that a query names. */
@@ -49,7 +74,8 @@ export async function findReference(
   db: ContentDatabase,
   { terms }: Query
 ): Promise<number[]> {
-  const name = parseReferenceName(terms.flatMap(({ parts }) => parts));
+  const typed = terms.flatMap(({ parts }) => parts);
+  const name = parseReferenceName(typed);
   if (!name) {
     return [];
   }
@@ -59,6 +85,7 @@ export async function findReference(
     (_, cut) =>
       referenceKey({ words, numbers: numbers.slice(0, numbers.length - cut) })
   );
+  const completed = await completeNeed(db, typed, name);
   const sections = await db.all<NamedSection>(
     `select named.spare, entry.value as row, s.id as sectionId, s.author
      from (select typed.key as spare, r.rows from json_each(?) typed
@@ -67,7 +94,7 @@ export async function findReference(
      cross join paragraph p on p.rowid = entry.value % ${TIER_STRIDE}
      cross join section s on s.id = p.section_id
      order by entry.key`,
-    [JSON.stringify(keys)]
+    [JSON.stringify(completed.length > 0 ? completed : keys)]
   );
   const spare = sections[0]?.spare;
   if (spare) {
