@@ -30,16 +30,17 @@ const possibleNames = (words: string[]) =>
   words.map((_, index) => words.slice(0, index + 1));
 
 function expressionsAsTyped(words: string[]): string[] {
-  const [exact, begun] = [exactName(words), `${exactName(words)}*`];
+  const namesWithArea = possibleNames(words).map((name) =>
+    allOf([
+      exactName(name),
+      ...words.slice(name.length).map((word) => `"${word}"`),
+    ])
+  );
   const everyWord = wordExpressions(words);
-  if (everyWord.length === 0) {
-    return [exact, begun];
-  }
-  const named = anyOf(possibleNames(words).map(exactName));
   return [
-    exact,
-    words.length > 1 ? anyOf([begun, allOf([named, ...everyWord])]) : begun,
-    allOf(everyWord),
+    exactName(words),
+    anyOf([`${exactName(words)}*`, ...namesWithArea]),
+    ...(everyWord.length > 0 ? [allOf(everyWord)] : []),
   ];
 }
 
