@@ -1,6 +1,6 @@
 import { readFile } from "node:fs/promises";
 import { expect, type Page } from "@playwright/test";
-import { button, onboard, openBackupChooser, openTab } from "./support/steps";
+import { button, onboard, openTab } from "./support/steps";
 import { test } from "./support/test";
 
 const AT = "2027-01-06T07:00:00Z";
@@ -30,16 +30,28 @@ async function downloadBy(page: Page, name: string | RegExp) {
   return readFile(await (await download).path(), "utf8");
 }
 
-async function chooseBackup(page: Page, text: string, name = "backup.json") {
-  const row = button(page, /^Restore from a backup/);
-  // At the foot of the screen, where what replaces it has least room.
-  await row.evaluate((element) => element.scrollIntoView({ block: "end" }));
-  const chooser = await openBackupChooser(page);
-  await chooser.setFiles({
+async function chooseFileBy(
+  page: Page,
+  control: string | RegExp,
+  text: string,
+  name = "backup.json"
+) {
+  const chooser = page.waitForEvent("filechooser");
+  await button(page, control).click();
+  await (await chooser).setFiles({
     name,
     mimeType: "text/plain",
     buffer: Buffer.from(text),
   });
+}
+
+async function chooseBackup(page: Page, text: string, name?: string) {
+  const row = /^Restore from a backup/;
+  // At the foot of the screen, where what replaces it has least room.
+  await button(page, row).evaluate((element) =>
+    element.scrollIntoView({ block: "end" })
+  );
+  await chooseFileBy(page, row, text, name);
 }
 
 async function openSettings(page: Page) {
@@ -145,6 +157,23 @@ test("a finished devotion leads to the editor", async ({ page }) => {
   await expect(editor(page)).toBeFocused();
 });
 
+test("an entry's date is changed, but not to a future one", async ({
+  page,
+}) => {
+  await openJournal(page);
+  await write(page, "By the river");
+  await cards(page).click();
+  await button(page, "Change the date").click();
+  for (const date of ["2026-12-25", "2037-01-01"]) {
+    await page.getByLabel("Date of this entry").fill(date);
+  }
+  await button(page, "Save").click();
+  await expect(
+    page.getByRole("heading", { name: "December 2026" })
+  ).toBeVisible();
+  await expect(button(page, /^Friday 25 December 2026/)).toBeVisible();
+});
+
 test("the lock cannot be switched on in a browser", async ({ page }) => {
   await onboard(page, { at: AT });
   await openSettings(page);
@@ -173,6 +202,8 @@ test("any text is found, exported and carried exactly to a new device, once", as
   expect(exported).toContain(`\n${AWKWARD}\n`);
   await openSettings(page);
   const backup = await downloadBy(page, /^Make a backup/);
+  await expect(page.getByText("None made yet")).toBeVisible();
+  await chooseFileBy(page, /^Check the downloaded backup/, backup);
   await expect(
     page.getByText("Last made on Wednesday 6 January 2027")
   ).toBeVisible();
@@ -181,17 +212,18 @@ test("any text is found, exported and carried exactly to a new device, once", as
   await page.evaluate(() =>
     localStorage.setItem("user-database-name", "new-phone.db")
   );
-  await onboard(page);
-  await openSettings(page);
+  await page.goto("/");
   const mailed = `\ufeff${JSON.stringify(JSON.parse(backup), null, 4).replaceAll("\n", "\r\n")}`;
-  await chooseBackup(page, mailed);
+  await chooseFileBy(page, "Restore a backup", mailed);
   await expect(page.getByText("2 journal entries")).toBeVisible();
   await expect(page.getByText("1 completed devotion")).toBeVisible();
   await expect(button(page, "Restore")).toBeInViewport({ ratio: 1 });
   await button(page, "Restore").click();
+  await openSettings(page);
   await expect(button(page, /Leeds/)).toBeVisible();
   await chooseBackup(page, backup);
   await expect(page.getByText(/already on this device/)).toBeVisible();
+  await expect(button(page, "Restore")).toBeInViewport({ ratio: 1 });
   await button(page, "Restore").click();
   await expect(button(page, "Restore")).toBeHidden();
 

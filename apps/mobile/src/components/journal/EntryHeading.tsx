@@ -1,5 +1,5 @@
-import { addDays, formatCivil, formatWithoutYear } from "@devotional/almanac";
-import { questionIdOf } from "@devotional/practice";
+import { formatCivil, formatWithoutYear } from "@devotional/almanac";
+import { questionIdOf, wakingDate } from "@devotional/practice";
 import type { EntryInput } from "@devotional/storage/journal";
 import { useState } from "react";
 import { ScrollView, View } from "react-native";
@@ -31,9 +31,7 @@ function EntryDate({ entry: { localDate }, isNew, onChangeDate }: Props) {
   // Fixed at opening, so that the offer does not vanish at 03:00.
   const [opened] = useState(now);
   const lastNight =
-    isNew && localDate === opened.date && opened.time < "03:00"
-      ? addDays(opened.date, -1)
-      : localDate;
+    isNew && localDate === opened.date ? wakingDate(opened) : localDate;
   const offered = localDate > now.date ? now.date : lastNight;
   return (
     <View className="pr-1 pl-4">
