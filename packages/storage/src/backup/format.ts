@@ -69,7 +69,8 @@ const FIELD_RULES: [RegExp, z.ZodType][] = [
   [/Time$/, z.string().regex(CLOCK_TIME)],
   [/OffsetMinutes$/, z.number().min(-MINUTES_A_DAY).max(MINUTES_A_DAY)],
   [/Index$/, z.int().min(0)],
-  [/^depth$/, z.number().min(0).max(1)],
+  // A scroll can overshoot, which is no reason to refuse a backup.
+  [/^depth$/, z.number().transform((depth) => Math.min(1, Math.max(0, depth)))],
   [/^version$/, version],
   [
     /^otherVersions$/,

@@ -12,10 +12,9 @@ import { isJournalRow, type RowVersion } from "./row-versions";
 
 /** One phone's knowledge of one record. */
 export interface Side {
-  /** Its versions, and those of a note's draft. */
-  held: RowVersion[];
-  /** What shows the edits that it has seen: the versions and deletions of the text and of its draft. */
+  /** What shows the edits that it has seen: its versions, its deletion and, for a draft, the saved text's. */
   history: (Versioned & { text?: string | null })[];
+  noteDraft?: Side | null;
   versions: RowVersion[];
 }
 
@@ -48,9 +47,14 @@ function hasMovedOnFrom(
     (later.deletedAt
       ? isJournalRow(version.row) && side.versions.length === 0
       : later.text?.includes(version.text ?? ""));
+  // A note's other version may have begun as its draft.
+  const records =
+    side.noteDraft && version.text !== version.row.noteText
+      ? [side, side.noteDraft]
+      : [side];
   return (
-    !side.held.some(holds) &&
-    (isKnownTo(side, version) ||
+    !records.some(({ versions }) => versions.some(holds)) &&
+    (records.some((record) => isKnownTo(record, version)) ||
       (version.version === null && side.history.some(replaces)))
   );
 }

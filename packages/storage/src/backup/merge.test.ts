@@ -134,6 +134,21 @@ describe.each(KINDS)("$list", ({ list, drafts, save, type, remove }) => {
     });
   });
 
+  it("come back from a backup after damage has lost their rows", async () => {
+    const phone = await aPhone();
+    await save(phone, "Saved");
+    await type(phone, "Half");
+    const backup = await createBackup(phone);
+    await phone.driver.exec(
+      "delete from annotation; delete from journal_entry"
+    );
+    await restore(phone, backup);
+    expect(Object.values(await phone.texts()).flat()).toEqual([
+      "Saved",
+      "Half",
+    ]);
+  });
+
   it("are not overwritten by a draft that was begun from another text", async () => {
     const [a, b] = await sharing("First");
     await type(a, "Half");

@@ -79,7 +79,6 @@ const versionsOf = (phone: Phone, id: RecordId) =>
 const deletionsOf = (phone: Phone, id: RecordId) =>
   rowsOf(phone, { name: "deletions", key: deletionKey(id) }) as Deletion[];
 
-/** A note's other version may have begun as its draft. */
 function draftOf({ name, key }: RecordId): RecordId | null {
   const [paragraphId = "", kind] = key.split("/");
   return name === "marks" && kind === "note"
@@ -89,20 +88,23 @@ function draftOf({ name, key }: RecordId): RecordId | null {
 
 function sideOf(phone: Phone, id: RecordId): Side {
   const versions = versionsOf(phone, id);
-  const draft = draftOf(id);
-  const related = draft ?? savedAs(id);
-  const relatedHistory = related
-    ? [...versionsOf(phone, related), ...deletionsOf(phone, related)]
-    : [];
+  // In release 1, a draft and a text of the same age were still different edits.
+  const editsOf = (other: RecordId) =>
+    [...versionsOf(phone, other), ...deletionsOf(phone, other)].flatMap(
+      ({ version }) => (version ? { version } : [])
+    );
+  const [saved, draft] = [savedAs(id), draftOf(id)];
   return {
     versions,
-    held: draft ? [...versions, ...versionsOf(phone, draft)] : versions,
     history: [
       ...versions,
       ...deletionsOf(phone, id),
-      // In release 1, a draft and a text of the same age were still different edits.
-      ...relatedHistory.flatMap(({ version }) => (version ? { version } : [])),
+      ...(saved ? editsOf(saved) : []),
     ],
+    noteDraft: draft && {
+      versions: versionsOf(phone, draft),
+      history: editsOf(draft),
+    },
   };
 }
 

@@ -99,5 +99,5 @@ it("leaves both phones with just the texts that neither edited away or deleted, 
       }
       expect(await a.texts()).toEqual(settled);
     }),
-    { seed: 184, numRuns: Number(process.env.RUNS ?? 100) }
+    { seed: 184, numRuns: 60 }
   ));

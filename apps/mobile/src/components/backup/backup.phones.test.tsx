@@ -4,10 +4,15 @@ import { listEntries } from "@devotional/storage/journal";
 import { anEntry, openTestStorage, seed } from "@devotional/storage/testing";
 import { screen } from "@testing-library/react-native";
 import { Platform } from "react-native";
+import { readPosition } from "@/lib/device/position";
 import { choosesFile, mockCalls, mockPhone } from "@/test/journal-phone";
 import { expectWarning, type } from "@/test/journal-steps";
-import { launch, press, resume, wait } from "@/test/launch";
+import { LONDON, launch, press, resume, wait } from "@/test/launch";
 import { deviceReminders } from "@/test/reminders";
+
+jest.mock("@/lib/device/position", () => ({
+  readPosition: jest.fn(() => new Promise(() => undefined)),
+}));
 
 const { shareAsync, writeFile } = mockCalls;
 
@@ -99,6 +104,22 @@ describe("restoring", () => {
     await wait();
     expect(deviceReminders.pending).not.toEqual([]);
     expect([...mockPhone.files.keys()]).toEqual([mockPhone.pickedFile.uri]);
+  });
+
+  it("from Welcome ends onboarding, and asks to follow the position again", async () => {
+    const { storage } = await launch({ settings: { onboarded: false } });
+    choosesFile(
+      "backup.json",
+      await oldPhonesFile({ ...LONDON, locationMode: "device" })
+    );
+    await press("Restore a backup");
+    await press("Restore");
+    expect(await screen.findByRole("tab", { name: "Today" })).toBeOnTheScreen();
+    expect(await excerpts(storage)).toEqual(["By the river"]);
+    expect((await readSettings(storage)).locationMode).toBe("device");
+    expect(readPosition).toHaveBeenCalledWith(
+      expect.objectContaining({ ask: true })
+    );
   });
 
   it("says that the lock will come on, with or without the settings, and works at a second try", async () => {

@@ -30,16 +30,16 @@ export function PassageSource({ reference }: Props) {
   );
 }
 
-/** The whole of the passage that an entry reflects on. */
+/** The whole of the passage that an entry reflects on. Its source comes first, since a long one scrolls. */
 export function EntryPassage({ reference }: Props) {
   const { cited, source } = usePassage(reference);
   return (
     <View className="mx-4 mb-2 gap-1 border-edge border-l-2 pl-3">
-      {cited?.piece ? <Extract>{textOf(cited.piece)}</Extract> : null}
       <Text variant="caption">
         {source}
         {cited?.piece === null ? " (in the full library)" : null}
       </Text>
+      {cited?.piece ? <Extract>{textOf(cited.piece)}</Extract> : null}
     </View>
   );
 }

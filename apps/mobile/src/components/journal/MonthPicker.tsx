@@ -42,7 +42,7 @@ function Months({ current, onChoose }: Props) {
                 .filter((month) => yearOf(month) === year)
                 .map((month) => (
                   <Button
-                    className="min-w-[45%] grow"
+                    className="grow basis-40"
                     key={month}
                     label={formatMonth(month)}
                     onPress={() => onChoose(month)}

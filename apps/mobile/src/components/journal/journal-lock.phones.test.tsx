@@ -187,6 +187,18 @@ describe("an unlocked journal", () => {
   });
 });
 
+it("shows a day's entries only once asked to unlock, and hides them on leaving", async () => {
+  mockPhone.passesPrompt = true;
+  const { driver } = await launchWithEntry({ link: "calendar/2027-01-05" });
+  await screen.findByText(LOCKED);
+  expect(authenticateAsync).not.toHaveBeenCalled();
+  expect(driver.statements.join()).not.toContain('from "journal_');
+  await press(new RegExp(LOCKED));
+  expect(await screen.findByText(SECRET)).toBeOnTheScreen();
+  await setAppState("inactive");
+  expectNoSecret();
+});
+
 describe("the lock fails closed", () => {
   const broken = new Error("Unavailable");
   it.each([
