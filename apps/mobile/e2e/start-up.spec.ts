@@ -2,9 +2,11 @@ import { expect, type Page } from "@playwright/test";
 import { button, onboard, todaysPassage } from "./support/steps";
 import { test } from "./support/test";
 
-const UNREADABLE = "Your saved data would not open";
+const DAMAGED = "Your saved data was damaged";
 const USER_SQLITE = /wa-sqlite.*wasm$/;
 const DAMAGE = "This is no database.";
+/** The index that the streak is read from is the tenth page. */
+const LOG_INDEX_OFFSET = 9 * 32_768;
 
 /** A page of the app's origin on which the app does not run. */
 async function leaveApp(page: Page) {
@@ -17,34 +19,43 @@ async function leaveApp(page: Page) {
   await page.goto("/blank");
 }
 
-/** Overwrites the start of each stored database if asked, and lists how each starts. */
-async function storedFiles(page: Page, overwrite?: string) {
+/** Overwrites part of each stored database if asked, and lists how each starts. */
+async function storedFiles(page: Page, overwrite?: string, offset = 0) {
   let starts: string[] = [];
   // The closed page's worker holds the files for a moment longer.
   await expect(async () => {
-    starts = await page.evaluate(async (text) => {
-      // expo-sqlite puts a header of its own before each file.
-      const position = 4096;
-      const root = await navigator.storage.getDirectory();
-      const found: string[] = [];
-      for await (const handle of (
-        await root.getDirectoryHandle("expo-sqlite")
-      ).values()) {
-        if (text && (await handle.getFile()).size > position) {
-          const file = await handle.createWritable({ keepExistingData: true });
-          await file.write({ type: "write", position, data: text });
-          await file.close();
+    starts = await page.evaluate(
+      async ({ text, at }) => {
+        // expo-sqlite puts a header of its own before each file.
+        const position = 4096;
+        const root = await navigator.storage.getDirectory();
+        const found: string[] = [];
+        for await (const handle of (
+          await root.getDirectoryHandle("expo-sqlite")
+        ).values()) {
+          if (text && (await handle.getFile()).size > position) {
+            const file = await handle.createWritable({
+              keepExistingData: true,
+            });
+            await file.write({
+              type: "write",
+              position: position + at,
+              data: text,
+            });
+            await file.close();
+          }
+          const file = await handle.getFile();
+          found.push(await file.slice(position, position + 20).text());
         }
-        const file = await handle.getFile();
-        found.push(await file.slice(position, position + 20).text());
-      }
-      return found;
-    }, overwrite);
+        return found;
+      },
+      { text: overwrite, at: offset }
+    );
   }).toPass();
   return starts;
 }
 
-test("a damaged database is explained and kept, and can be set aside", async ({
+test("a damaged database is explained and kept, until everything is erased", async ({
   page,
 }) => {
   await onboard(page);
@@ -52,17 +63,40 @@ test("a damaged database is explained and kept, and can be set aside", async ({
   await storedFiles(page, DAMAGE);
 
   await page.goto("/");
-  await expect(page.getByText(UNREADABLE)).toBeVisible();
-  const reloaded = page.waitForEvent("load");
-  await button(page, "Try again").click();
-  await reloaded;
-  await button(page, /^Set it aside/).click();
-  await button(page, "Set aside").click();
+  await expect(page.getByText(DAMAGED)).toBeVisible();
+  await page
+    .getByRole("dialog")
+    .getByRole("button", { name: "Continue" })
+    .click();
   await expect(page.getByText("Works offline")).toBeVisible();
 
   await onboard(page);
   await leaveApp(page);
   expect(await storedFiles(page)).toContain(DAMAGE);
+
+  await page.goto("/settings");
+  await button(page, "Erase everything").click();
+  await button(page, "Erase").click();
+  await expect(page.getByText("Works offline")).toBeVisible();
+  await leaveApp(page);
+  expect(await storedFiles(page)).not.toContain(DAMAGE);
+});
+
+test("a damaged index is rebuilt, and the streak is kept", async ({ page }) => {
+  await onboard(page);
+  await button(page, /^Morning,/).click();
+  await button(page, "Mark complete").click();
+  await expect(page.getByText(/^Completed/)).toBeVisible();
+  await leaveApp(page);
+  await storedFiles(page, "\0".repeat(4096), LOG_INDEX_OFFSET);
+
+  await page.goto("/");
+  await expect(page.getByText(/nothing was lost/)).toBeVisible();
+  await button(page, "Continue").click();
+  await expect(page.getByLabel(/^Streak: 1 day/)).toBeVisible();
+  await page.reload();
+  await expect(page.getByLabel(/^Streak: 1 day/)).toBeVisible();
+  await expect(page.getByText(DAMAGED)).toBeHidden();
 });
 
 test("Today shows without the library, and a devotion opens once it is back", async ({

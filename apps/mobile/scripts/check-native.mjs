@@ -217,6 +217,14 @@ describe("the iOS release", () => {
     );
   });
 
+  it("names the widgets' app group by the key that the backup exclusion reads", () => {
+    const swift = release.read(
+      "modules/backup-exclusion/ios/BackupExclusionSubscriber.swift"
+    );
+    const [, afterKey] = swift.split('forInfoDictionaryKey: "');
+    assert.equal(info[afterKey.split('"')[0]], "group.app.devotionaljournal");
+  });
+
   it("links the module that keeps user data out of iCloud", () => {
     assert.ok(
       linkedModules("apple").some(({ appDelegateSubscribers }) =>

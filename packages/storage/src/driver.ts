@@ -8,6 +8,13 @@ export interface SqlDriver {
   run: (sql: string, params: SqlParam[]) => Promise<unknown[][]>;
 }
 
+export interface UserFile extends SqlDriver {
+  /** Has `fill` write an empty file. If that succeeds, keeps this file aside and goes on with that one. */
+  replace: <Result>(
+    fill: (fresh: SqlDriver) => Promise<Result>
+  ) => Promise<Result>;
+}
+
 export async function inTransaction<Result>(
   driver: SqlDriver,
   work: () => Promise<Result>

@@ -1,4 +1,3 @@
-export { isDamage } from "./damage";
 export {
   completeDevotion,
   type DevotionLog,
@@ -10,17 +9,20 @@ export {
   type DraftQueue,
   retryUnsavedDrafts,
 } from "./draft-queue";
-export type { SqlDriver, SqlParam } from "./driver";
+export type { SqlDriver, SqlParam, UserFile } from "./driver";
 export * from "./greatest-name";
 export * from "./kept-days";
 export * from "./marks";
-export { NewerDatabaseError } from "./migrate";
+export { NewerDatabaseError, readVersion } from "./migrate";
+export { openStorage } from "./open-storage";
 export * from "./progress";
 export {
   listScheduledReminders,
   replaceScheduledReminders,
   type ScheduledReminder,
 } from "./reminders";
+export { isDamage } from "./salvage/damage";
+export type { SalvageReport } from "./salvage/salvage";
 export type { OtherVersion, PrayedTexts } from "./schema";
 export {
   DEFAULT_SETTINGS,
@@ -28,5 +30,5 @@ export {
   type Settings,
   saveSettings,
 } from "./settings";
-export { openStorage, type Storage } from "./storage";
+export type { Storage } from "./storage";
 export { type Occasion, TEXT_SIZE_RANGE } from "./vocabulary";

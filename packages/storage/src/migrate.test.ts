@@ -2,7 +2,7 @@ import { readFileSync } from "node:fs";
 import { createRequire } from "node:module";
 import initSqlite from "@sqlite.org/sqlite-wasm";
 import { readMigrationFiles } from "drizzle-orm/migrator";
-import { describe, expect, it } from "vitest";
+import { describe, expect, it, vi } from "vitest";
 import { migrate, NewerDatabaseError } from "./migrate";
 import migrations from "./migrations.json";
 import { createTestDriver, openTestStorage } from "./testing";
@@ -12,10 +12,14 @@ const tablesOf = async (driver) =>
   (await driver.run("select name from sqlite_schema order by name", [])).flat();
 
 describe("opening", () => {
-  it("asks an up-to-date database one question", async () => {
+  it("only reads an up-to-date database, and none of its large tables", async () => {
     const file = (await openTestStorage(sqlite)).driver.bytes();
     const { driver } = await openTestStorage(sqlite, { file });
-    expect(driver.statements).toEqual(["PRAGMA user_version"]);
+    expect(driver.statements).toEqual([
+      "PRAGMA user_version",
+      "PRAGMA integrity_check(settings)",
+      expect.stringMatching(/^select 1 from settings/),
+    ]);
   });
 
   it("refuses a database from a newer version, untouched", async () => {
@@ -39,11 +43,17 @@ describe("opening", () => {
     expect(await tablesOf(driver)).toEqual(["a", "b"]);
   });
 
-  it("fails on a file that is no database", async () => {
-    const file = new Uint8Array(8192).fill(7);
-    await expect(openTestStorage(sqlite, { file })).rejects.toThrow(
-      "not a database"
-    );
+  it("starts empty on a file that is no database, and says that nothing was readable", async () => {
+    const onSalvage = vi.fn();
+    await openTestStorage(sqlite, {
+      file: new Uint8Array(8192).fill(7),
+      onSalvage,
+    });
+    expect(onSalvage.mock.lastCall[0].entries).toEqual({
+      saved: 0,
+      partial: 0,
+      lost: null,
+    });
   });
 });
 

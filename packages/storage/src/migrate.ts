@@ -10,12 +10,14 @@ export class NewerDatabaseError extends Error {
 }
 
 /** `user_version` counts the scripts applied, so an up-to-date file costs one read. */
+export const readVersion = async (driver: SqlDriver): Promise<number> =>
+  Number(await driver.run("PRAGMA user_version", []));
+
 export async function migrate(
   driver: SqlDriver,
   scripts: readonly string[]
 ): Promise<void> {
-  const [row] = await driver.run("PRAGMA user_version", []);
-  const applied = Number(row?.[0]);
+  const applied = await readVersion(driver);
   if (applied > scripts.length) {
     throw new NewerDatabaseError();
   }

@@ -23,7 +23,7 @@ export type StackParams = {
   PrayerBook: { topic?: string } | undefined;
   /** `part` is a year of the messages. */
   Book: { bookId: string; part?: string };
-  /** `isReading` is unset on a visit to a cited place or a search result. `place` is where reading has got to. */
+  /** `isReading` is true from the contents, false from the prayer book, and unset on a visit to a citation, mark or search result. `place` is where reading has got to. */
   Reader: {
     paragraphId: string;
     search?: string;

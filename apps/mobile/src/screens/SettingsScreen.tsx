@@ -4,6 +4,7 @@ import { JournalLockSection } from "@/components/journal/JournalLockSection";
 import { PlaceSettings } from "@/components/place/PlaceSettings";
 import { ReminderSettings } from "@/components/reminders/ReminderSettings";
 import { AppearanceSettings } from "@/components/settings/AppearanceSettings";
+import { EraseSection } from "@/components/settings/EraseSection";
 import { Group } from "@/components/ui/card";
 import { Row } from "@/components/ui/row";
 import { Screen } from "@/components/ui/screen";
@@ -27,6 +28,7 @@ export function SettingsScreen({ navigation }: ScreenProps<"Settings">) {
           title="About"
         />
       </Group>
+      <EraseSection />
     </Screen>
   );
 }

@@ -9,6 +9,18 @@ export const phone = {
   connections: new Set(),
 };
 
+/** The part of an expo-sqlite connection that the app calls, over real SQLite. */
+export const connectionTo = (driver) => ({
+  execAsync: driver.exec,
+  prepareAsync: async (sql) => ({
+    executeForRawResultAsync: async (params) => {
+      const rows = await driver.run(sql, params);
+      return { getAllAsync: async () => rows };
+    },
+    finalizeAsync: () => Promise.resolve(),
+  }),
+});
+
 export function resetPhone() {
   phone.zone = "Europe/London";
   phone.userFile = createTestDriver(globalThis.sqlite);

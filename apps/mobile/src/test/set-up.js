@@ -57,7 +57,6 @@ jest.mock("expo-localization", () => ({
   getLocales: () => [{ languageTag: "en-GB", measurementSystem: "metric" }],
 }));
 
-// The part of expo-sqlite that the app calls, over real SQLite.
 jest.mock("expo-sqlite", () => ({
   openDatabaseAsync: async (_name, { useNewConnection }) => {
     const { userFile, connections } = require("./phone").phone;
@@ -67,15 +66,8 @@ jest.mock("expo-sqlite", () => ({
     }
     const driver = await userFile;
     const connection = {
-      execAsync: driver.exec,
+      ...require("./phone").connectionTo(driver),
       closeAsync: async () => connections.delete(connection),
-      prepareAsync: async (sql) => ({
-        executeForRawResultAsync: async (params) => {
-          const rows = await driver.run(sql, params);
-          return { getAllAsync: async () => rows };
-        },
-        finalizeAsync: () => Promise.resolve(),
-      }),
     };
     connections.add(connection);
     return connection;

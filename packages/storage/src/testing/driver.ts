@@ -1,12 +1,16 @@
 import type { Database, Sqlite3Static } from "@sqlite.org/sqlite-wasm";
-import type { SqlDriver, SqlParam } from "../driver";
-import { openStorage, type Storage } from "../storage";
+import type { SqlParam, UserFile } from "../driver";
+import { openStorage } from "../open-storage";
+import type { SalvageReport } from "../salvage/salvage";
+import type { Storage } from "../storage";
 
 const WRITE = /^\s*(insert|update|delete|replace|commit)\b/i;
 
-export interface TestDriver extends SqlDriver {
+export interface TestDriver extends UserFile {
   /** The database file as it stands. */
   bytes: () => Uint8Array;
+  /** Frees the memory. */
+  close: () => void;
   /** Fails one writing statement as a full disk does, after letting `after` pass. */
   failNextWrite: (options?: { after: number }) => void;
   /** Fails every writing statement until there is room again. */
@@ -36,12 +40,12 @@ export function createTestDriver(
   sqlite: Sqlite3Static,
   file?: Uint8Array
 ): TestDriver {
-  const db = openInMemory(sqlite, file);
+  let db = openInMemory(sqlite, file);
   const statements: string[] = [];
   let writesBeforeFailure = Number.POSITIVE_INFINITY;
   let isFull = false;
 
-  const execute = async (sql: string, params: SqlParam[]) => {
+  const execute = async (on: Database, sql: string, params: SqlParam[]) => {
     statements.push(sql);
     await Promise.resolve();
     if (WRITE.test(sql)) {
@@ -51,19 +55,31 @@ export function createTestDriver(
         throw new Error("database or disk is full");
       }
     }
-    return db.exec(sql, {
+    return on.exec(sql, {
       bind: params.length > 0 ? params : undefined,
       rowMode: "array",
       returnValue: "resultRows",
     });
   };
 
+  const driverOf = (current: () => Database) => ({
+    run: (sql: string, params: SqlParam[]) => execute(current(), sql, params),
+    exec: async (sql: string) => {
+      await execute(current(), sql, []);
+    },
+  });
+
   return {
     statements,
-    run: execute,
-    exec: async (sql) => {
-      await execute(sql, []);
+    ...driverOf(() => db),
+    async replace(fill) {
+      const fresh = openInMemory(sqlite);
+      const result = await fill(driverOf(() => fresh));
+      db.close();
+      db = fresh;
+      return result;
     },
+    close: () => db.close(),
     bytes: () => sqlite.capi.sqlite3_js_db_export(db),
     setFull: (value) => {
       isFull = value;
@@ -82,12 +98,17 @@ export async function openTestStorage(
   {
     now = () => new Date("2027-01-06T12:00:00Z"),
     file,
-  }: { now?: () => Date; file?: Uint8Array } = {}
+    onSalvage,
+  }: {
+    now?: () => Date;
+    file?: Uint8Array;
+    onSalvage?: (report: SalvageReport) => void;
+  } = {}
 ): Promise<Storage & { driver: TestDriver }> {
   const driver = createTestDriver(sqlite, file);
   const newId = () => {
     idsGiven += 1;
     return `id-${idsGiven}`;
   };
-  return { ...(await openStorage({ driver, now, newId })), driver };
+  return { ...(await openStorage({ driver, now, newId, onSalvage })), driver };
 }

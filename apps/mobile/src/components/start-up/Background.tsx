@@ -8,11 +8,13 @@ import { Toaster } from "@/components/ui/toaster";
 import { useToday } from "@/hooks/useMoment";
 import { dayPlanQuery } from "@/lib/db/day-plan";
 import { useSettings } from "@/lib/db/settings";
+import { useStorage } from "@/lib/db/storage";
 import { askToKeepUserFile } from "@/lib/device/user-file";
 import { useWidgetSync } from "@/widgets/useWidgetSync";
 
 /** Long enough for the first screen to paint. */
 const DELAY_MS = 250;
+const CHECK_DELAY_MS = 10_000;
 
 function FollowPosition() {
   useFollowPosition();
@@ -28,6 +30,19 @@ function KeepUserFile() {
   useEffect(() => {
     askToKeepUserFile().catch(console.warn);
   }, []);
+  return null;
+}
+
+/** Finds damage that raises no error, once the user has had time to open a devotion. */
+function CheckUserFile() {
+  const storage = useStorage();
+  useEffect(() => {
+    const timer = setTimeout(
+      () => storage.repair().catch(console.warn),
+      CHECK_DELAY_MS
+    );
+    return () => clearTimeout(timer);
+  }, [storage]);
   return null;
 }
 
@@ -51,6 +66,7 @@ export function Background() {
     return null;
   }
   const tasks = {
+    CheckUserFile,
     DevotionPrefetch,
     Toaster,
     JournalHousekeeping,

@@ -4,6 +4,7 @@ import { useSettings } from "@/lib/db/settings";
 import { applyTheme, paintRoot } from "@/lib/device/appearance";
 import { releaseSplash } from "@/lib/device/splash";
 import { useColor } from "@/lib/theme/colors";
+import { SalvageNotice } from "./SalvageNotice";
 import { StartUpNotice } from "./StartUpNotice";
 import { useFonts } from "./useFonts";
 import { useStartUp } from "./useStartUp";
@@ -17,7 +18,7 @@ function ChosenTheme() {
 
 /** Shows its children once the user database is open, or says why it is not. */
 export function StartUp({ children }: { children: ReactNode }) {
-  const { phase, tryAgain } = useStartUp();
+  const { phase, tryAgain, salvageReport, dismissSalvageReport } = useStartUp();
   const hasFonts = useFonts();
   const pageColor = useColor("page");
   useTickingClock();
@@ -37,8 +38,11 @@ export function StartUp({ children }: { children: ReactNode }) {
     <>
       <ChosenTheme />
       {children}
+      {salvageReport ? (
+        <SalvageNotice onClose={dismissSalvageReport} report={salvageReport} />
+      ) : null}
     </>
   ) : (
-    <StartUpNotice onStart={tryAgain} problem={phase} />
+    <StartUpNotice onRetry={tryAgain} problem={phase} />
   );
 }

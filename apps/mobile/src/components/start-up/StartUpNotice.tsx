@@ -1,7 +1,6 @@
 import AppWindow from "lucide-react-native/icons/app-window";
 import CircleAlert from "lucide-react-native/icons/circle-alert";
 import { Button } from "@/components/ui/button";
-import { confirm } from "@/components/ui/confirm";
 import { EmptyState } from "@/components/ui/empty-state";
 import { Page, PageScroll } from "@/components/ui/page";
 import type { StartUpProblem } from "./useStartUp";
@@ -27,43 +26,22 @@ const NOTICES = {
     icon: CircleAlert,
     title: "Your saved data would not open",
     message:
-      "Nothing has been deleted. Check that this device has free space and try again. If the file is damaged, you can set it aside and restore a backup.",
+      "Nothing has been deleted. Check that this device has free space and try again.",
   },
 };
 
 interface Props {
-  onStart: (options: { afresh: boolean }) => void;
+  onRetry: () => void;
   problem: StartUpProblem;
 }
 
-export function StartUpNotice({ problem, onStart }: Props) {
-  const startAfresh = async () => {
-    const isSure = await confirm({
-      title: "Set the old data aside?",
-      message:
-        "The file is kept on this device, and the app starts empty. You can then restore a backup from Settings.",
-      action: "Set aside",
-    });
-    if (isSure) {
-      onStart({ afresh: true });
-    }
-  };
+export function StartUpNotice({ problem, onRetry }: Props) {
   return (
     <Page>
       <PageScroll>
         <EmptyState {...NOTICES[problem]} level={1}>
           {(problem === "not-started" || problem === "unreadable") && (
-            <Button
-              label="Try again"
-              onPress={() => onStart({ afresh: false })}
-            />
-          )}
-          {problem === "unreadable" && (
-            <Button
-              label="Set it aside and restore"
-              onPress={startAfresh}
-              variant="plain"
-            />
+            <Button label="Try again" onPress={onRetry} />
           )}
         </EmptyState>
       </PageScroll>

@@ -1,16 +1,12 @@
-import { NewerDatabaseError } from "@devotional/storage";
+import { NewerDatabaseError, type SalvageReport } from "@devotional/storage";
 import { useQueryClient } from "@tanstack/react-query";
 import { useSetAtom } from "jotai";
 import { useCallback, useEffect, useState } from "react";
-import { devotionHistoryQuery } from "@/lib/db/devotions";
+import { devotionHistoryQuery, recentDevotionsQuery } from "@/lib/db/devotions";
 import { settingsQuery } from "@/lib/db/settings";
 import { storageAtom } from "@/lib/db/storage";
 import { NotStartedError, openUserDatabase } from "@/lib/db/user-database";
-import {
-  claimUserFile,
-  prepareAnotherTry,
-  setUserFileAside,
-} from "@/lib/device/user-file";
+import { claimUserFile, prepareAnotherTry } from "@/lib/device/user-file";
 
 export type StartUpProblem =
   | "open-elsewhere"
@@ -29,6 +25,9 @@ function problemOf(error: unknown): StartUpProblem {
 /** Opens the user database, and says how far that has come. */
 export function useStartUp() {
   const [phase, setPhase] = useState<Phase>("opening");
+  const [salvageReport, setSalvageReport] = useState<SalvageReport | null>(
+    null
+  );
   const setStorage = useSetAtom(storageAtom);
   const client = useQueryClient();
 
@@ -38,13 +37,20 @@ export function useStartUp() {
       try {
         await prepare?.();
         await claimUserFile(() => setPhase("open-elsewhere"));
-        await openUserDatabase(async (storage) => {
-          await Promise.all([
-            client.fetchQuery(settingsQuery(storage)),
-            client.fetchQuery(devotionHistoryQuery(storage)),
-          ]);
-          setStorage(storage);
-        });
+        setStorage(
+          await openUserDatabase({
+            firstRead: (storage) =>
+              Promise.all([
+                client.fetchQuery(settingsQuery(storage)),
+                client.fetchQuery(devotionHistoryQuery(storage)),
+                client.fetchQuery(recentDevotionsQuery(storage)),
+              ]),
+            onSalvage(report) {
+              setSalvageReport(report);
+              client.invalidateQueries(undefined, { cancelRefetch: false });
+            },
+          })
+        );
         setPhase("open");
       } catch (error) {
         console.warn("The user database did not open", error);
@@ -59,13 +65,10 @@ export function useStartUp() {
     open();
   }, [open]);
 
-  const tryAgain = ({ afresh }: { afresh: boolean }) =>
-    open(async () => {
-      if (afresh) {
-        await setUserFileAside();
-      }
-      await prepareAnotherTry();
-    });
-
-  return { phase, tryAgain };
+  return {
+    phase,
+    tryAgain: () => open(prepareAnotherTry),
+    salvageReport,
+    dismissSalvageReport: () => setSalvageReport(null),
+  };
 }

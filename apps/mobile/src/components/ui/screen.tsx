@@ -69,18 +69,14 @@ export function LargeTitle({ title, subtitle }: TitleProps) {
   );
 }
 
-interface TabProps
-  extends Pick<
-    Props,
-    "actions" | "children" | "scrollRef" | "subtitle" | "title"
-  > {
-  barTitle?: string;
-}
+type TabProps = Pick<
+  Props,
+  "actions" | "children" | "scrollRef" | "subtitle" | "title"
+>;
 
 /** A scrolling tab. For a list, compose Page, TabTopBar and LargeTitle. */
 export function TabScreen({
   title,
-  barTitle = title,
   subtitle,
   actions,
   scrollRef,
@@ -92,11 +88,7 @@ export function TabScreen({
   useScrollToTop(ref);
   return (
     <Page>
-      <TabTopBar
-        actions={actions}
-        title={barTitle}
-        titleOpacity={titleOpacity}
-      />
+      <TabTopBar actions={actions} title={title} titleOpacity={titleOpacity} />
       <PageScroll onScroll={onScroll} ref={ref}>
         <LargeTitle subtitle={subtitle} title={title} />
         {children}

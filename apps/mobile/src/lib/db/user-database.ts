@@ -1,8 +1,21 @@
-import { openStorage, type SqlDriver, type Storage } from "@devotional/storage";
+import {
+  openStorage,
+  readVersion,
+  type SalvageReport,
+  type SqlDriver,
+  type Storage,
+  type UserFile,
+} from "@devotional/storage";
 import { randomUUID } from "expo-crypto";
 import { openDatabaseAsync, type SQLiteDatabase } from "expo-sqlite";
 import { now } from "@/lib/device/clock";
-import { claimUserFile } from "@/lib/device/user-file";
+import { lockDevice } from "@/lib/device/lock";
+import {
+  claimUserFile,
+  deleteUserFiles,
+  prepareFreshFile,
+  setUserFileAside,
+} from "@/lib/device/user-file";
 
 // Async only: the sync API cuts long results short on the web.
 const driverFor = (database: SQLiteDatabase): SqlDriver => ({
@@ -22,37 +35,88 @@ const driverFor = (database: SQLiteDatabase): SqlDriver => ({
 /** SQLite itself did not start, which says nothing about the file. */
 export class NotStartedError extends Error {}
 
-const connect = async () =>
-  openDatabaseAsync(await claimUserFile(), {
+const connect = (name: string) =>
+  openDatabaseAsync(name, {
     // Android can mount the app twice in one run, and destroys a shared
     // connection as soon as its first holder is collected.
     useNewConnection: true,
     finalizeUnusedStatementsBeforeClosing: false,
   });
 
+let openConnection: SQLiteDatabase | undefined;
 let earlyConnection: Promise<SQLiteDatabase> | undefined;
 
 /** Begins what `openUserDatabase` will finish, which also reports any failure. */
 export function connectEarly(): void {
-  earlyConnection = connect();
+  earlyConnection = claimUserFile().then(connect);
   earlyConnection.catch(() => undefined);
 }
 
-/** Opens the file and reads from it; on any failure it is closed, untouched. */
-export async function openUserDatabase<Value>(
-  firstRead: (storage: Storage) => Promise<Value>
-): Promise<Value> {
-  const connecting = earlyConnection ?? connect();
+async function disconnect() {
+  await openConnection?.closeAsync().catch(() => undefined);
+  openConnection = undefined;
+}
+
+function userFileOn(connection: SQLiteDatabase): UserFile {
+  openConnection = connection;
+  let driver = driverFor(connection);
+  return {
+    exec: (sql) => driver.exec(sql),
+    run: (sql, params) => driver.run(sql, params),
+    async replace(fill) {
+      const fresh = await connect(await prepareFreshFile());
+      const result = await fill(driverFor(fresh)).finally(() =>
+        fresh.closeAsync()
+      );
+      await disconnect();
+      try {
+        await setUserFileAside();
+      } finally {
+        openConnection = await connect(await claimUserFile());
+        driver = driverFor(openConnection);
+      }
+      return result;
+    },
+  };
+}
+
+/** Opens the file and reads from it. On any failure it is closed, and nothing is deleted. */
+export async function openUserDatabase({
+  firstRead,
+  onSalvage,
+}: {
+  firstRead: (storage: Storage) => Promise<unknown>;
+  onSalvage: (report: SalvageReport) => void;
+}): Promise<Storage> {
+  const connecting = earlyConnection ?? claimUserFile().then(connect);
   earlyConnection = undefined;
-  const database = await connecting.catch((cause: unknown) => {
-    throw new NotStartedError(String(cause), { cause });
-  });
+  const driver = userFileOn(
+    await connecting.catch((cause: unknown) => {
+      throw new NotStartedError(String(cause), { cause });
+    })
+  );
   try {
-    return await firstRead(
-      await openStorage({ driver: driverFor(database), now, newId: randomUUID })
+    // iOS keeps the lock's flag through an uninstall, and it would lock an empty journal.
+    if ((await readVersion(driver).catch(() => null)) === 0) {
+      await lockDevice.writeFlag(false).catch(console.warn);
+    }
+    const storage = await openStorage({
+      driver,
+      now,
+      newId: randomUUID,
+      onSalvage,
+    });
+    await firstRead(storage).catch(async (error: unknown) =>
+      (await storage.repair()) ? firstRead(storage) : Promise.reject(error)
     );
+    return storage;
   } catch (error) {
-    await database.closeAsync().catch(() => undefined);
+    await disconnect();
     throw error;
   }
+}
+
+export async function eraseUserDatabase(): Promise<void> {
+  await disconnect();
+  await deleteUserFiles();
 }

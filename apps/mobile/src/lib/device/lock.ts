@@ -9,7 +9,7 @@ import {
   enableAppSwitcherProtectionAsync,
   preventScreenCaptureAsync,
 } from "expo-screen-capture";
-import { getItemAsync, setItemAsync } from "expo-secure-store";
+import { deleteItemAsync, getItemAsync, setItemAsync } from "expo-secure-store";
 import { Platform } from "react-native";
 import type { LockDevice } from "./lock-device";
 
@@ -59,7 +59,8 @@ export const lockDevice: LockDevice = {
       () => true
     ),
 
-  writeFlag: (isOn) => setItemAsync(FLAG, isOn ? "on" : "off"),
+  writeFlag: (isOn) =>
+    isOn ? setItemAsync(FLAG, "on") : deleteItemAsync(FLAG),
 
   hideFromSwitcher() {
     screensHidden += 1;

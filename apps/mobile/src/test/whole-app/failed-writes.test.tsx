@@ -19,7 +19,7 @@ jest.mock("@/lib/device/position", () => ({
   readPosition: async () => ({ tag: "found", lat: 53.8, lon: -1.55 }),
 }));
 
-const { setItemAsync, shareAsync } = mockCalls;
+const { deleteItemAsync, setItemAsync, shareAsync } = mockCalls;
 
 const NOTE = aMark({ kind: "note" });
 const ENTRY = anEntry({ id: "one" });
@@ -200,7 +200,9 @@ describe("when the secure store refuses the lock's flag", () => {
       link: "settings",
       settings: { journalLock },
     });
-    setItemAsync.mockRejectedValueOnce(new Error("Unavailable"));
+    (journalLock ? deleteItemAsync : setItemAsync).mockRejectedValueOnce(
+      new Error("Unavailable")
+    );
     await press(LOCK, "switch");
     expect(screen.getByRole("switch", { name: LOCK })).toBeChecked();
     expect((await readSettings(storage)).journalLock).toBe(true);
