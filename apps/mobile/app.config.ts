@@ -2,9 +2,10 @@ import type { ExpoConfig } from "expo/config";
 import blockedPermissions from "./plugins/blocked-permissions.json";
 import widget from "./src/widgets/identity.json";
 
-const APP_ID = process.env.APP_ID ?? "app.devotionaljournal";
 /** Only a development build may use the network, to reach Metro. */
 const isDevelopment = process.env.APP_VARIANT === "development";
+// Its own id, so that it installs beside the release and never opens a real journal.
+const APP_ID = `${process.env.APP_ID ?? "app.devotionaljournal"}${isDevelopment ? ".dev" : ""}`;
 
 const NIGHT = widget.palette.dark.page;
 const FACE_ID = "Face ID unlocks your journal when you have chosen to lock it.";
@@ -12,10 +13,10 @@ const WIDGET_TITLE = "Today’s passage";
 const WIDGET_DESCRIPTION = "The day’s passage, the Badí‘ date and your streak.";
 
 const config: ExpoConfig = {
-  name: "Devotional Journal",
+  name: isDevelopment ? "Devotional Dev" : "Devotional Journal",
   slug: "devotional-journal",
   scheme: "devotional",
-  version: "1.0.0",
+  version: "1.1.0",
   orientation: "portrait",
   userInterfaceStyle: "automatic",
   icon: "./assets/images/icon.png",
@@ -43,7 +44,10 @@ const config: ExpoConfig = {
   },
   plugins: [
     "./plugins/without-push",
+    ...(isDevelopment ? [] : ["./plugins/without-local-network"]),
     "./plugins/without-cloud-backup",
+    "./plugins/without-sdk-download",
+    ["expo-dev-client", { addGeneratedScheme: isDevelopment }],
     // An app built with Xcode 27 does not launch on iOS 27 without a scene.
     ["expo-build-properties", { ios: { enableSceneSupport: true } }],
     // Dark in both schemes: someone who chose Dark on a light phone sees no flash.

@@ -111,6 +111,14 @@ describe("the Android release", () => {
     }
   });
 
+  it("never has Gradle download a part of the SDK", () => {
+    assert.ok(
+      release
+        .read("android/gradle.properties")
+        .includes("android.builder.sdkDownload=false")
+    );
+  });
+
   it("keeps its files out of cloud backups", () => {
     const { $ } = release.application;
     assert.equal($["android:allowBackup"], "false");
@@ -158,8 +166,16 @@ describe("the Android release", () => {
 });
 
 describe("the Android development build", () => {
-  it("differs only in reaching the network", () => {
+  it("asks for nothing more than the network", () => {
     assert.deepEqual(development.asked, [...release.asked, "INTERNET"].sort());
+  });
+});
+
+describe("the iOS development build", () => {
+  it("can find Metro, and installs beside the release", () => {
+    const info = plist.parse(development.read("ios/DevotionalDev/Info.plist"));
+    assert.deepEqual(info.NSBonjourServices, ["_expo._tcp"]);
+    assert.ok(info.ExpoWidgetsAppGroupIdentifier.endsWith(".dev"));
   });
 });
 
