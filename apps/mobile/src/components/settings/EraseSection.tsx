@@ -1,4 +1,5 @@
 import { reloadAppAsync } from "expo";
+import { clearReminders } from "@/components/reminders/clear-reminders";
 import { Button } from "@/components/ui/button";
 import { confirm } from "@/components/ui/confirm";
 import { useJournalLock } from "@/hooks/useJournalLock";
@@ -6,7 +7,6 @@ import { eraseUserDatabase } from "@/lib/db/user-database";
 import { useWrite } from "@/lib/db/write";
 import { clearTemporaryFiles } from "@/lib/device/files";
 import { lockDevice } from "@/lib/device/lock";
-import { deviceReminders } from "@/lib/device/reminders";
 import { clearWidgets } from "@/widgets/useWidgetSync";
 
 const QUESTION = {
@@ -21,7 +21,7 @@ async function eraseEverything() {
   const parts = [
     () => eraseUserDatabase().then(() => lockDevice.writeFlag(false)),
     clearTemporaryFiles,
-    deviceReminders.cancelAll,
+    clearReminders,
     clearWidgets,
   ];
   const erasing = parts.map(async (erase) => await erase());

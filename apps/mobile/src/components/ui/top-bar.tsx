@@ -2,8 +2,11 @@ import { useNavigation } from "@react-navigation/native";
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import X from "lucide-react-native/icons/x";
 import type { ReactNode } from "react";
-import { View } from "react-native";
-import Animated, { type DerivedValue } from "react-native-reanimated";
+import { View, type ViewProps } from "react-native";
+import Animated, {
+  type DerivedValue,
+  useAnimatedStyle,
+} from "react-native-reanimated";
 import { cn } from "@/lib/theme/cn";
 import { Divider } from "./card";
 import { IconButton } from "./icon-button";
@@ -15,6 +18,12 @@ type Opacity = DerivedValue<number>;
 const LARGEST_TEXT = 1.35;
 /** Two buttons wide on both sides, which centres the title; a long title takes what is spare. */
 const SIDE = "w-24 min-w-12 shrink-1000 flex-row items-center";
+
+/** Opaque unless it is given an opacity. */
+function Fade({ opacity, style, ...rest }: ViewProps & { opacity?: Opacity }) {
+  const fade = useAnimatedStyle(() => ({ opacity: opacity?.get() ?? 1 }));
+  return <Animated.View style={[style, fade]} {...rest} />;
+}
 
 interface BarProps {
   children: ReactNode;
@@ -33,9 +42,9 @@ function Bar({ children, className, edgeOpacity }: BarProps) {
       >
         {children}
       </View>
-      <Animated.View style={{ opacity: edgeOpacity }}>
+      <Fade opacity={edgeOpacity}>
         <Divider />
-      </Animated.View>
+      </Fade>
     </View>
   );
 }
@@ -71,13 +80,13 @@ export function TopBar({
           onPress={navigation.goBack}
         />
       </View>
-      <Animated.View
+      <Fade
         aria-hidden={Boolean(titleOpacity)}
+        opacity={titleOpacity}
         style={{
           flexGrow: 1,
           flexShrink: 1,
           paddingVertical: 4,
-          opacity: titleOpacity,
         }}
       >
         <Text
@@ -97,7 +106,7 @@ export function TopBar({
             {subtitle}
           </Text>
         ) : null}
-      </Animated.View>
+      </Fade>
       <View
         className={cn(
           SIDE,
@@ -121,7 +130,7 @@ interface TabTopBarProps {
 export function TabTopBar({ title, titleOpacity, actions }: TabTopBarProps) {
   return (
     <Bar className="pr-1 pl-4" edgeOpacity={titleOpacity}>
-      <Animated.View aria-hidden style={{ flex: 1, opacity: titleOpacity }}>
+      <Fade aria-hidden opacity={titleOpacity} style={{ flex: 1 }}>
         <Text
           maxFontSizeMultiplier={LARGEST_TEXT}
           numberOfLines={1}
@@ -129,7 +138,7 @@ export function TabTopBar({ title, titleOpacity, actions }: TabTopBarProps) {
         >
           {title}
         </Text>
-      </Animated.View>
+      </Fade>
       {actions}
     </Bar>
   );
