@@ -24,7 +24,6 @@ const titled = (title: string, piece: Piece): ProgrammeReading => ({
   author: piece.author,
   citation: piece.citation,
   piece,
-  start: null,
 });
 
 /** For each month in order. A host needs texts to read aloud, so absent ones are passed over. */

@@ -1,9 +1,4 @@
-import {
-  readFastPrayers,
-  readFeastReadings,
-  readProgramme,
-  textOf,
-} from "@devotional/library";
+import { readFeastReadings, readProgramme, textOf } from "@devotional/library";
 import { beforeAll, describe, expect, it } from "vitest";
 import { MONTHS } from "../plan/rules";
 import { HOLY_DAYS } from "../plan/tags";
@@ -75,14 +70,6 @@ describe.each(hasFullSources ? ["starter", "full"] : ["starter"])(
           ({ piece }) => !word.test(textOf(piece))
         );
         expect.soft(astray.map(({ piece }) => piece.reference)).toEqual([]);
-      }
-    });
-
-    it("list the prayers of the Fast", async () => {
-      const prayers = await readFastPrayers(db);
-      expect(prayers).toHaveLength(isFull ? 8 : 5);
-      for (const prayer of prayers) {
-        expect(textOf(prayer)).toMatch(/\bfast/i);
       }
     });
   }

@@ -1,5 +1,4 @@
 import {
-  FAST_PRAYERS_ID,
   feastIdOf,
   PROGRAMMES_SCHEMA,
   type Programme,
@@ -12,9 +11,7 @@ import type { Corpus } from "../corpus";
 import type { BuildStep } from "../database/build-step";
 import { HOLY_DAYS } from "../plan/tags";
 import { checkContext } from "../references";
-import { fastPrayersOf } from "./fast-prayers";
 import { feastReadingsOf } from "./feast-readings";
-import { startOf } from "./reading-start";
 
 const programmeSchema = z.strictObject({
   history: z
@@ -27,23 +24,21 @@ const programmeSchema = z.strictObject({
     .min(1),
   readings: z.array(z.strictObject({ title: prose, reference: prose })).min(1),
   reflection: prose,
-  customaryTime: prose.nullable(),
 });
 
 function programmeOf(holyDayId: string, citer: Citer): Programme {
-  const { history, readings, reflection, customaryTime } = readDataFile(
+  const { history, readings, reflection } = readDataFile(
     `programmes/${holyDayId}.json`,
     programmeSchema
   );
   return {
     history: history.map(({ text }) => text),
     sources: citer.sourcesOf(history),
-    readings: readings.map(({ title, reference }): ProgrammeReading => {
-      const { author, citation, piece } = citer.cite(reference);
-      return { title, author, citation, piece, start: piece && startOf(piece) };
-    }),
+    readings: readings.map(({ title, reference }) => ({
+      title,
+      ...citer.cite(reference),
+    })),
     reflection,
-    customaryTime,
   };
 }
 
@@ -69,6 +64,5 @@ export const writeProgrammes: BuildStep = (db, corpus) => {
     checkReadings(corpus, readings);
     store(feastIdOf(index + 1), readings);
   }
-  store(FAST_PRAYERS_ID, fastPrayersOf(corpus));
   writeCitations(db, corpus);
 };

@@ -1,4 +1,3 @@
-export { countWords, textOf } from "@devotional/library";
 export { checkContext } from "./context";
 export {
   holds,

@@ -1,6 +1,5 @@
 import type { ContentDatabase } from "../content-database";
 import type { CitedText } from "../references";
-import type { Piece } from "../texts";
 
 /** Where a statement in the app's own words can be checked. */
 export interface Source {
@@ -10,15 +9,11 @@ export interface Source {
 }
 
 export interface ProgrammeReading extends CitedText {
-  /** Null when the text is only in the full library. */
-  start: { openingWords: string; paragraphId: string } | null;
   /** The app's own label, such as "Tablet of Visitation". */
   title: string;
 }
 
 export interface Programme {
-  /** A whole sentence; null where no hour is customary. */
-  customaryTime: string | null;
   /** Paragraphs in the app's own words. */
   history: string[];
   readings: ProgrammeReading[];
@@ -31,7 +26,6 @@ export const PROGRAMMES_SCHEMA = `
 create table programme (id text primary key, json text not null);
 `;
 
-export const FAST_PRAYERS_ID = "fast-prayers";
 export const feastIdOf = (month: number) => `feast-${month}` as const;
 
 async function readStored<Value>(
@@ -54,6 +48,3 @@ export const readProgramme = (db: ContentDatabase, holyDayId: string) =>
 /** Readings on the name of a month, 1 to 19, and last a prayer for gatherings. */
 export const readFeastReadings = (db: ContentDatabase, month: number) =>
   readStored<ProgrammeReading[]>(db, feastIdOf(month));
-
-export const readFastPrayers = (db: ContentDatabase) =>
-  readStored<Piece[]>(db, FAST_PRAYERS_ID);
