@@ -33,6 +33,7 @@ jest.mock("expo-secure-store", () => ({
 }));
 
 const DAMAGED = "Your saved data was damaged";
+const sharedFiles = new Directory(Paths.cache, "Shared");
 const ENTRY = anEntry();
 const fileNames = () =>
   databaseFolder
@@ -127,8 +128,7 @@ describe("Erase everything", () => {
     await install({ name: "user-damaged-1.db" });
     await install({ settings: { journalLock: true, remindFeasts: true } });
     await launch({ link: "settings" });
-    const exports = new Directory(Paths.cache, "Shared");
-    mkdirSync(exports.path);
+    mkdirSync(sharedFiles.path);
 
     await erase("Cancel");
     await erase("Erase");
@@ -139,7 +139,7 @@ describe("Erase everything", () => {
     mockAuthenticate.mockResolvedValue({ success: true });
     await erase("Erase");
     expect(fileNames()).toEqual([]);
-    expect(exports.exists).toBe(false);
+    expect(sharedFiles.exists).toBe(false);
     expect(deviceReminders.pending).toEqual([]);
     expect(clearWidgets).toHaveBeenCalled();
     expect(mockKeychain.size).toBe(0);
