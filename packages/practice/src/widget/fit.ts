@@ -67,6 +67,7 @@ export function quoteFitter(
 ): (box: Box) => number {
   const quote = measure(text.quote);
   const source = measure(text.source);
+  const totalEms = quote.flat().reduce((sum, ems) => sum + ems, 0);
   const { captionSize, gap, lineHeight } = WIDGET_TYPE;
   return ({ width, height }) => {
     if (width <= 0) {
@@ -75,8 +76,14 @@ export function quoteFitter(
     const captionLines =
       1 + countLines(source, width / (captionSize * SANS_SERIF_SPREAD));
     const room = height - captionLines * captionSize * lineHeight - 2 * gap;
-    const fits = (size: number) =>
-      countLines(quote, width / size) * size * lineHeight <= room;
+    const fits = (size: number) => {
+      const lines = Math.floor(room / (size * lineHeight));
+      // Most sizes fail on length alone, with no need to wrap the words.
+      return (
+        totalEms <= (lines * width) / size &&
+        countLines(quote, width / size) <= lines
+      );
+    };
     return QUOTE_SIZES.find(fits) ?? 0;
   };
 }
