@@ -4,7 +4,7 @@ import { test } from "./support/test";
 
 const AT = "2027-01-06T07:00:00Z";
 
-const streak = (page: Page) => page.getByRole("img", { name: /^Streak/ });
+const streak = (page: Page) => button(page, /^Streak/);
 const card = (page: Page, name: string) =>
   button(page, new RegExp(`^${name},`));
 const part = (page: Page, name: string) =>
@@ -37,7 +37,7 @@ test("Morning starts the streak, and Evening makes the day full", async ({
   await card(page, "Morning").click();
   await Promise.all(
     ["Quote", "Reading", "Prayer"].map((name) =>
-      expect(part(page, name).getByRole("button")).toBeVisible()
+      expect(part(page, name).getByRole("button").first()).toBeVisible()
     )
   );
   await button(page, "Mark complete").click();
@@ -81,8 +81,42 @@ test("a double tap completes once", async ({ page }) => {
   await expect(page.getByText(/^Completed at/)).toBeVisible();
   await expect(page.getByText(/both kept|Could not save/)).toBeHidden();
   await button(page, "Back to Today").click();
+  await expect(button(page, "Sharaf: 1 day kept, 0 full")).toBeVisible();
+});
+
+test("the toast lies clear of the page of words", async ({ page }) => {
+  await onboard(page, { at: AT });
+  await card(page, "Morning").click();
+  await button(page, "Mark complete").click();
+  const toast = page.getByText("Morning devotion complete");
+  // Hovering waits for it to stop moving.
+  await toast.hover();
+  const [words, close] = await Promise.all([
+    toast.boundingBox(),
+    button(page, "Close").boundingBox(),
+  ]);
+  const middle = (box: typeof words) =>
+    Number(box?.y) + Number(box?.height) / 2;
+  expect(Math.abs(middle(words) - middle(close))).toBeLessThan(6);
+});
+
+test("a reflection carries the quote, and Evening offers the day's account", async ({
+  page,
+}) => {
+  await onboard(page, { at: AT });
+  await card(page, "Evening").click();
+  const quote = await part(page, "Quote")
+    .getByText(/.{30}/)
+    .first()
+    .innerText();
+  await button(page, "Mark complete").click();
+  await button(page, "Write a reflection").click();
+  await expect(button(page, "Undo")).toBeHidden();
+  await expect(page.getByText(quote).filter({ visible: true })).toBeVisible();
+  await page.goBack();
+  await button(page, "Bring the day to account").click();
   await expect(
-    page.getByRole("img", { name: "Sharaf: 1 day kept, 0 full" })
+    page.getByText(/Arabic 31/).filter({ visible: true })
   ).toBeVisible();
 });
 

@@ -2,7 +2,7 @@ import { wakingDate } from "@devotional/practice";
 import { PassageCard } from "@/components/devotion/PassageCard";
 import { PlaceBanner } from "@/components/place/PlaceBanner";
 import { DayBanners } from "@/components/today/DayBanners";
-import { MonthBeads } from "@/components/today/MonthBeads";
+import { PastDays } from "@/components/today/PastDays";
 import { PrayerRows } from "@/components/today/PrayerRows";
 import { SkyPage } from "@/components/today/SkyPage";
 import { TodaysDevotions } from "@/components/today/TodaysDevotions";
@@ -26,7 +26,7 @@ export function TodayScreen() {
       <PassageCard piece={passageOn(moment.date)} />
       <PlaceBanner place={place} />
       <PrayerRows />
-      <MonthBeads today={moment.date} />
+      <PastDays today={moment.date} />
     </SkyPage>
   );
 }

@@ -3,6 +3,7 @@ import ShieldCheck from "lucide-react-native/icons/shield-check";
 import WifiOff from "lucide-react-native/icons/wifi-off";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { WelcomeRestore } from "@/components/backup/WelcomeRestore";
 import { Sky } from "@/components/devotion/Sky";
 import { INDEPENDENCE_NOTICE } from "@/components/settings/notices";
 import { Button } from "@/components/ui/button";
@@ -34,25 +35,28 @@ export function WelcomeScreen({ navigation }: ScreenProps<"Welcome">) {
   const { bottom } = useSafeAreaInsets();
   return (
     <Page>
-      <PageScroll bottomInset={bottom} className="gap-4 px-6 pt-6">
-        <View className="grow items-center justify-center gap-2 py-4">
+      <PageScroll bottomInset={bottom} className="gap-3 px-6">
+        <View className="grow items-center justify-center gap-2 pb-2">
           <Sky />
-          <Text className="mt-4 text-center" level={1} variant="title">
+          <Text className="mt-2 text-center" level={1} variant="title">
             Devotional Journal
           </Text>
           <Text className="text-center" tone="ink-soft">
             A little time with the Bahá’í Writings, each morning and evening.
           </Text>
         </View>
-        <View className="pb-4">
+        <View className="pb-1">
           {PROMISES.map((promise) => (
             <Row className="px-0" key={promise.title} {...promise} />
           ))}
         </View>
-        <Button
-          label="Continue"
-          onPress={() => navigation.navigate("WelcomePlace")}
-        />
+        <View className="gap-1">
+          <Button
+            label="Continue"
+            onPress={() => navigation.navigate("WelcomePlace")}
+          />
+          <WelcomeRestore />
+        </View>
         <Text className="text-center" variant="caption">
           {INDEPENDENCE_NOTICE}
         </Text>

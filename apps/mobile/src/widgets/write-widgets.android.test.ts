@@ -1,8 +1,9 @@
 import { readFileSync } from "node:fs";
 import { AppRegistry, NativeModules, TurboModuleRegistry } from "react-native";
-import { File, Paths } from "@/test/disk";
 
 jest.mock("expo-file-system", () => require("@/test/disk"));
+// Required at once, since it registers hooks.
+const disk = jest.requireActual("@/test/disk");
 
 const SIZE = {
   widgetName: "TodayWidget",
@@ -76,6 +77,6 @@ it("redraws at once, turns over with the app closed, and keeps the last entry wh
 
 it("asks for the app to be opened when the store is missing or cut short", async () => {
   expect(await periodicUpdate("2027-02-10T08:00Z")).toContain("Open the app");
-  new File(Paths.document, "widget-entries.json").write('[{"date":');
+  new disk.File(disk.Paths.document, "widget-entries.json").write('[{"date":');
   expect(await periodicUpdate("2027-02-10T08:00Z")).toContain("Open the app");
 });

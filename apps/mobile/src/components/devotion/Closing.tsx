@@ -63,13 +63,15 @@ function Completed({ log, texts, isFullDay }: CompletedProps) {
 
   return (
     <View className="gap-3">
-      <View className="min-h-14 flex-row items-center gap-3">
-        <Icon icon={Check} tone={accent} />
-        <View className="flex-1">
-          <Text tone={accent} variant="strong">
-            {time ? `Completed at ${showTime(time)}` : "Completed"}
-          </Text>
-          {isFullDay ? <Text variant="caption">{BOTH_KEPT}</Text> : null}
+      <View className="min-h-14 flex-row flex-wrap content-center items-center justify-between">
+        <View className="max-w-full flex-row items-center gap-3 py-1">
+          <Icon icon={Check} tone={accent} />
+          <View className="shrink">
+            <Text tone={accent} variant="strong">
+              {time ? `Completed at ${showTime(time)}` : "Completed"}
+            </Text>
+            {isFullDay ? <Text variant="caption">{BOTH_KEPT}</Text> : null}
+          </View>
         </View>
         <Button label="Undo" onPress={undo} variant="plain" />
       </View>

@@ -29,7 +29,7 @@ export function ProgressBar(props: Props) {
   return (
     <View
       aria-hidden
-      className="w-full max-w-page flex-row gap-1.5 self-center px-6"
+      className="w-full max-w-page flex-row gap-1.5 self-center px-6 pb-1.5"
     >
       {PARTS.map(({ part }) => (
         <Segment key={part} part={part} {...props} />

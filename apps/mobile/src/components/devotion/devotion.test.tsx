@@ -98,7 +98,7 @@ describe("past midnight", () => {
     ).toEqual([
       ["Last night’s Evening", "Friday"],
       ["Morning", "06:00"],
-      ["Evening", "Later today"],
+      ["Evening", "Later"],
     ]);
 
     await wait(MINUTE);

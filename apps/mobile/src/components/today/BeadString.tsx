@@ -17,12 +17,12 @@ interface Props {
   todayIndex: number;
 }
 
-/** A bead for each day: small and hollow, amber once kept, and large and violet when full. */
+/** A bead for each day: small and pale, amber once kept, and large and violet when full. */
 export function BeadString({ days, todayIndex }: Props) {
   const beads = days.map((state, index) => {
     const x = (index - (days.length - 1) / 2) * PITCH;
     const y = TOP + SAG * (1 - ((2 * x) / WIDTH) ** 2);
-    const r = state ? { kept: 6.25, full: 8 }[state] : 3.75;
+    const r = state ? { kept: 6.75, full: 8.5 }[state] : 5.5;
     return { x, y, r, state, isToday: index === todayIndex };
   });
   const pathOf = (wanted?: DayState) =>
@@ -50,7 +50,12 @@ export function BeadString({ days, todayIndex }: Props) {
           stroke={edge}
           strokeOpacity={0.5}
         />
-        <Path d={pathOf()} fill={useColor("surface")} stroke={edge} />
+        <Path
+          d={pathOf()}
+          fill={useColor("well")}
+          stroke={edge}
+          strokeOpacity={0.45}
+        />
         <Path d={pathOf("kept")} fill={useColor("sun")} />
         <Path d={pathOf("full")} fill={useColor("moon")} />
         <Path d={glints.join("")} fill={useColor("cloud")} fillOpacity={0.6} />

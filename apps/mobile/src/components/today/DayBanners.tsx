@@ -60,7 +60,7 @@ function FastBanner({ day }: { day: Day }) {
   const { title, event, note } = describeFast(outlook, day);
   return (
     <Touchable
-      className={cn(CARD, "flex-row items-center gap-3 px-4 py-2.5")}
+      className={cn(CARD, "flex-row items-center gap-3 px-4 py-2")}
       onPress={() => navigation.navigate("Day", { date: fastDate })}
     >
       {hasLargeText ? null : (
@@ -70,10 +70,8 @@ function FastBanner({ day }: { day: Day }) {
         <Text className="font-semibold" tone="dawn" variant="caption">
           {title}
         </Text>
-        <Text variant="heading">
-          {event} <Text variant="caption">{day.where}</Text>
-        </Text>
-        {note ? <Text variant="caption">{note}</Text> : null}
+        <Text variant="heading">{event}</Text>
+        <Text variant="caption">{note}</Text>
       </View>
       <Icon icon={ChevronRight} />
     </Touchable>

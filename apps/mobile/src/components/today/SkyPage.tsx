@@ -31,7 +31,11 @@ function SkyBar({ day, scene }: { day: Day; scene: Scene }) {
   const { hideStreak } = useSettings();
   const backgroundColor = useColor(skyColorOf(scene));
   return (
-    <View style={{ backgroundColor, marginTop: -top, paddingTop: top }}>
+    // It overlaps the page by a point, or a seam shows on fractional pixel densities.
+    <View
+      className="z-10 -mb-px"
+      style={{ backgroundColor, marginTop: -top, paddingTop: top }}
+    >
       <View className="min-h-14 w-full max-w-page flex-row items-center self-center pr-1 pl-4">
         {hideStreak ? null : <StreakCount moment={day.moment} />}
         <IconButton
@@ -64,7 +68,7 @@ export function SkyPage({ day, children }: { day: Day; children: ReactNode }) {
       <ScopedTheme theme={skyTheme}>
         <SkyBar day={day} scene={scene} />
       </ScopedTheme>
-      <PageScroll className="max-w-full gap-1 px-0 pt-0" ref={scrollRef}>
+      <PageScroll className="max-w-full gap-2 px-0 pt-0" ref={scrollRef}>
         <View>
           <ScopedTheme theme={skyTheme}>
             <SkyHeader day={day} scene={scene} />

@@ -32,7 +32,7 @@ export function TodaysDevotions({ moment }: { moment: Moment }) {
         logs={logs}
         when={{
           morning: showTime(morningTime),
-          evening: isLateNight ? "Later today" : showTime(eveningTime),
+          evening: isLateNight ? "Later" : showTime(eveningTime),
         }}
       />
     </>

@@ -79,7 +79,7 @@ describe("the days that matter", () => {
     expectText("Feast of Jalál in 7 days, on Friday");
 
     for (const [at, words] of [
-      ["04-08T09:00", /^From sunset, 19:2\d in Chicago$/],
+      ["04-08T09:00", /^From sunset, 19:2\d$/],
       ["04-08T20:00", "Begun at sunset"],
       ["04-09T09:00", "Today, until sunset"],
       ["04-09T20:00", "Ended at sunset"],
@@ -104,12 +104,15 @@ describe("the days that matter", () => {
     await launchInChicago("2027-02-28T21:30-06:00");
     expect(screen.queryByText(/of 19/)).toBeNull();
     for (const [at, words] of [
-      ["03-01T09:00", /begins · day 1 of 19Sunrise tomorrow 06:2\d in Chicago/],
-      ["03-13T05:36", /day 12 of 19Sunrise 06:06 in Chicago30 min to go/],
-      ["03-13T12:00", /day 12 of 19Sunset 17:5\d in Chicago5 h 5\d min to go/],
+      ["03-01T09:00", /begins · day 1 of 19Sunrise tomorrow 06:2\dIn Chicago/],
+      ["03-13T05:36", /day 12 of 19Sunrise 06:06In Chicago · 30 min to go/],
+      [
+        "03-13T12:00",
+        /day 12 of 19Sunset 17:5\dIn Chicago · 5 h 5\d min to go/,
+      ],
       [
         "03-13T21:30",
-        /day 13 of 19Sunrise tomorrow 07:04 in Chicago8 h 34 min/,
+        /day 13 of 19Sunrise tomorrow 07:04In Chicago · 8 h 34 min/,
       ],
     ]) {
       await resume({ at: `2027-${at}-06:00` });
@@ -122,7 +125,7 @@ describe("the days that matter", () => {
   it("gives Ṭihrán's Fast, so labelled and with no countdown, until a place is set", async () => {
     await launch({ at: "2027-03-13T21:30Z" });
     expect(screen.getByRole("button", { name: /of 19/ })).toHaveTextContent(
-      /Sunset \S+ Ṭihrán timeThen sunrise tomorrow \S+$/
+      /Sunset \S+Ṭihrán time · then sunrise tomorrow \S+$/
     );
   });
 });
@@ -164,12 +167,12 @@ describe("the record", () => {
     }
   );
 
-  it("shows no count when the streak is hidden", async () => {
+  it("shows no count and no beads when the streak is hidden", async () => {
     await launch({
       settings: { hideStreak: true },
       prepare: mornings("2027-01-01", 2),
     });
-    expect(screen.queryByLabelText(/^Streak/)).toBeNull();
+    expect(screen.queryByLabelText(/^Streak|days kept/)).toBeNull();
     expect(screen.queryByText(/in all$|^\d+ days?$/)).toBeNull();
   });
 });

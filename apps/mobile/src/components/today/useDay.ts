@@ -7,12 +7,14 @@ import { useTimeFormat } from "@/hooks/useTimeFormat";
 export function useDay() {
   const at = { moment: useMoment(), place: usePlace() };
   const placeName = at.place?.name ?? "Ṭihrán";
+  const isLocal = localPlace(at) !== null;
   return {
     ...at,
+    isLocal,
     nightfall: nightfallAt(at),
     showTime: useTimeFormat(),
     /** Follows every time of the sun. */
-    where: localPlace(at) ? `in ${placeName}` : `${placeName} time`,
+    where: isLocal ? `in ${placeName}` : `${placeName} time`,
   };
 }
 

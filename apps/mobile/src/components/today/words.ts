@@ -21,9 +21,11 @@ export function describeEve(day: Day): string {
   if (sunset === null) {
     return "tomorrow";
   }
+  // A local place is named just above, in the sky.
+  const where = day.isLocal ? "" : ` ${day.where}`;
   return hasSet
     ? "begun at sunset"
-    : `from sunset, ${day.showTime(sunset)} ${day.where}`;
+    : `from sunset, ${day.showTime(sunset)}${where}`;
 }
 
 function formatWait(minutesLeft: number): string {
@@ -34,9 +36,13 @@ function formatWait(minutesLeft: number): string {
     .join(" ");
 }
 
-function describeFastEvent(event: FastEvent, day: Day): string {
+function describeFastEvent(
+  event: FastEvent,
+  day: Day,
+  from = day.moment.date
+): string {
   const byClock = event.kind === "sunrise" ? "begins" : "ends";
-  const tomorrow = event.date > day.moment.date ? " tomorrow" : "";
+  const tomorrow = event.date > from ? " tomorrow" : "";
   return `${event.byClock ? byClock : event.kind}${tomorrow} ${day.showTime(event.time)}`;
 }
 
@@ -44,13 +50,14 @@ export function describeFast(outlook: FastOutlook, day: Day) {
   const { next, following, minutesLeft } = outlook;
   const isAboutToBegin = next.day === 1 && next.date > day.moment.date;
   const notes = [
+    capitalise(day.where),
     minutesLeft !== null && `${formatWait(minutesLeft)} to go`,
-    following && `Then ${describeFastEvent(following, day)}`,
-    next.byClock && "No sunrise/sunset here, so by the clock",
+    following && `then ${describeFastEvent(following, day, next.date)}`,
+    next.byClock && "no sunrise/sunset, so by the clock",
   ];
   return {
     title: `The Fast${isAboutToBegin ? " begins" : ""} · day ${next.day} of 19`,
     event: capitalise(describeFastEvent(next, day)),
-    note: notes.filter(Boolean).join(". "),
+    note: notes.filter(Boolean).join(" · "),
   };
 }

@@ -20,10 +20,8 @@ import { useKeptRuns, useRecentDevotions } from "@/lib/db/devotions";
 import { useSettings } from "@/lib/db/settings";
 import { BeadString } from "./BeadString";
 
-/** The month so far, and the ways back to its days. Memoised, since Today renders again every minute. */
-export const MonthBeads = memo(({ today }: { today: CivilDate }) => {
+function MonthBeads({ today }: { today: CivilDate }) {
   const navigation = useNavigation();
-  const { hideStreak } = useSettings();
   const total = `${countDays(countKeptDays(useKeptRuns(), today))} kept in all`;
   const states = dayStatesOf(useRecentDevotions());
   const badi = toBadi(today);
@@ -34,23 +32,32 @@ export const MonthBeads = memo(({ today }: { today: CivilDate }) => {
   );
   const kept = countDays(days.filter(Boolean).length);
   const full = days.filter((state) => state === "full").length;
+  return (
+    <Touchable
+      accessibilityHint="Opens the calendar"
+      aria-label={`${name}: ${kept} kept, ${full} full`}
+      className="gap-2 pt-4 pb-2"
+      onPress={() => navigation.navigate("Tabs", { screen: "Calendar" })}
+    >
+      <View className="flex-row flex-wrap items-baseline justify-between gap-x-3 px-4">
+        <Text variant="strong">
+          {name} · {meaning}
+        </Text>
+        <Text variant="caption">{total}</Text>
+      </View>
+      <BeadString days={days} todayIndex={badi.day - 1} />
+    </Touchable>
+  );
+}
+
+/** The month so far, and the ways back to its days. Memoised, since Today renders again every minute. */
+export const PastDays = memo(({ today }: { today: CivilDate }) => {
+  const navigation = useNavigation();
+  const { hideStreak } = useSettings();
   const yesterday = addDays(today, -1);
   return (
     <Group>
-      <Touchable
-        accessibilityHint="Opens the calendar"
-        aria-label={`${name}: ${kept} kept, ${full} full`}
-        className="gap-2 pt-4 pb-2"
-        onPress={() => navigation.navigate("Tabs", { screen: "Calendar" })}
-      >
-        <View className="flex-row flex-wrap items-baseline justify-between gap-x-3 px-4">
-          <Text variant="strong">
-            {name} · {meaning}
-          </Text>
-          {hideStreak ? null : <Text variant="caption">{total}</Text>}
-        </View>
-        <BeadString days={days} todayIndex={badi.day - 1} />
-      </Touchable>
+      {hideStreak ? null : <MonthBeads today={today} />}
       <Row
         caption={formatBadiDay(toBadi(yesterday))}
         icon={History}
