@@ -3,8 +3,7 @@ import { useIsFocused } from "@react-navigation/native";
 import { type ReactNode, useEffect, useState } from "react";
 import { EntryEditor } from "@/components/journal/EntryEditor";
 import { JournalGate } from "@/components/journal/JournalGate";
-import { ReadFailure } from "@/components/journal/ReadFailure";
-import { Loading } from "@/components/ui/query-state";
+import { ErrorState, Loading } from "@/components/ui/query-state";
 import { Screen } from "@/components/ui/screen";
 import { useToday } from "@/hooks/useMoment";
 import { useOpenedEntry } from "@/lib/db/journal";
@@ -33,7 +32,7 @@ function OpenedEntry({
   if (!opened.data) {
     return frame(
       opened.isError ? (
-        <ReadFailure query={opened} what="this entry" />
+        <ErrorState onRetry={() => opened.refetch()} what="this entry" />
       ) : (
         <Loading />
       )

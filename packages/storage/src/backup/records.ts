@@ -1,6 +1,7 @@
 import { type SQL, sql } from "drizzle-orm";
 import { putEntries } from "../journal/entry";
 import { isAmong, putRows } from "../put-rows";
+import { GarbledValueError } from "../salvage/damage";
 import type { Database } from "../storage";
 import {
   BACKED_UP,
@@ -22,7 +23,13 @@ const selectRows = (db: Database, spec: TableSpec) =>
   db
     .select(backedUpColumns(spec))
     .from(spec.table)
-    .orderBy(...keyColumns(spec));
+    .orderBy(...keyColumns(spec))
+    .catch((error: unknown) => {
+      // JSON.parse's message would quote the user's words.
+      throw error instanceof SyntaxError
+        ? new GarbledValueError("A stored value is not JSON")
+        : error;
+    });
 
 export async function selectRecords(db: Database): Promise<Records> {
   const records: Record<string, Row[]> = {};

@@ -130,6 +130,7 @@ export async function previewRestore(
   storage: Storage,
   backup: Backup
 ): Promise<RestorePreview> {
+  await storage.repair();
   const { before, after, settings } = await storage.read((db) =>
     plan(db, storage, backup)
   );

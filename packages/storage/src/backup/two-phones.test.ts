@@ -98,6 +98,8 @@ it("leaves both phones with just the texts that neither edited away or deleted, 
         await restore(a, file);
       }
       expect(await a.texts()).toEqual(settled);
+      a.driver.close();
+      b.driver.close();
     }),
     { seed: 184, numRuns: 60 }
   ));

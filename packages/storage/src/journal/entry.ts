@@ -1,6 +1,8 @@
+import { isCivilDate } from "@devotional/almanac";
 import { foldJoined } from "@devotional/library/fold";
 import { getTableColumns } from "drizzle-orm";
 import { putRows } from "../put-rows";
+import { GarbledValueError } from "../salvage/damage";
 import { type journalDraft, journalEntry } from "../schema";
 import type { Database } from "../storage";
 import { MAX_ENTRY_LENGTH } from "../vocabulary";
@@ -76,6 +78,16 @@ export const storable = (text: string): string =>
   text.replace(NUL_OR_SURROGATES, (found) =>
     found.length === 2 ? found : "\ufffd"
   );
+
+/** Call within a job: a garbled date cannot be shown, and has the file salvaged. */
+export function withSoundDates<Row extends { localDate: string }>(
+  rows: Row[]
+): Row[] {
+  if (!rows.every(({ localDate }) => isCivilDate(localDate))) {
+    throw new GarbledValueError("A stored date is not valid");
+  }
+  return rows;
+}
 
 export const putEntries = (db: Database, entries: readonly Entry[]) =>
   putRows(

@@ -1,7 +1,12 @@
 import { formatBadi, formatCivil, toBadi } from "@devotional/almanac";
 import { journalEntry } from "../schema";
 import type { Storage } from "../storage";
-import { entryColumns, isOtherVersion, type ListedDraft } from "./entry";
+import {
+  entryColumns,
+  isOtherVersion,
+  type ListedDraft,
+  withSoundDates,
+} from "./entry";
 
 export const EXPORT_TITLE = "Devotional Journal: entries by date";
 
@@ -36,11 +41,13 @@ export async function exportJournal(
   storage: Storage,
   { drafts, questionOf, passageOf }: Sources
 ): Promise<string> {
+  await storage.repair();
   const saved = await storage.read((db) =>
     db
       .select(entryColumns)
       .from(journalEntry)
       .orderBy(journalEntry.localDate, journalEntry.createdAt, journalEntry.id)
+      .then(withSoundDates)
   );
   const texts = [
     ...saved.map((entry) => ({

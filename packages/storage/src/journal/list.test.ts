@@ -2,7 +2,14 @@ import { readFileSync } from "node:fs";
 import initSqlite from "@sqlite.org/sqlite-wasm";
 import fc from "fast-check";
 import { describe, expect, it } from "vitest";
-import { anEntry, createTestDriver, openTestStorage, seed } from "../testing";
+import { createBackup } from "../backup";
+import {
+  aDevotionLog,
+  anEntry,
+  createTestDriver,
+  openTestStorage,
+  seed,
+} from "../testing";
 import { exportJournal } from "./export";
 import { listEntries, listEntryMonths } from "./list";
 
@@ -188,6 +195,21 @@ describe("the list", () => {
       ]);
     }
   });
+});
+
+it.each([
+  ["the list", async (storage) => JSON.stringify(await listEntries(storage))],
+  ["the export", (storage) => exportJournal(storage, { drafts: [] })],
+  ["a backup", createBackup],
+])("gives %s despite a garbled date or list of references", async (_, read) => {
+  const storage = await journalOf([{ id: "a", body: "Sound" }, { id: "b" }]);
+  await seed(storage, { logs: [aDevotionLog()] });
+  await storage.driver.exec(
+    "update journal_entry set local_date = '20XXXXXXXX' where id = 'b'; update devotion_log set texts = '{XXXX'"
+  );
+  const text = await read(storage);
+  expect(text).toContain("Sound");
+  expect(text).not.toContain("XXXX");
 });
 
 describe("the export", () => {

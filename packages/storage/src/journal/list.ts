@@ -8,6 +8,7 @@ import {
   entryColumns,
   isOtherVersion,
   type ListedDraft,
+  withSoundDates,
 } from "./entry";
 import { excerptOf } from "./excerpt";
 import {
@@ -112,7 +113,7 @@ export async function listEntries(
 
   return storage.read(async (db) => {
     const limit = lastDate || latestPlausible(storage.now());
-    const rows = await selectPage(db, { where, offset, limit });
+    const rows = withSoundDates(await selectPage(db, { where, offset, limit }));
     const shown = await filterDrafts(db, drafts, where);
     const edited = new Set(
       drafts.length > 0

@@ -8,6 +8,7 @@ import {
   isOtherVersion,
   type ListedDraft,
   problemWith,
+  withSoundDates,
 } from "./entry";
 import {
   deleteDraft,
@@ -61,6 +62,7 @@ export function createJournalWriter(storage: Storage): JournalWriter {
           .select()
           .from(journalDraft)
           .orderBy(...latestFirst(journalDraft.updatedAt, storage.now()))
+          .then(withSoundDates)
       );
       return [
         ...[...unsaved.values()].map((input) => ({

@@ -3,7 +3,6 @@ import { Group } from "@/components/ui/card";
 import { Row } from "@/components/ui/row";
 import { useSettings } from "@/lib/db/settings";
 import { RestoreProblem, RestoreReview } from "./RestoreReview";
-import { SetAsideRow } from "./SetAsideRow";
 import { useDateOf } from "./useDateOf";
 import { CHECK_DOWNLOAD, useMakeBackup } from "./useMakeBackup";
 import { useRestore } from "./useRestore";
@@ -54,7 +53,6 @@ export function BackupSection({ scrollTo }: { scrollTo: (y: number) => void }) {
             <RestoreProblem restore={restore} />
           </View>
         ) : null}
-        {restore.isDamaged ? <SetAsideRow /> : null}
         {restore.pending ? (
           <View className="p-4">
             <RestoreReview pending={restore.pending} restore={restore} />

@@ -1,4 +1,3 @@
-import { isDamage } from "@devotional/storage";
 import {
   type Backup,
   BackupRefusedError,
@@ -17,8 +16,6 @@ import { pickFile } from "@/lib/device/files";
 import { lockDevice } from "@/lib/device/lock";
 import { notify } from "@/lib/notify";
 
-const DAMAGED =
-  "The backup is sound, but the data on this device is damaged, so the two cannot be merged.";
 const UNREADABLE =
   "That file could not be read. Save a copy of it on this device, then try again.";
 
@@ -35,7 +32,6 @@ export type Restore = ReturnType<typeof useRestore>;
 export function useRestore(onSettingsRestored?: () => Promise<unknown>) {
   const data = useBackupData();
   const { access, isOn, unlock, writeSecureFlag } = useJournalLock();
-  const [metDamage, setMetDamage] = useState(false);
   const { askIfWanted } = useReminderPermission();
   const updatePosition = useUpdatePosition();
   const [pending, setPending] = useState<PendingRestore | null>(null);
@@ -45,7 +41,6 @@ export function useRestore(onSettingsRestored?: () => Promise<unknown>) {
 
   const review = useMutation({
     async mutationFn(read: () => Promise<Backup | null> | Backup) {
-      setMetDamage(false);
       setPending(null);
       const backup = await read();
       // Asked after the picker, which on Android would lock the journal again.
@@ -72,6 +67,7 @@ export function useRestore(onSettingsRestored?: () => Promise<unknown>) {
       // The flag in the database already holds the lock.
       await writeSecureFlag(true).catch(() => undefined);
     }
+    setPending(null);
     notify(backup.isDamaged ? "Added what could be read" : "Backup restored");
     if (withSettings && !backup.isDamaged) {
       await onSettingsRestored?.();
@@ -82,34 +78,18 @@ export function useRestore(onSettingsRestored?: () => Promise<unknown>) {
 
   const apply = useWrite({
     action: "restore the backup",
-    async run(withSettings: boolean) {
-      if (!pending) {
-        return;
-      }
-      try {
-        await restore(pending, withSettings);
-      } catch (error) {
-        if (!isDamage(error)) {
-          throw error;
-        }
-        setMetDamage(true);
-      }
-      setPending(null);
-    },
+    run: async (withSettings: boolean) =>
+      pending && (await restore(pending, withSettings)),
   });
 
-  const isDamaged = isDamage(review.error) || metDamage;
   const refusal =
     review.error instanceof BackupRefusedError ? review.error : null;
-  const problem = isDamaged
-    ? DAMAGED
-    : review.error && (refusal?.message ?? UNREADABLE);
+  const problem = review.error && (refusal?.message ?? UNREADABLE);
   const readable = refusal?.readable;
   useSpokenChange(pending ? "The backup is ready to restore." : problem);
 
   return {
     pending,
-    isDamaged,
     problem,
     isBusy: review.isPending || apply.isPending,
     choose: () =>

@@ -4,6 +4,7 @@ import { useCallback } from "react";
 import { View } from "react-native";
 import { Button } from "@/components/ui/button";
 import { Group } from "@/components/ui/card";
+import { ErrorState } from "@/components/ui/query-state";
 import { Row } from "@/components/ui/row";
 import { Text } from "@/components/ui/text";
 import { useJournalLock } from "@/hooks/useJournalLock";
@@ -11,7 +12,6 @@ import { useToday } from "@/hooks/useMoment";
 import { useEntries } from "@/lib/db/journal";
 import { lockDevice } from "@/lib/device/lock";
 import { EntryCard } from "./EntryCard";
-import { ReadFailure } from "./ReadFailure";
 
 function UnlockedEntries({
   date,
@@ -33,7 +33,9 @@ function UnlockedEntries({
   );
 
   if (entries.isError) {
-    return <ReadFailure query={entries} what="this day’s entries" />;
+    return (
+      <ErrorState onRetry={() => entries.refetch()} what="this day’s entries" />
+    );
   }
   return cards.length === 0 ? null : (
     <View className="gap-2">

@@ -9,7 +9,7 @@ import { AnimatedList } from "@/components/ui/animated-list";
 import { EmptyState } from "@/components/ui/empty-state";
 import { IconButton } from "@/components/ui/icon-button";
 import { Page } from "@/components/ui/page";
-import { Loading } from "@/components/ui/query-state";
+import { ErrorState, Loading } from "@/components/ui/query-state";
 import { Text } from "@/components/ui/text";
 import { TabTopBar } from "@/components/ui/top-bar";
 import { useTitleOnScroll } from "@/hooks/useTitleOnScroll";
@@ -17,7 +17,6 @@ import { useEntries } from "@/lib/db/journal";
 import { EntryCard } from "./EntryCard";
 import { JournalHeader } from "./JournalHeader";
 import { formatMonth, MonthPicker } from "./MonthPicker";
-import { ReadFailure } from "./ReadFailure";
 import { useExportJournal } from "./useExportJournal";
 
 const PADDING = { paddingHorizontal: 16, paddingTop: 4, paddingBottom: 12 };
@@ -133,7 +132,10 @@ export function EntryList() {
           ListEmptyComponent={whenEmpty()}
           ListFooterComponent={
             entries.isError ? (
-              <ReadFailure query={entries} what="your entries" />
+              <ErrorState
+                onRetry={() => entries.refetch()}
+                what="your entries"
+              />
             ) : null
           }
           ListHeaderComponent={
