@@ -52,8 +52,10 @@ export function ReaderScreen({ route, navigation }: ScreenProps<"Reader">) {
           navigation.setParams({
             paragraphId: id,
             search: undefined,
-            place: id,
-            isReading: true,
+            ...(route.params.isReading !== false && {
+              place: id,
+              isReading: true,
+            }),
           })
         }
         params={route.params}

@@ -37,11 +37,13 @@ export function LessonEnd({ course, lesson }: Props) {
   const following = course.lessons[lesson.number];
   return (
     <View className="gap-3">
-      <View className="min-h-14 flex-row items-center gap-2">
-        <Icon icon={Check} tone="action" />
-        <Text className="flex-1" tone="action" variant="strong">
-          {course.next ? "Completed" : "You have finished this course"}
-        </Text>
+      <View className="min-h-14 flex-row flex-wrap content-center items-center justify-between">
+        <View className="shrink flex-row items-center gap-2">
+          <Icon icon={Check} tone="action" />
+          <Text className="shrink" tone="action" variant="strong">
+            {course.next ? "Completed" : "You have finished this course"}
+          </Text>
+        </View>
         <Button
           accessibilityHint="Marks this lesson as not complete"
           label="Undo"
