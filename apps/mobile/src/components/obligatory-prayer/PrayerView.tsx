@@ -48,9 +48,7 @@ export function PrayerView({ text }: { text: PrayerText }) {
         className="gap-0 pt-0"
         onContentSizeChange={scroll.onContentSizeChange}
         onLayout={scroll.onViewportLayout}
-        onScroll={({ nativeEvent }) =>
-          scroll.onOffset(nativeEvent.contentOffset.y)
-        }
+        onScroll={scroll.onScroll}
         ref={scrollRef}
       >
         <View className="gap-3 py-3" onLayout={scroll.onBlockLayout(0)}>

@@ -1,7 +1,12 @@
 import type { ObligatoryPrayer } from "@devotional/practice/obligatory-prayer";
 import { atom, useStore } from "jotai";
 import { useRef, useState } from "react";
-import type { LayoutChangeEvent, ScrollView } from "react-native";
+import type {
+  LayoutChangeEvent,
+  NativeScrollEvent,
+  NativeSyntheticEvent,
+  ScrollView,
+} from "react-native";
 import { useReducedMotion } from "@/hooks/useReducedMotion";
 import { now } from "@/lib/device/clock";
 import { nextStop, type Stop } from "./parts";
@@ -68,7 +73,12 @@ export function usePrayerScroll(prayer: ObligatoryPrayer, partCount: number) {
       measure(event, (height) => {
         view.current.viewport = height;
       }),
-    onOffset(offset: number) {
+    onScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) {
+      // A browser's last event comes late, and reads zero if the screen has gone.
+      if (nativeEvent.layoutMeasurement.height === 0) {
+        return;
+      }
+      const offset = nativeEvent.contentOffset.y;
       view.current.offset = offset;
       store.set(lastOffsetAtom, { prayer, offset, at: now().getTime() });
       setNext(findStop()?.kind ?? null);
