@@ -217,3 +217,69 @@ test("Safari's compass is asked for inside a tap, and doubted when Safari doubts
   await report(45);
   await expect(page.getByText("Magnetic interference")).toBeVisible();
 });
+
+/** Sends Chrome's two events for each 5° of a turn, with the compass out by `error` degrees at most. */
+const turnRound = (page: Page, error: number) =>
+  page.evaluate(async (most) => {
+    for (let turned = 0; turned <= 360; turned += 5) {
+      const relative = (360 - turned) % 360;
+      const absolute = relative + most * Math.sin((turned * Math.PI) / 180);
+      dispatchEvent(
+        new DeviceOrientationEvent("deviceorientation", { alpha: relative })
+      );
+      dispatchEvent(
+        new DeviceOrientationEvent("deviceorientationabsolute", {
+          alpha: absolute,
+        })
+      );
+      await new Promise((resolve) => setTimeout(resolve, 50));
+    }
+  }, error);
+
+test("a compass that parts from the gyroscope is doubted until a turn agrees, and the prayer's button never moves", async ({
+  page,
+}) => {
+  const prayer = button(page, /Obligatory Prayers|Begin the prayer/);
+  await onboard(page, { at, city: "London" });
+  await openCompass(page);
+  await point(page, 0);
+  const box = await prayer.boundingBox();
+
+  await turnRound(page, 50);
+  await expect(
+    page.getByText(/Magnetic interference|did not help/)
+  ).toBeVisible();
+  expect(await prayer.boundingBox()).toEqual(box);
+  await turnRound(page, 0);
+  await expect(page.getByText("The turn worked.")).toBeVisible();
+
+  await button(page, "Back").click();
+  await openCompass(page);
+  await point(page, 111);
+  await expect(prayer).toHaveText("Begin the prayer");
+  expect(await prayer.boundingBox()).toEqual(box);
+  await prayer.click();
+  await expect(page.getByRole("radio", { name: "Medium" })).toBeVisible();
+});
+
+test("opening and closing the compass leaves no nodes or listeners behind", async ({
+  page,
+}) => {
+  await onboard(page, { at, city: "London" });
+  const devTools = await page.context().newCDPSession(page);
+  async function countAfter(openings: number) {
+    for (let opening = 0; opening < openings; opening += 1) {
+      await openCompass(page);
+      await point(page, 70.6);
+      await expectNeedle(page, 40);
+      await button(page, "Back").click();
+    }
+    await button(page, /Qiblih/).click({ trial: true });
+    await devTools.send("HeapProfiler.collectGarbage");
+    return devTools.send("Memory.getDOMCounters");
+  }
+  const before = await countAfter(2);
+  const after = await countAfter(3);
+  expect(after.nodes - before.nodes).toBeLessThan(50);
+  expect(after.jsEventListeners - before.jsEventListeners).toBeLessThan(3);
+});

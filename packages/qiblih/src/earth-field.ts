@@ -13,9 +13,9 @@ export interface EarthField {
 }
 
 /** The model's trend is followed this far past its end, then held: a wrong clock must not run wild. */
-const YEARS_OF_GRACE = 10;
+const EXTRAPOLATED_YEARS = 10;
 /** µT. The World Magnetic Model's own caution zone, within which compasses are unreliable. */
-const WEAKEST_HORIZONTAL = 6;
+const MIN_HORIZONTAL = 6;
 
 /** The World Magnetic Model 2025. */
 export function earthField({
@@ -28,8 +28,8 @@ export function earthField({
   if (Number.isNaN(date.getTime())) {
     throw new RangeError("The Earth's field needs a valid date.");
   }
-  const earliest = Date.UTC(MODEL_EPOCH - YEARS_OF_GRACE, 0);
-  const latest = Date.UTC(MODEL_VALID_UNTIL + YEARS_OF_GRACE, 0);
+  const earliest = Date.UTC(MODEL_EPOCH - EXTRAPOLATED_YEARS, 0);
+  const latest = Date.UTC(MODEL_VALID_UNTIL + EXTRAPOLATED_YEARS, 0);
   const when = new Date(Math.min(latest, Math.max(earliest, date.getTime())));
   const { declination, inclination, f } = magneticField(
     lat,
@@ -40,9 +40,13 @@ export function earthField({
   return { declination, inclination, intensity: f / 1000 };
 }
 
+/** µT: the part of the field that a compass steers by. */
+export const horizontalIntensity = ({ inclination, intensity }: EarthField) =>
+  intensity * Math.cos(toRadians(inclination));
+
 /** Near the magnetic poles too little of the field is horizontal to steer by. */
-export const isTooWeak = ({ inclination, intensity }: EarthField) =>
-  intensity * Math.cos(toRadians(inclination)) < WEAKEST_HORIZONTAL;
+export const isTooWeak = (field: EarthField) =>
+  horizontalIntensity(field) < MIN_HORIZONTAL;
 
 /** The whole degrees to set on a compass that knows nothing of declination. */
 export const magneticBearing = ({

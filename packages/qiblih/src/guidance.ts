@@ -1,63 +1,72 @@
 import { turnBetween, wholeBearing } from "./angles";
 import type { Doubt, Reading } from "./heading/reading";
+import { createSlowTurn, type SlowTurn } from "./slow-turn";
 
 const FACING_WITHIN = 5;
 const RELEASED_BEYOND = 8;
 /** Degrees that a readout must drift before it changes, so its last digit does not flutter. */
-const READOUT_PLAY = 0.8;
+const READOUT_DEADBAND = 0.8;
 
-export type Guidance =
-  | { kind: "doubt"; doubt: Doubt }
-  | { kind: "facing"; heading: number }
-  /** `turn` is in whole degrees, to the right when positive. */
-  | { kind: "turn"; heading: number; turn: number };
-
-/**
- * Turns readings into what to tell the user. The same object comes back until there is
- * something new to say, and `tick` is true once for each arrival.
- */
-export function createGuide(bearing: number) {
-  let guidance: Guidance = { kind: "doubt", doubt: "settling" };
-  // Outlives a doubt, so that passing interference does not earn a second tick.
-  let arrived = false;
-  let shownHeading = Number.NaN;
-
-  return ({
-    heading,
-    doubt,
-  }: Reading): { guidance: Guidance; tick: boolean } => {
-    if (heading === null || doubt !== null) {
-      const reason = doubt ?? "no-reading";
-      if (guidance.kind !== "doubt" || guidance.doubt !== reason) {
-        guidance = { kind: "doubt", doubt: reason };
-      }
-      return { guidance, tick: false };
-    }
-    const turn = turnBetween({ from: heading, to: bearing });
-    const facing =
-      Math.abs(turn) <= (arrived ? RELEASED_BEYOND : FACING_WITHIN);
-    const tick = facing && !arrived;
-    arrived = facing;
-    const drift = Math.abs(turnBetween({ from: shownHeading, to: heading }));
-    if (
-      guidance.kind !== (facing ? "facing" : "turn") ||
-      drift > READOUT_PLAY
-    ) {
-      shownHeading = heading;
-      guidance = facing
-        ? { kind: "facing", heading: wholeBearing(heading) }
-        : {
-            kind: "turn",
-            heading: wholeBearing(heading),
-            turn: Math.round(turn),
-          };
-    }
-    return { guidance, tick };
-  };
+interface Readout {
+  heading: number;
+  margin: number;
+  /** A slow turn has just ended a warning. */
+  turnWorked: boolean;
 }
 
-/** Whether two guidances differ only in their numbers. */
-export const isSameAdvice = (a: Guidance, b: Guidance) =>
-  a.kind === "doubt" && b.kind === "doubt"
-    ? a.doubt === b.doubt
-    : a.kind === b.kind;
+/** Angles are in whole degrees. */
+export type Guidance =
+  | { kind: "doubt"; doubt: Doubt }
+  | SlowTurn
+  | ({ kind: "facing" } & Readout)
+  /** `turn` is to the right when positive. */
+  | ({ kind: "turn"; turn: number } & Readout);
+
+/** Turns readings into what to tell the user. `t` is in seconds, and `tick` is true once for each arrival. */
+export function createGuide(bearing: number) {
+  const slowTurn = createSlowTurn();
+  // Outlives a doubt, so that passing interference does not earn a second tick.
+  let hasArrived = false;
+  let shown: { heading: number; margin: number } | null = null;
+
+  return (
+    reading: Reading,
+    t: number
+  ): { guidance: Guidance; tick: boolean } => {
+    const asked = reading.heading === null ? null : slowTurn.update(reading, t);
+    if (reading.heading === null || reading.doubt !== null) {
+      const doubt = reading.doubt ?? "no-reading";
+      return { guidance: asked ?? { kind: "doubt", doubt }, tick: false };
+    }
+    const turnFrom = (from: number) => turnBetween({ from, to: bearing });
+    const isFacing =
+      Math.abs(turnFrom(reading.heading)) <=
+      (hasArrived ? RELEASED_BEYOND : FACING_WITHIN);
+    if (
+      !shown ||
+      isFacing !== hasArrived ||
+      Math.abs(turnBetween({ from: shown.heading, to: reading.heading })) >
+        READOUT_DEADBAND ||
+      Math.abs(shown.margin - reading.margin) > READOUT_DEADBAND
+    ) {
+      shown = reading;
+    }
+    const tick = isFacing && !hasArrived;
+    hasArrived = isFacing;
+    const readout = {
+      heading: wholeBearing(shown.heading),
+      margin: Math.round(shown.margin),
+      turnWorked: slowTurn.hasJustWorked(t),
+    };
+    return {
+      guidance: isFacing
+        ? { kind: "facing", ...readout }
+        : {
+            kind: "turn",
+            turn: Math.round(turnFrom(shown.heading)),
+            ...readout,
+          },
+      tick,
+    };
+  };
+}

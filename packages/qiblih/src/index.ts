@@ -8,13 +8,13 @@ export {
   magneticBearing,
 } from "./earth-field";
 export { QIBLIH, qiblihFrom, type Way, wayFrom } from "./geometry";
-export { createGuide, type Guidance, isSameAdvice } from "./guidance";
+export { createGuide, type Guidance } from "./guidance";
+export { createHeadingFilter } from "./heading/filter";
 export {
-  createHeadingFilter,
-  createHeadingReader,
-  type SensorSample,
-} from "./heading/filter";
-export { type Orientation, readOrientation } from "./heading/orientation";
-export type { Doubt, Reading } from "./heading/reading";
+  createOrientationReader,
+  type Orientation,
+} from "./heading/orientation";
+export type { Doubt, Heading, Reading } from "./heading/reading";
+export type { SensorSample } from "./heading/validate";
 export { GRAVITY, scale, type Vector3 } from "./heading/vector";
-export { checkBySun, type SunCheck } from "./sun-check";
+export { checkBySky, type Sighting, type SkyCheck } from "./sky-check";

@@ -2,7 +2,8 @@ import MapPin from "lucide-react-native/icons/map-pin";
 import { Keyboard } from "react-native";
 import { PlaceChooser } from "@/components/place/PlaceChooser";
 import { TravelQuestion } from "@/components/place/TravelQuestion";
-import { Directions, PrayersRow } from "@/components/qiblih/Directions";
+import { Directions } from "@/components/qiblih/Directions";
+import { PrayerButton } from "@/components/qiblih/PrayerButton";
 import { Banner } from "@/components/ui/banner";
 import { AboveKeyboard } from "@/components/ui/keyboard";
 import { Screen } from "@/components/ui/screen";
@@ -31,7 +32,7 @@ export function QiblihScreen() {
           title="The compass needs your place"
         />
         <PlaceChooser onChosen={Keyboard.dismiss} />
-        <PrayersRow />
+        <PrayerButton />
       </Screen>
     </AboveKeyboard>
   );

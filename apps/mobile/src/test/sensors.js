@@ -26,8 +26,14 @@ export const DeviceMotion = createSensor();
 export const Gyroscope = createSensor();
 export const Magnetometer = createSensor();
 
+// The same for modules/compass-motion.
+const motionEvents = createSensor();
+export const CompassMotion = {
+  addListener: (_name, listener) => motionEvents.addListener(listener),
+};
+
 export const listenerCount = () =>
-  [Accelerometer, DeviceMotion, Gyroscope, Magnetometer].reduce(
+  [Accelerometer, DeviceMotion, Gyroscope, Magnetometer, motionEvents].reduce(
     (count, sensor) => count + sensor.listeners.size,
     0
   );
@@ -39,6 +45,12 @@ export function emitSample({ t: timestamp, accel, mag, gyro }) {
     x: x * by + plus,
     y: y * by + plus,
     z: z * by + plus,
+    timestamp,
+  });
+  motionEvents.emit({
+    acceleration: accel.map((part) => -part / G),
+    magneticField: mag,
+    rotationRate: gyro,
     timestamp,
   });
   if (mag) {

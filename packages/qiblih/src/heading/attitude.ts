@@ -1,10 +1,10 @@
 import { toBearing, toDegrees, toRadians, turnBetween } from "../angles";
 import {
-  across,
   cross,
-  direction,
   dot,
   length,
+  normalize,
+  perpendicular,
   rotate,
   scale,
   type Vector3,
@@ -20,9 +20,9 @@ export interface Attitude {
 const TOP_EDGE_UNTIL = Math.sin(toRadians(60));
 const BACK_FROM = Math.sin(toRadians(75));
 /** A pointer within about 15° of the vertical swings wildly at the least wobble. */
-const LEAST_REACH = 0.25;
+const MIN_HORIZONTAL = 0.25;
 /** If the top edge and the back part by more degrees than this, a heading between them is neither's. */
-const WIDEST_SPLIT = 45;
+const MAX_SPLIT = 45;
 
 /** Null when the field is missing or vertical, and so shows no north. */
 export function attitudeFrom({
@@ -32,7 +32,7 @@ export function attitudeFrom({
   up: Vector3;
   field: Vector3;
 }): Attitude | null {
-  const north = direction(across(field, up));
+  const north = normalize(perpendicular(field, up));
   return north && { up, north };
 }
 
@@ -44,7 +44,7 @@ export const rotateAttitude = (
   north: rotate(north, turn),
 });
 
-export const swingNorth = (
+export const rotateNorth = (
   { up, north }: Attitude,
   radians: number
 ): Attitude => ({
@@ -53,15 +53,11 @@ export const swingNorth = (
 });
 
 /** The same attitude in the axes of a page that is turned on its device by these degrees. */
-export const onScreen = (attitude: Attitude, screenAngle: number) =>
+export const inScreenAxes = (attitude: Attitude, screenAngle: number) =>
   rotateAttitude(attitude, [0, 0, toRadians(screenAngle)]);
 
-/** How far north must swing, in radians, to lie along the field. */
-export const swingTowards = ({ up, north }: Attitude, field: Vector3) =>
-  Math.atan2(dot(cross(up, north), field), dot(north, field));
-
 /** The magnetic heading of the top edge or, as that is raised to the sky, of the back. */
-export function pointing({ up, north }: Attitude) {
+export function magneticHeading({ up, north }: Attitude) {
   // Tipping on past the vertical counts as raised, or the heading would flip there.
   const raised = up[1] + Math.max(0, -up[2]) / 2;
   const progress = (raised - TOP_EDGE_UNTIL) / (BACK_FROM - TOP_EDGE_UNTIL);
@@ -75,9 +71,9 @@ export function pointing({ up, north }: Attitude) {
     back < 1 &&
     Math.abs(
       turnBetween({ from: headingOf([0, 1, 0]), to: headingOf([0, 0, -1]) })
-    ) > WIDEST_SPLIT;
+    ) > MAX_SPLIT;
   return {
     heading: headingOf(pointer),
-    definite: !isSplit && length(across(pointer, up)) >= LEAST_REACH,
+    isTooSteep: isSplit || length(perpendicular(pointer, up)) < MIN_HORIZONTAL,
   };
 }

@@ -1,51 +1,49 @@
-import { toBearing } from "../angles";
+import { toBearing, toDegrees, toRadians } from "../angles";
 import { type EarthField, isTooWeak } from "../earth-field";
-import { attitudeFrom, onScreen, pointing } from "./attitude";
+import { attitudeFrom, inScreenAxes, magneticHeading } from "./attitude";
+import { createOffsetLearner } from "./offset-learner";
 import type { Doubt, Reading } from "./reading";
-import type { Step, Tracker } from "./tracker";
-import { direction, GRAVITY, length, type Vector3 } from "./vector";
+import type { Step, Tracked, Tracker, TrackerContext } from "./tracker";
+import { createTurnMemory } from "./turn-memory";
+import {
+  createValidator,
+  type SensorSample,
+  type ValidSample,
+} from "./validate";
+import { normalize } from "./vector";
 import { trackWithGyroscope } from "./with-gyroscope";
 import { trackWithoutGyroscope } from "./without-gyroscope";
 
-/** Android's axes and signs: seconds, m/s² (+z when lying face up), µT and rad/s. */
-export interface SensorSample {
-  accel: Vector3;
-  gyro?: Vector3;
-  mag: Vector3;
-  /** Degrees by which the device is turned anticlockwise under an upright page. */
-  screenAngle?: number;
-  t: number;
-}
-
 /** The phone may have been turned unseen in a longer gap, so the filter starts afresh. */
-const LONGEST_GAP_SECONDS = 0.5;
+const MAX_GAP_SECONDS = 0.5;
 /** How long the gyroscope alone may stand in for a silent sensor. */
-const LONGEST_BLIND_SECONDS = 2;
+const MAX_BLIND_SECONDS = 2;
 /** All must have been well for this long before a heading is trusted. */
 const SETTLING_SECONDS = 0.5;
-/** A good field shows north sooner than this, so the user is then told to move. */
-const PATIENCE_SECONDS = 3;
+/** A good field shows north sooner than this, so the user is then warned. */
+const SETTLING_TIMEOUT_SECONDS = 3;
 /** An iPhone gives zeros until its field is calibrated, which may take a moment at any opening. */
-const WAKING_SECONDS = 1;
-/** Past what the sensors can measure, a value is a glitch. */
-const RANGE = { accel: 4 * GRAVITY, mag: 10_000, gyro: 35 };
+const WARM_UP_SECONDS = 1;
+/** A sample may come twice, or late. More in a row mean that the timestamps have frozen. */
+const MAX_REPEATS = 2;
+/** Even a field that looks perfect is bent by about this much indoors. */
+const MIN_DEVIATION = toRadians(3.5);
+/** Nine errors in ten lie within this many standard deviations. */
+const NINE_IN_TEN = 1.645;
+/** Degrees. A heading with a wider margin is not trusted. */
+const MAX_MARGIN = 15;
 
-const pointsSomewhere = (vector: Vector3, range: number) =>
-  length(vector) < range && direction(vector) ? vector : null;
-
-type Sensed = Pick<Step, "accel" | "mag" | "gyro">;
-
-const checked = ({ accel, mag, gyro }: SensorSample): Sensed => ({
-  accel: pointsSomewhere(accel, RANGE.accel),
-  mag: pointsSomewhere(mag, RANGE.mag),
-  gyro: gyro && length(gyro) < RANGE.gyro ? gyro : null,
-});
+const marginOf = (...deviations: number[]) =>
+  Math.min(
+    180,
+    NINE_IN_TEN * toDegrees(Math.hypot(MIN_DEVIATION, ...deviations))
+  );
 
 /** An unbroken stretch of samples from one set of sensors. Times are the samples' own. */
 interface Run {
   began: number;
-  /** When the field was last disturbed; null while it has never been. */
-  disturbedAt: number | null;
+  disturbedAt: number;
+  /** Null in a run without a gyroscope. */
   gyroAt: number | null;
   last: number;
   sensedAt: number;
@@ -53,40 +51,38 @@ interface Run {
 }
 
 function startRun(
-  { accel, mag, gyro }: Sensed,
-  { t, expected }: { t: number; expected: EarthField }
+  { accel, mag, gyro }: ValidSample,
+  t: number,
+  context: TrackerContext
 ): Run | null {
-  const up = accel && direction(accel);
+  const up = accel && normalize(accel);
   const attitude = up && mag && attitudeFrom({ up, field: mag });
   if (!(accel && mag && attitude)) {
     return null;
   }
   return {
     began: t,
-    disturbedAt: null,
+    disturbedAt: Number.NEGATIVE_INFINITY,
     gyroAt: gyro && t,
     last: t,
     sensedAt: t,
     track: gyro
-      ? trackWithGyroscope({ attitude, gyro, expected })
-      : trackWithoutGyroscope({ attitude, accel, mag, expected }),
+      ? trackWithGyroscope({ attitude, gyro, mag }, context)
+      : trackWithoutGyroscope({ attitude, accel, mag }, context),
   };
 }
 
-function continues(run: Run, { t, hasGyro }: { t: number; hasGyro: boolean }) {
+function continues(run: Run, { gyro }: ValidSample, t: number) {
   const sameSensors =
-    run.gyroAt === null ? !hasGyro : t - run.gyroAt <= LONGEST_GAP_SECONDS;
+    run.gyroAt === null ? !gyro : t - run.gyroAt <= MAX_GAP_SECONDS;
   return (
     sameSensors &&
-    Math.abs(t - run.last) <= LONGEST_GAP_SECONDS &&
-    t - run.sensedAt <= LONGEST_BLIND_SECONDS
+    Math.abs(t - run.last) <= MAX_GAP_SECONDS &&
+    t - run.sensedAt <= MAX_BLIND_SECONDS
   );
 }
 
-function advance(
-  run: Run,
-  { t, accel, mag, gyro }: Sensed & { t: number }
-): Step {
+function advance(run: Run, { accel, mag, gyro }: ValidSample, t: number): Step {
   const step = { accel, mag, gyro, dt: t - run.last, age: t - run.began };
   run.last = t;
   run.gyroAt = gyro ? t : run.gyroAt;
@@ -96,82 +92,97 @@ function advance(
 
 function doubtOf(
   run: Run,
-  {
-    definite,
-    unsure,
-    expected,
-  }: { definite: boolean; unsure: boolean; expected: EarthField }
+  { roomDeviation, offsetDeviation }: Tracked,
+  { expected, turns }: TrackerContext
 ): Doubt | null {
   if (isTooWeak(expected)) {
     return "weak-field";
   }
-  if (
-    run.disturbedAt !== null &&
-    run.last - run.disturbedAt < SETTLING_SECONDS
-  ) {
+  if (turns.isInDoubt() || run.last - run.disturbedAt < SETTLING_SECONDS) {
     return "interference";
   }
-  if (run.sensedAt < run.last || run.last - run.began < SETTLING_SECONDS) {
+  const age = run.last - run.began;
+  const isSensorSilent =
+    Math.min(run.sensedAt, run.gyroAt ?? run.last) < run.last;
+  if (isSensorSilent || age < SETTLING_SECONDS) {
     return "settling";
   }
-  if (unsure) {
-    return run.last - run.began < PATIENCE_SECONDS
-      ? "settling"
-      : "interference";
+  if (marginOf(roomDeviation) > MAX_MARGIN) {
+    return age < SETTLING_TIMEOUT_SECONDS ? "settling" : "interference";
   }
-  return definite ? null : "steep";
+  return marginOf(roomDeviation, offsetDeviation) > MAX_MARGIN
+    ? "unchecked"
+    : null;
 }
 
 /** Fuses a phone's sensors into a true heading, and says why when it cannot be trusted. */
-export function createHeadingReader(expected: EarthField) {
+export function createHeadingFilter(expected: EarthField) {
+  const validate = createValidator();
+  const context = {
+    expected,
+    learner: createOffsetLearner(),
+    turns: createTurnMemory(),
+  };
   let run: Run | null = null;
   let openedAt: number | undefined;
+  let repeats = 0;
   let reading: Reading = { heading: null, doubt: "settling" };
 
   function report(current: Run, step: Step, screenAngle = 0): Reading {
-    const { attitude, disturbed, unsure } = current.track(step);
-    current.disturbedAt = disturbed ? current.last : current.disturbedAt;
-    const { heading, definite } = pointing(onScreen(attitude, screenAngle));
+    const tracked = current.track(step);
+    if (tracked.isDisturbed) {
+      current.disturbedAt = current.last;
+    }
+    repeats = 0;
+    const { heading, isTooSteep } = magneticHeading(
+      inScreenAxes(tracked.attitude, screenAngle)
+    );
     return {
       heading: toBearing(heading + expected.declination),
-      doubt: doubtOf(current, { definite, unsure, expected }),
+      doubt:
+        doubtOf(current, tracked, context) ?? (isTooSteep ? "steep" : null),
+      learnsOffset: current.gyroAt !== null,
+      margin: marginOf(tracked.roomDeviation, tracked.offsetDeviation),
+      turned: context.turns.turned(),
     };
   }
 
   function nothingAt(t: number): Reading {
-    const isWaking = t - (openedAt ?? t) < WAKING_SECONDS;
-    return { heading: null, doubt: isWaking ? "settling" : "no-reading" };
+    const isWarmingUp = t - (openedAt ?? t) < WARM_UP_SECONDS;
+    return { heading: null, doubt: isWarmingUp ? "settling" : "no-reading" };
   }
 
-  return (sample: SensorSample): Reading => {
+  const stale = (): Reading => ({
+    ...reading,
+    doubt: reading.doubt ?? "settling",
+  });
+
+  function read(sample: SensorSample): Reading {
     const { t, screenAngle } = sample;
     if (!Number.isFinite(t)) {
-      return { ...reading, doubt: reading.doubt ?? "settling" };
+      return stale();
     }
     openedAt ??= t;
-    const sensed = checked(sample);
-    if (run && continues(run, { t, hasGyro: sensed.gyro !== null })) {
-      // A repeated or slightly late sample adds nothing.
-      if (t > run.last) {
-        reading = report(run, advance(run, { ...sensed, t }), screenAngle);
-      }
-      return reading;
+    const valid = validate(sample);
+    // The phone may have been turned while the timestamps were frozen.
+    const hasThawed = run !== null && repeats > MAX_REPEATS && t > run.last;
+    if (!(run && continues(run, valid, t)) || hasThawed) {
+      run = startRun(valid, t, context);
+      reading = run
+        ? report(run, { ...valid, dt: 1e-3, age: 0 }, screenAngle)
+        : nothingAt(t);
+    } else if (t > run.last) {
+      reading = report(run, advance(run, valid, t), screenAngle);
+    } else {
+      repeats += 1;
     }
-    run = startRun(sensed, { t, expected });
-    reading = run
-      ? report(run, { ...sensed, dt: 1e-3, age: 0 }, screenAngle)
-      : nothingAt(t);
-    return reading;
-  };
-}
+    return repeats > MAX_REPEATS ? stale() : reading;
+  }
 
-/** The same, for callers that need only know whether to believe it. */
-export function createHeadingFilter(field: EarthField) {
-  const read = createHeadingReader(field);
   return {
-    update(sample: SensorSample): { heading: number | null; trusted: boolean } {
-      const { heading, doubt } = read(sample);
-      return { heading, trusted: doubt === null };
+    update(sample: SensorSample): Reading & { trusted: boolean } {
+      const result = read(sample);
+      return { ...result, trusted: result.doubt === null };
     },
   };
 }

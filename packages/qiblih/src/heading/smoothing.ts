@@ -1,42 +1,42 @@
-import { addScaled, length, mix, type Vector3, ZERO } from "./vector";
+import { length, lerp, subtract, type Vector3, ZERO } from "./vector";
 
 /** Long enough for the sway of a stride to cancel out. */
 const LAG_SECONDS = 1;
 
-/** The share of a gap that closes in `dt` seconds, whatever the sample rate. */
-export const shareOf = (dt: number, seconds: number) =>
+/** An exponential average's factor for a step of `dt` seconds, whatever the sample rate. */
+export const smoothingFactor = (dt: number, seconds: number) =>
   1 - Math.exp(-dt / seconds);
 
-/** The same, but a plain mean at first, so that one noisy opening sample is soon outvoted. */
-export const openingShareOf = (
+/** The same, but a plain mean at first, so that one noisy first sample is soon outvoted. */
+export const warmUpFactor = (
   { dt, age }: { dt: number; age: number },
   seconds: number
-) => Math.max(dt / (age + dt), shareOf(dt, seconds));
+) => Math.max(dt / (age + dt), smoothingFactor(dt, seconds));
 
 /**
- * Smooths a vector over `seconds` while it only trembles, and keeps up once it has
- * steadily moved by more than `play`, a share of its length.
+ * Smooths a vector over `seconds` while it only jitters, and keeps up once it has
+ * steadily moved by more than `deadband`, a fraction of its length.
  */
-export function createFollower({
+export function createAdaptiveSmoother({
   start,
   seconds,
-  play,
+  deadband,
 }: {
   start: Vector3;
   seconds: number;
-  play: number;
+  deadband: number;
 }) {
   let value = start;
   let lag = ZERO;
   return (target: Vector3 | null, time: { dt: number; age: number }) => {
     if (target) {
-      lag = mix(
+      lag = lerp(
         lag,
-        addScaled(target, value, -1),
-        shareOf(time.dt, LAG_SECONDS)
+        subtract(target, value),
+        smoothingFactor(time.dt, LAG_SECONDS)
       );
-      const haste = 1 + (length(lag) / (play * length(target))) ** 2;
-      value = mix(value, target, openingShareOf(time, seconds / haste));
+      const speedUp = 1 + (length(lag) / (deadband * length(target))) ** 2;
+      value = lerp(value, target, warmUpFactor(time, seconds / speedUp));
     }
     return value;
   };

@@ -1,133 +1,130 @@
-import { toRadians } from "../angles";
-import type { EarthField } from "../earth-field";
+import { toDegrees, toRadians } from "../angles";
+import { horizontalIntensity } from "../earth-field";
+import { type Attitude, rotateNorth } from "./attitude";
 import {
-  type Attitude,
-  rotateAttitude,
-  swingNorth,
-  swingTowards,
-} from "./attitude";
-import { DISTURBED, watchMismatch } from "./field-mismatch";
-import { createNorthVariance } from "./north-variance";
-import { openingShareOf, shareOf } from "./smoothing";
-import { watchStillness } from "./stillness";
-import type { Step, Tracker } from "./tracker";
+  createMismatchMemory,
+  dipError,
+  JUMP,
+  MAX_MISMATCH,
+  mismatchOf,
+} from "./field-mismatch";
 import {
-  addScaled,
-  cross,
-  GRAVITY,
-  length,
-  mix,
-  scale,
-  type Vector3,
-  ZERO,
-} from "./vector";
+  type LevelField,
+  lerpField,
+  levelAngle,
+  toLevelField,
+  withoutOffset,
+} from "./level-field";
+import { createLevelFrame, type Motion } from "./level-frame";
+import { multiplyTransposed } from "./matrix";
+import { createNorthFilter } from "./north-filter";
+import { warmUpFactor } from "./smoothing";
+import type { Step, Tracker, TrackerContext } from "./tracker";
+import { length, subtract, type Vector3 } from "./vector";
 
-/** Short, so that a gyroscope's bias cannot tip the horizon. */
-const TILT_SECONDS = 0.15;
-/** A turn flings the phone outwards by the square of its rate, which feels like tilt. */
-const BRISK_TURN = toRadians(60);
-/** The stray field to expect, as a share of the Earth's. */
-const STRAY = { least: 0.006, perMismatch: 0.085 };
-/** A steep power: past a mismatch of 1 the field is all but ignored. */
-const CUT_OFF = 16;
-/** How much of a change in rate may hide between two samples; it matters at 5 Hz. */
-const UNSEEN_SHARE = 0.1;
-/** A field that swings this far while the phone does not is disturbed, however right it looks. */
-const WIDEST_DISAGREEMENT = toRadians(20);
-const DISAGREEMENT_SECONDS = 0.3;
-/** North is vouched for while twice its deviation is within 15°. */
-const WIDEST_DEVIATION = toRadians(7.5);
-/** A field this good that keeps contradicting the gyroscope wins outright. */
-const GOOD_MATCH = 0.3;
-const CONCEDE_AFTER_SECONDS = 1.5;
-
-/**
- * The error to expect of the field's north, in radians. The stray field that shows in
- * strength and dip hints at the sideways part, which does not show.
- */
-function spreadOf(mismatch: number, { inclination }: EarthField) {
-  const stray =
-    STRAY.least + STRAY.perMismatch * (mismatch + mismatch ** CUT_OFF);
-  return stray / Math.cos(toRadians(inclination));
-}
+/** The first removes the sensor's noise; a field that differs from the second is changing. */
+const SMOOTHING_SECONDS = { fast: 0.2, slow: 1 };
+/** The mismatch at which the user is warned. */
+const DISTURBED = 1.3;
+/** Degrees of turning in agreement with the gyroscope that end a doubt. */
+const CLEARING_TURN = 45;
+/** µT by which a good room alters the vertical field. */
+const ROOM_VERTICAL = 2.5;
+/** The sideways field, which cannot be seen, is feared to be this many times the part that alters the dip. */
+const UNSEEN_OFFSET = 1.3;
+/** The bend that averaging cannot remove, as a fraction of the Earth's field for a mismatch of 1. */
+const UNSEEN_BEND = 0.07;
 
 /** The gyroscope carries the attitude; gravity corrects its tilt, and the field only its north. */
-export function trackWithGyroscope(start: {
-  attitude: Attitude;
-  gyro: Vector3;
-  expected: EarthField;
-}): Tracker {
-  const variance = createNorthVariance();
-  const mismatchOf = watchMismatch(start.expected);
-  const biasAtRest = watchStillness(start.gyro);
-  let { attitude, gyro: lastGyro } = start;
-  let bias = ZERO;
-  let disagreement = 0;
-  let contradictedFor = 0;
+export function trackWithGyroscope(
+  start: { attitude: Attitude; gyro: Vector3; mag: Vector3 },
+  { expected, learner, turns }: TrackerContext
+): Tracker {
+  const horizontal = horizontalIntensity(expected);
+  const vertical =
+    -expected.intensity * Math.sin(toRadians(expected.inclination));
+  const level = createLevelFrame(start);
+  const recentMismatch = createMismatchMemory();
+  let fast = toLevelField(start.mag, start.attitude);
+  let slow = fast;
+  const north = createNorthFilter(fast, expected);
 
-  function turn(step: Step) {
-    const { dt } = step;
-    const gyro = step.gyro ?? lastGyro;
-    const resting = biasAtRest(gyro, step);
-    if (resting) {
-      bias = resting;
-      variance.rest(dt);
-    } else {
-      const change = length(addScaled(gyro, lastGyro, -1));
-      variance.move({ dt, unseen: UNSEEN_SHARE * change * dt });
-    }
-    const rate = addScaled(mix(lastGyro, gyro, 0.5), bias, -1);
-    attitude = rotateAttitude(attitude, scale(rate, -dt));
-    lastGyro = gyro;
+  /** Excuses as much of a vertical error as the phone's own magnet may account for. */
+  function roomMismatch(field: Vector3, up: Vector3, change = 0) {
+    const roomShare = 1 / (1 + learner.hiddenVariance(up) / ROOM_VERTICAL ** 2);
+    const z = vertical + (field[2] - vertical) * roomShare;
+    return mismatchOf([field[0], field[1], z], expected, change);
   }
 
-  function findNorth({
-    mag,
-    mismatch,
-    dt,
-  }: {
-    mag: Vector3;
-    mismatch: number;
-    dt: number;
-  }) {
-    const error = swingTowards(attitude, mag);
-    const spread = spreadOf(mismatch, start.expected);
-    disagreement += (error - disagreement) * shareOf(dt, DISAGREEMENT_SECONDS);
-    const contradicted =
-      mismatch < GOOD_MATCH && Math.abs(disagreement) > spread;
-    contradictedFor = contradicted ? contradictedFor + dt : 0;
-    if (contradictedFor > CONCEDE_AFTER_SECONDS) {
-      attitude = swingNorth(attitude, error);
-      variance.restart(spread);
-      disagreement = 0;
-      return;
+  function measureMismatch(reading: LevelField, up: Vector3, step: Step) {
+    const offset = learner.offset();
+    const jump = subtract(
+      withoutOffset(reading, offset),
+      withoutOffset(fast, offset)
+    );
+    if (length(jump) > JUMP) {
+      fast = reading;
+      slow = reading;
+      return MAX_MISMATCH;
     }
-    const gain = variance.weigh({ error, spread, dt });
-    attitude = swingNorth(attitude, error * gain.north);
-    disagreement -= error * gain.north;
-    bias = addScaled(bias, attitude.up, error * gain.bias);
+    fast = lerpField(fast, reading, warmUpFactor(step, SMOOTHING_SECONDS.fast));
+    slow = lerpField(slow, reading, warmUpFactor(step, SMOOTHING_SECONDS.slow));
+    const field = withoutOffset(fast, offset);
+    const change = length(subtract(field, withoutOffset(slow, offset)));
+    return roomMismatch(field, up, change);
+  }
+
+  /** Returns whether the field is disturbed. */
+  function readField(mag: Vector3, motion: Motion, step: Step) {
+    const reading = toLevelField(mag, motion.frame);
+    if (learner.add(reading, step)) {
+      north.restart(reading);
+    }
+    const now = measureMismatch(reading, motion.frame.up, step);
+    const recent = recentMismatch(now, step.dt);
+    const { contradicts, hasConceded, biasCorrection } = north.update({
+      reading: fast,
+      offset: learner.offset(),
+      mismatch: { now, recent },
+      motion,
+    });
+    level.correctBias(biasCorrection);
+    if (hasConceded) {
+      // A new magnet would look just the same, and only a turn can tell.
+      learner.reset();
+    }
+    const isWrongInTurn =
+      (contradicts || now > DISTURBED) &&
+      (turns.isTurning() || turns.isInDoubt());
+    if (hasConceded || isWrongInTurn) {
+      turns.doubtUntilTurned(CLEARING_TURN);
+    }
+    return contradicts || recent > DISTURBED;
   }
 
   return (step) => {
-    const { accel, mag, dt } = step;
-    turn(step);
-    if (accel) {
-      const flung = (length(lastGyro) / BRISK_TURN) ** 2;
-      const share = openingShareOf(step, TILT_SECONDS * (1 + flung));
-      attitude = rotateAttitude(
-        attitude,
-        scale(cross(attitude.up, accel), share / GRAVITY)
-      );
-    }
-    const mismatch = mismatchOf({ mag, up: attitude.up, dt });
-    if (mag) {
-      findNorth({ mag, mismatch, dt });
-    }
+    const motion = level.update(step);
+    turns.turn(toDegrees(motion.turn), step.dt);
+    north.predict(motion.drift);
+    const isDisturbed = step.mag !== null && readField(step.mag, motion, step);
+
+    const mean = north.mean();
+    const field = withoutOffset(mean, learner.offset());
+    const angle = levelAngle([0, 1, 0], field);
+    const sideways = multiplyTransposed(mean.rotation, [
+      Math.cos(angle),
+      Math.sin(angle),
+      0,
+    ]);
+    const suspected =
+      UNSEEN_OFFSET * expected.intensity * dipError(slow.field, expected);
+    const bend =
+      UNSEEN_BEND * expected.intensity * roomMismatch(field, motion.frame.up);
     return {
-      attitude,
-      disturbed:
-        mismatch >= DISTURBED || Math.abs(disagreement) > WIDEST_DISAGREEMENT,
-      unsure: variance.deviation() > WIDEST_DEVIATION,
+      attitude: rotateNorth(motion.frame, angle),
+      isDisturbed,
+      offsetDeviation: learner.deviation(sideways, suspected) / horizontal,
+      roomDeviation: Math.hypot(north.deviation(), bend / horizontal),
     };
   };
 }

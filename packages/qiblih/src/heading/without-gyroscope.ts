@@ -1,37 +1,106 @@
-import type { EarthField } from "../earth-field";
+import { toDegrees, toRadians } from "../angles";
 import { type Attitude, attitudeFrom } from "./attitude";
-import { DISTURBED, watchMismatch } from "./field-mismatch";
-import { createFollower } from "./smoothing";
-import type { Tracker } from "./tracker";
-import { direction, type Vector3 } from "./vector";
+import {
+  createMismatchMemory,
+  JUMP,
+  MAX_MISMATCH,
+  mismatchOf,
+} from "./field-mismatch";
+import { toLevelField } from "./level-field";
+import { createAdaptiveSmoother, warmUpFactor } from "./smoothing";
+import type { Tracker, TrackerContext } from "./tracker";
+import {
+  cross,
+  dot,
+  GRAVITY,
+  length,
+  normalize,
+  subtract,
+  type Vector3,
+} from "./vector";
 
 /** Gravity is muddied by every step; the field only by the sensor's own noise. */
-const GRAVITY_SMOOTHING = { seconds: 0.5, play: 0.04 };
-const FIELD_SMOOTHING = { seconds: 2, play: 0.003 };
+const GRAVITY_SMOOTHING = { seconds: 0.5, deadband: 0.04 };
+const FIELD_SMOOTHING = { seconds: 2, deadband: 0.003 };
+/** Stricter than with a gyroscope, since every bend goes straight into the heading. */
+const MISMATCH = { warns: 0.8, lasts: 1 };
+/** It takes this long to average out a stride, and until then the dip may mislead. */
+const STRIDE_SECONDS = 1;
+/** Degrees. An offset shows in the field's strength and dip somewhere in any half turn. */
+const CLEARING_TURN = 180;
+/** µT a second: no turn moves the field faster. */
+const MAX_FIELD_RATE = 100;
+/** The sideways stray field to expect, as a fraction of the Earth's. Shaking, in g, acts like one. */
+const STRAY = { least: 0.01, perMismatch: 0.05, perShake: 0.2 };
 
-/** A tilt-compensated compass. It has nothing to ride on through a disturbance, and can only warn. */
-export function trackWithoutGyroscope(start: {
-  attitude: Attitude;
-  accel: Vector3;
-  mag: Vector3;
-  expected: EarthField;
-}): Tracker {
-  const followGravity = createFollower({
+/** A tilt-compensated compass. It can neither learn an offset nor ride through a disturbance, only warn. */
+export function trackWithoutGyroscope(
+  start: { attitude: Attitude; accel: Vector3; mag: Vector3 },
+  { expected, learner, turns }: TrackerContext
+): Tracker {
+  const offset = learner.offset();
+  const smoothGravity = createAdaptiveSmoother({
     start: start.accel,
     ...GRAVITY_SMOOTHING,
   });
-  const followField = createFollower({ start: start.mag, ...FIELD_SMOOTHING });
-  const mismatchOf = watchMismatch(start.expected);
+  let smoothField = createAdaptiveSmoother({
+    start: start.mag,
+    ...FIELD_SMOOTHING,
+  });
+  const recentMismatch = createMismatchMemory();
   let { attitude } = start;
+  let lastMag = start.mag;
+  let meanStrength = 0;
+  let shake = 0;
+
+  /** What earlier turns showed no longer holds once a magnet has come or gone. */
+  function restartOnJump(mag: Vector3, dt: number) {
+    if (length(subtract(mag, lastMag)) > JUMP + MAX_FIELD_RATE * dt) {
+      smoothField = createAdaptiveSmoother({ start: mag, ...FIELD_SMOOTHING });
+      meanStrength = length(subtract(mag, offset));
+      recentMismatch(MAX_MISMATCH, dt);
+      turns.clearDoubt();
+    }
+    lastMag = mag;
+  }
 
   return (step) => {
-    const up = direction(followGravity(step.accel, step)) ?? attitude.up;
-    const field = followField(step.mag, step);
-    attitude = attitudeFrom({ up, field }) ?? attitude;
+    restartOnJump(step.mag ?? lastMag, step.dt);
+    const gravity = smoothGravity(step.accel, step);
+    const factor = warmUpFactor(step, STRIDE_SECONDS);
+    shake +=
+      (length(subtract(step.accel ?? gravity, gravity)) / GRAVITY - shake) *
+      factor;
+    const up = normalize(gravity) ?? attitude.up;
+    const mag = subtract(smoothField(step.mag, step), offset);
+    const lastNorth = attitude.north;
+    attitude = attitudeFrom({ up, field: mag }) ?? attitude;
+    const turn = Math.atan2(
+      dot(cross(lastNorth, attitude.north), up),
+      dot(lastNorth, attitude.north)
+    );
+    turns.turn(toDegrees(turn), step.dt);
+
+    meanStrength += (length(mag) - meanStrength) * factor;
+    const change = length(mag) - meanStrength;
+    const now = mismatchOf(toLevelField(mag, attitude).field, expected, change);
+    const mismatch =
+      step.age < STRIDE_SECONDS ? now : recentMismatch(now, step.dt);
+    const isDisturbed = mismatch > MISMATCH.warns;
+    if (
+      step.age > STRIDE_SECONDS &&
+      now > MISMATCH.lasts &&
+      (turns.isTurning() || turns.isInDoubt())
+    ) {
+      turns.doubtUntilTurned(CLEARING_TURN);
+    }
     return {
       attitude,
-      disturbed: mismatchOf({ mag: field, up, dt: step.dt }) >= DISTURBED,
-      unsure: false,
+      isDisturbed,
+      offsetDeviation: 0,
+      roomDeviation:
+        (STRAY.least + STRAY.perMismatch * mismatch + STRAY.perShake * shake) /
+        Math.cos(toRadians(expected.inclination)),
     };
   };
 }

@@ -1,6 +1,6 @@
 import { toRadians } from "../angles";
 import type { EarthField } from "../earth-field";
-import type { SensorSample } from "../heading/filter";
+import type { SensorSample } from "../heading/validate";
 import {
   addScaled,
   cross,
@@ -26,6 +26,8 @@ export interface Scene {
   gyroscope?: boolean;
   /** 1 is a typical phone lying still. */
   noise?: number;
+  /** A magnet that the phone carries, in µT and the phone's axes. */
+  offset?: (t: number) => Vector3 | null;
   pose: (t: number) => Pose;
   rate?: number;
   seconds: number;
@@ -83,6 +85,7 @@ export function simulate({
   field,
   gyroscope = true,
   noise = 1,
+  offset,
   pose,
   rate = 50,
   seconds,
@@ -103,7 +106,10 @@ export function simulate({
     return {
       t,
       accel: blur(inPhone([0, 0, 9.81], held), 0.03 * noise),
-      mag: blur(inPhone(local, held), 0.5 * noise),
+      mag: blur(
+        addScaled(inPhone(local, held), offset?.(t) ?? ZERO, 1),
+        0.5 * noise
+      ),
       gyro: gyroscope ? blur(spin, 0.002 * noise) : undefined,
       truth: held.heading,
     };

@@ -2,9 +2,11 @@ import {
   type EarthField,
   isTooWeak,
   magneticBearing,
-  type SunCheck,
+  type Sighting,
+  type SkyCheck,
 } from "@devotional/qiblih";
 import Compass from "lucide-react-native/icons/compass";
+import Moon from "lucide-react-native/icons/moon";
 import Sun from "lucide-react-native/icons/sun";
 import { View } from "react-native";
 import { Circle, Path, Svg } from "react-native-svg";
@@ -12,14 +14,14 @@ import { Group } from "@/components/ui/card";
 import { Row } from "@/components/ui/row";
 import { Text } from "@/components/ui/text";
 import { useColor } from "@/lib/theme/colors";
-import { arc, polar, spokes } from "./shapes";
-import { QiblihMark, SunMark } from "./svg-marks";
-import { declinationNote, sunAdviceFor } from "./words";
+import { declinationNote, skyAdvice } from "./advice";
+import { arc, polar, SKY_MARKS, spokes } from "./shapes";
+import { QiblihMark, SkyMark } from "./svg-marks";
 
 const RING = 36;
 
-/** Seen from above, with the sun straight ahead. */
-function SunDiagram({ turn }: { turn: number }) {
+/** Seen from above, with the sun or moon straight ahead. */
+function SightingDiagram({ kind, turn }: Sighting) {
   const action = useColor("action");
   return (
     <View aria-hidden>
@@ -33,7 +35,7 @@ function SunDiagram({ turn }: { turn: number }) {
         />
         <Path
           d={spokes({ angles: [0], from: 0, to: RING })}
-          stroke={useColor("dawn")}
+          stroke={useColor(SKY_MARKS[kind].accent)}
           strokeWidth={1.5}
         />
         <Path
@@ -42,7 +44,7 @@ function SunDiagram({ turn }: { turn: number }) {
           strokeWidth={2}
         />
         <Circle fill={useColor("ink")} r={3.5} />
-        <SunMark {...polar(RING, 0)} />
+        <SkyMark kind={kind} {...polar(RING, 0)} />
         <QiblihMark {...polar(RING, turn)} />
       </Svg>
     </View>
@@ -52,24 +54,29 @@ function SunDiagram({ turn }: { turn: number }) {
 interface Props {
   bearing: number;
   field: EarthField;
-  sun: SunCheck;
+  sky: SkyCheck;
 }
 
 /** Ways to find the Qiblih that owe nothing to the phone's sensors. */
-export function Checks({ bearing, field, sun }: Props) {
-  const { title, message } = sunAdviceFor(sun);
+export function Checks({ bearing, field, sky }: Props) {
+  const { title, message } = skyAdvice(sky);
   return (
     <Group title="Check it yourself">
-      {sun.kind === "up" ? (
+      {"azimuth" in sky ? (
         <View className="flex-row flex-wrap items-center gap-3 p-4">
-          <SunDiagram turn={sun.turn} />
+          <SightingDiagram {...sky} />
           <View className="grow basis-36 gap-1">
             <Text variant="strong">{title}</Text>
             <Text variant="caption">{message}</Text>
           </View>
         </View>
       ) : (
-        <Row accent="dawn" caption={message} icon={Sun} title={title} />
+        <Row
+          accent={sky.kind === "dark" ? "dusk" : "dawn"}
+          caption={message}
+          icon={sky.kind === "dark" ? Moon : Sun}
+          title={title}
+        />
       )}
       {isTooWeak(field) ? null : (
         <Row

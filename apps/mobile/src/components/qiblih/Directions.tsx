@@ -1,32 +1,16 @@
 import { isTooWeak, type Way, wayFrom } from "@devotional/qiblih";
-import { useNavigation } from "@react-navigation/native";
-import BookOpen from "lucide-react-native/icons/book-open";
 import Earth from "lucide-react-native/icons/earth";
 import Magnet from "lucide-react-native/icons/magnet";
 import MapPin from "lucide-react-native/icons/map-pin";
-import { CARD } from "@/components/ui/card";
-import { Row } from "@/components/ui/row";
+import { useTimeZoneMismatch } from "@/components/place/useTimeZoneMismatch";
 import type { NamedPlace } from "@/lib/place";
+import { DOUBTS, NO_BEARING } from "./advice";
+import { BearingCard } from "./BearingCard";
 import { Checks } from "./Checks";
 import { LiveCompass } from "./LiveCompass";
 import { NoNeedle } from "./NoNeedle";
-import { useSurroundings } from "./useSurroundings";
-import { WayCard } from "./WayCard";
+import { useFieldAndSky } from "./useFieldAndSky";
 import { WhyThisWay } from "./WhyThisWay";
-import { DOUBTS, NO_BEARING } from "./words";
-
-export function PrayersRow() {
-  const navigation = useNavigation();
-  return (
-    <Row
-      caption="Short, medium and long"
-      className={CARD}
-      icon={BookOpen}
-      onPress={() => navigation.navigate("ObligatoryPrayers")}
-      title="Obligatory Prayers"
-    />
-  );
-}
 
 function Bearing({
   place,
@@ -36,23 +20,28 @@ function Bearing({
   way: Way & { kind: "bearing" };
 }) {
   const { bearing } = way;
-  const { field, sun } = useSurroundings({ ...place, bearing });
+  const { field, sky } = useFieldAndSky({ ...place, bearing });
+  const { mayHaveTravelled } = useTimeZoneMismatch(place);
   return (
     <>
       {isTooWeak(field) ? (
         <NoNeedle icon={Magnet} {...DOUBTS["weak-field"]} />
       ) : (
-        <LiveCompass bearing={bearing} field={field} sun={sun} />
+        <LiveCompass
+          bearing={bearing}
+          field={field}
+          sky={sky}
+          unconfirmedPlace={place.isOld || mayHaveTravelled ? place.name : null}
+        />
       )}
-      <WayCard place={place} way={way} />
-      <PrayersRow />
-      <Checks bearing={bearing} field={field} sun={sun} />
+      <BearingCard place={place} way={way} />
+      <Checks bearing={bearing} field={field} sky={sky} />
       <WhyThisWay bearing={bearing} place={place} />
     </>
   );
 }
 
-/** All that can honestly be said about the way to Bahjí from a place. */
+/** The compass, bearing and checks for a place, or why it has none. */
 export function Directions({ place }: { place: NamedPlace }) {
   const way = wayFrom(place);
   if (way.kind === "bearing") {
@@ -64,8 +53,7 @@ export function Directions({ place }: { place: NamedPlace }) {
         icon={way.kind === "antipode" ? Earth : MapPin}
         {...NO_BEARING[way.kind]}
       />
-      <WayCard place={place} way={way} />
-      <PrayersRow />
+      <BearingCard place={place} way={way} />
     </>
   );
 }

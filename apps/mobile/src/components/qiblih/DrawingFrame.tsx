@@ -1,4 +1,4 @@
-import { type ReactNode, Suspense } from "react";
+import { type ReactNode, Suspense, useDeferredValue } from "react";
 import { ErrorBoundary } from "react-error-boundary";
 import { View } from "react-native";
 import { Text } from "@/components/ui/text";
@@ -11,6 +11,8 @@ interface Props {
 
 /** Holds a round drawing's place while it loads. If it fails, the words around it still serve. */
 export function DrawingFrame({ label, size, children }: Props) {
+  // The words are painted first. A Suspense fallback, once shown, would stay for 300 ms.
+  const isPainted: boolean = useDeferredValue(true, false);
   return (
     <ErrorBoundary
       fallback={
@@ -28,10 +30,12 @@ export function DrawingFrame({ label, size, children }: Props) {
         role="img"
         style={{ width: size, height: size }}
       >
-        <Suspense
-          fallback={<View className="m-[12%] flex-1 rounded-full bg-well" />}
-        >
-          {children}
+        <Suspense>
+          {isPainted ? (
+            children
+          ) : (
+            <View className="m-[12%] flex-1 rounded-full bg-well" />
+          )}
         </Suspense>
       </View>
     </ErrorBoundary>

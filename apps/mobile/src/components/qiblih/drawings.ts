@@ -1,9 +1,9 @@
+import type { Coordinates } from "@devotional/qiblih";
+import { createElement } from "react";
+import type { DialProps } from "./dial/layout";
+
 /** Each is loaded when it is first drawn, since importing Skia starts its native side. */
 export const Drawings = {
-  get Dial(): typeof import("./dial/Dial").Dial {
-    return require("./dial/Dial").Dial;
-  },
-  get Globe(): typeof import("./Globe").Globe {
-    return require("./Globe").Globe;
-  },
+  Dial: (props: DialProps) => createElement(require("./dial/Dial").Dial, props),
+  Globe: (props: Coordinates) => createElement(require("./Globe").Globe, props),
 };

@@ -13,6 +13,12 @@ jest.mock("expo-keep-awake", () => ({
   activateKeepAwakeAsync: jest.fn(() => Promise.resolve()),
   deactivateKeepAwake: jest.fn(),
 }));
+// A one-time permission that has lapsed.
+jest.mock("expo-location", () => ({
+  PermissionStatus: { GRANTED: "granted" },
+  getForegroundPermissionsAsync: () =>
+    Promise.resolve({ status: "undetermined", canAskAgain: true }),
+}));
 // The browser tests check what is drawn.
 jest.mock("./drawings", () => ({
   Drawings: { Dial: jest.fn(() => null), Globe: () => null },
@@ -88,7 +94,7 @@ it("warns of a field of 140 µT, with no tick until it clears", async () => {
   });
   await play(4);
   shows("Magnetic interference");
-  shows(/figure of eight/);
+  shows(/turn once, slowly/);
   lacks("Facing the Qiblih");
   expect(selectionAsync).not.toHaveBeenCalled();
 
@@ -96,6 +102,63 @@ it("warns of a field of 140 µT, with no tick until it clears", async () => {
   lacks("Magnetic interference");
   shows("Facing the Qiblih");
   expect(selectionAsync).toHaveBeenCalledTimes(1);
+});
+
+const slowTurn = (t) => ({
+  heading: bearing + 45 * Math.min(8, Math.max(0, t - 2)),
+});
+const announcements = () =>
+  AccessibilityInfo.announceForAccessibilityWithOptions.mock.calls.map(
+    ([words]) => words
+  );
+
+it("learns a magnetic case in one slow turn, and says that it worked", async () => {
+  await open();
+  const play = stage({ pose: slowTurn, offset: () => [-20, -12, 0] });
+  await play(2);
+  shows("Magnetic interference");
+  await play(9);
+  shows(/The turn worked/);
+  shows("Facing the Qiblih");
+  expect(
+    announcements().filter((words) => words.startsWith("The turn worked."))
+  ).toHaveLength(1);
+});
+
+it("shows and speaks the turn's progress, and blames the room if it does not help", async () => {
+  await open();
+  const play = stage({ pose: slowTurn, disturbance: () => [20, 10, 10] });
+  await play(6);
+  expect(Drawings.Dial.mock.lastCall[0]).toMatchObject({
+    status: "slow-turn",
+    progress: 0.5,
+  });
+  await play(6);
+  shows("The room is at fault");
+  expect(announcements()).toContain("Half-way round");
+  expect(announcements().at(-1)).toMatch(/^The room is at fault/);
+  expect(selectionAsync).not.toHaveBeenCalled();
+});
+
+it("offers the prayer on facing, and withdraws that when the sensors stall", async () => {
+  await open();
+  const play = stage({ pose: () => ({ heading: bearing }) });
+  await play(1);
+  await wait(1000);
+  lacks("Facing the Qiblih");
+  lacks("Begin the prayer");
+  await play(1);
+  await press("Begin the prayer");
+  expect(
+    await screen.findByRole("radio", { name: /Medium/ })
+  ).toBeOnTheScreen();
+});
+
+it("checks by the moon once the sun is down", async () => {
+  await open({}, { at: "2027-01-22T00:00:00Z" });
+  // A full moon at midnight stands a little west of south.
+  shows(/The Qiblih is 7\d° to the left of the moon/);
+  lacks("The sun is down");
 });
 
 it("asks for calibration when the field stays all zeros", async () => {
@@ -147,9 +210,23 @@ it.each([
   shows("Obligatory Prayers");
 });
 
-it("asks a user whose clock is not the city's whether they have travelled", async () => {
-  await open({}, { zone: "America/New_York" });
-  shows("Have you travelled?");
-  await press("I am still there");
-  lacks("Have you travelled?");
-});
+it.each([
+  ["Have you travelled?", "I am still there", {}, { zone: "America/New_York" }],
+  ["Still in London?", "Still here", { locationMode: "device" }, {}],
+])(
+  "gives no tick until “%s” is answered",
+  async (question, answer, place, phone) => {
+    await open(place, phone);
+    await stage({ pose: () => ({ heading: bearing }) })(3);
+    shows(question);
+    shows("Place not yet confirmed");
+    lacks("Facing the Qiblih");
+    lacks("Begin the prayer");
+    expect(selectionAsync).not.toHaveBeenCalled();
+
+    await press(answer);
+    lacks(question);
+    shows("Facing the Qiblih");
+    expect(selectionAsync).toHaveBeenCalledTimes(1);
+  }
+);

@@ -2,13 +2,17 @@ import {
   createGuide,
   type EarthField,
   type Guidance,
-  isSameAdvice,
+  type Heading,
 } from "@devotional/qiblih";
+import { Throttler } from "@tanstack/pacer/throttler";
 import { compass } from "@/lib/device/compass/compass";
-import type { Outage } from "@/lib/device/compass/signal";
-import { tickForAlignment } from "@/lib/device/haptics";
+import type { Outage } from "@/lib/device/compass/types";
 
-export type CompassState = Guidance | { kind: "outage"; outage: Outage };
+export type CompassState =
+  | Guidance
+  | { kind: "outage"; outage: Outage }
+  /** Facing the bearing of a place where the user may no longer be. */
+  | { kind: "unconfirmed"; placeName: string };
 
 /** Numbers that changed faster could not be read, and would render for every sample. */
 const READOUT_MS = 250;
@@ -16,8 +20,10 @@ const READOUT_MS = 250;
 interface Session {
   bearing: number;
   field: EarthField;
+  /** Called once for each coming to face the bearing, before `onState`. */
+  onArrival: () => void;
   /** Called for every sample. */
-  onHeading: (heading: number | null) => void;
+  onHeading: (heading: Heading | null) => void;
   /** Called at once for new advice, and a few times a second for new numbers. */
   onState: (state: CompassState) => void;
 }
@@ -26,46 +32,41 @@ interface Session {
 export function startCompass({
   bearing,
   field,
+  onArrival,
   onHeading,
   onState,
 }: Session): () => void {
   const guide = createGuide(bearing);
-  let shown: Guidance | null = null;
-  let latest: Guidance | null = null;
-  let pause: ReturnType<typeof setTimeout> | undefined;
+  const readout = new Throttler(onState, { wait: READOUT_MS });
+  let latest: CompassState | null = null;
 
-  function show() {
-    clearTimeout(pause);
-    pause = undefined;
-    if (latest && latest !== shown) {
-      shown = latest;
-      onState(latest);
-      pause = setTimeout(show, READOUT_MS);
+  function show(state: CompassState) {
+    if (JSON.stringify(state) !== JSON.stringify(latest)) {
+      readout.maybeExecute(state);
     }
+    if (state.kind === "doubt" || state.kind !== latest?.kind) {
+      readout.flush();
+    }
+    latest = state;
   }
 
   const stop = compass.watch({
     field,
     onOutage(outage) {
-      latest = null;
-      shown = null;
       onHeading(null);
-      onState({ kind: "outage", outage });
+      show({ kind: "outage", outage });
     },
     onReading(reading) {
-      const { guidance, tick } = guide(reading);
-      latest = guidance;
-      onHeading(reading.heading);
+      const { guidance, tick } = guide(reading, performance.now() / 1000);
+      onHeading(reading.heading === null ? null : reading);
       if (tick) {
-        tickForAlignment();
+        onArrival();
       }
-      if (pause === undefined || !(shown && isSameAdvice(shown, guidance))) {
-        show();
-      }
+      show(guidance);
     },
   });
   return () => {
-    clearTimeout(pause);
+    readout.cancel();
     stop();
   };
 }

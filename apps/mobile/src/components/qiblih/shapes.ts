@@ -38,8 +38,17 @@ export const star = (radius: number) =>
     )
     .join("L")}Z`;
 
-export const sunRays = (radius: number) =>
-  spokes({ angles: evenAngles(8), from: radius * 0.72, to: radius });
+/** The sun and the moon, each filled and stroked, to fit a disc of radius 14. */
+export const SKY_MARKS = {
+  sun: {
+    accent: "dawn",
+    path: `${arc(3.3, 180)}A3.3 3.3 0 0 1 0 -3.3Z${spokes({ angles: evenAngles(8), from: 6.5, to: 9 })}`,
+  },
+  moon: {
+    accent: "dusk",
+    path: "M0 -6.5A4.6 4.6 0 0 0 6.5 0A6.5 6.5 0 1 1 0 -6.5Z",
+  },
+} as const;
 
 /** Nine pointed petals round the centre. */
 export const petals = ({

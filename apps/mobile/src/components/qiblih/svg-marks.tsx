@@ -1,6 +1,6 @@
 import { Circle, G, Path } from "react-native-svg";
 import { useColor } from "@/lib/theme/colors";
-import { star, sunRays } from "./shapes";
+import { SKY_MARKS, star } from "./shapes";
 
 interface Position {
   x: number;
@@ -21,17 +21,23 @@ export function QiblihMark({ x, y }: Position) {
   );
 }
 
-export function SunMark({ x, y }: Position) {
-  const dawn = useColor("dawn");
+export function SkyMark({
+  kind,
+  x,
+  y,
+}: Position & { kind: keyof typeof SKY_MARKS }) {
+  const { accent, path } = SKY_MARKS[kind];
+  const color = useColor(accent);
   return (
-    <G transform={`translate(${x} ${y})`}>
-      <Circle fill={useColor("dawn-wash")} r={11} />
-      <Circle fill={dawn} r={3.2} />
+    <G transform={`translate(${x} ${y}) scale(0.8)`}>
+      <Circle fill={useColor(`${accent}-wash`)} r={14} />
       <Path
-        d={sunRays(7.5)}
-        stroke={dawn}
+        d={path}
+        fill={color}
+        stroke={color}
         strokeLinecap="round"
-        strokeWidth={1.2}
+        strokeLinejoin="round"
+        strokeWidth={1.4}
       />
     </G>
   );

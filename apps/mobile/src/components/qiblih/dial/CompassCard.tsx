@@ -1,9 +1,9 @@
-import { toRadians } from "@devotional/qiblih";
+import { type Sighting, toRadians } from "@devotional/qiblih";
 import { Inter_500Medium } from "@expo-google-fonts/inter/500Medium";
 import { Inter_600SemiBold } from "@expo-google-fonts/inter/600SemiBold";
 import { Circle, Group, Path, Text, useFont } from "@shopify/react-native-skia";
-import { evenAngles, spokes, sunRays } from "../shapes";
-import { FACE_RADIUS, MARK_RADIUS, ORBIT_RADIUS } from "./measures";
+import { evenAngles, SKY_MARKS, spokes } from "../shapes";
+import { FACE_RADIUS, MARK_RADIUS, ORBIT_RADIUS } from "./layout";
 import type { DialColors } from "./useDialColors";
 
 const RIM = FACE_RADIUS - 6;
@@ -18,15 +18,41 @@ const LETTERS: Record<number, string | undefined> = {
 };
 /** Inter's capitals and digits stand this high, as a share of its size. */
 const CAP_HEIGHT = 0.73;
-const SUN_RAYS = sunRays(9);
 
-/** What is fixed to the Earth: the degrees, the four points and the sun. North is up. */
+function SightingMark({
+  colors,
+  kind,
+  azimuth,
+}: Sighting & { colors: DialColors }) {
+  const { accent, path } = SKY_MARKS[kind];
+  return (
+    <Group
+      color={colors[accent]}
+      transform={[
+        { rotate: toRadians(azimuth) },
+        { translateY: -ORBIT_RADIUS },
+      ]}
+    >
+      <Circle color={colors[`${accent}Wash`]} cx={0} cy={0} r={MARK_RADIUS} />
+      <Path path={path} />
+      <Path
+        path={path}
+        strokeCap="round"
+        strokeJoin="round"
+        strokeWidth={1.4}
+        style="stroke"
+      />
+    </Group>
+  );
+}
+
+/** What is fixed to the Earth: the degrees, the four points and the sun or moon. North is up. */
 export function CompassCard({
   colors,
-  sunAzimuth,
+  sighting,
 }: {
   colors: DialColors;
-  sunAzimuth: number | null;
+  sighting: Sighting | null;
 }) {
   const letterFont = useFont(Inter_600SemiBold, 17);
   const digitFont = useFont(Inter_500Medium, 10);
@@ -67,24 +93,7 @@ export function CompassCard({
           </Group>
         );
       })}
-      {sunAzimuth === null ? null : (
-        <Group
-          transform={[
-            { rotate: toRadians(sunAzimuth) },
-            { translateY: -ORBIT_RADIUS },
-          ]}
-        >
-          <Circle color={colors.dawnWash} cx={0} cy={0} r={MARK_RADIUS} />
-          <Circle color={colors.dawn} cx={0} cy={0} r={4} />
-          <Path
-            color={colors.dawn}
-            path={SUN_RAYS}
-            strokeCap="round"
-            strokeWidth={1.4}
-            style="stroke"
-          />
-        </Group>
-      )}
+      {sighting ? <SightingMark colors={colors} {...sighting} /> : null}
     </>
   );
 }

@@ -15,13 +15,15 @@ import {
   MARK_RADIUS,
   ORBIT_RADIUS,
   SIDE,
-} from "./measures";
+} from "./layout";
 import { Needle } from "./Needle";
 import { useDialColors } from "./useDialColors";
 import { useDialMotion } from "./useDialMotion";
+import { Wedge } from "./Wedge";
 
 const RADIAN = Math.PI / 180;
 const HALF_ORBIT = arc(ORBIT_RADIUS, 180);
+const ORBIT = `${HALF_ORBIT}A${ORBIT_RADIUS} ${ORBIT_RADIUS} 0 0 1 0 ${-ORBIT_RADIUS}`;
 const SOCKET_RADIUS = MARK_RADIUS + 3.5;
 const AHEAD = "M-4.5 2.5L0 -2.5L4.5 2.5";
 const LUBBER_LINE = spokes({
@@ -32,9 +34,10 @@ const LUBBER_LINE = spokes({
 
 /** Turning brings the star round its orbit and into the socket at the top. */
 export const Dial = memo(function SkiaDial(props: DialProps) {
-  const { bearing, size, sunAzimuth } = props;
+  const { bearing, size, sighting } = props;
   const colors = useDialColors();
-  const { needle, presence, facing, doubt } = useDialMotion(props);
+  const { needle, presence, facing, doubt, margin, ring, ringEnd } =
+    useDialMotion(props);
   const { action, good, edge } = colors;
 
   const tint = useDerivedValue(() => {
@@ -73,6 +76,10 @@ export const Dial = memo(function SkiaDial(props: DialProps) {
           <Circle cx={0} cy={0} r={FACE_RADIUS} />
           <Circle cx={0} cy={0} r={ORBIT_RADIUS} />
         </Group>
+        <Group opacity={ring} strokeCap="round" strokeWidth={6} style="stroke">
+          <Circle color={colors.hairline} cx={0} cy={0} r={ORBIT_RADIUS} />
+          <Path color={colors.dawn} end={ringEnd} path={ORBIT} />
+        </Group>
         <Group opacity={arcOpacity} transform={arcSide}>
           <Path
             color={tint}
@@ -103,8 +110,11 @@ export const Dial = memo(function SkiaDial(props: DialProps) {
           </Group>
         </Group>
         <Group opacity={presence}>
+          <Group transform={needleTurn}>
+            <Wedge margin={margin} tint={tint} />
+          </Group>
           <Group transform={cardTurn}>
-            <CompassCard colors={colors} sunAzimuth={sunAzimuth} />
+            <CompassCard colors={colors} sighting={sighting} />
           </Group>
           <Group transform={needleTurn}>
             <Needle colors={colors} tint={tint} />

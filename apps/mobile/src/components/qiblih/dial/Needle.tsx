@@ -1,7 +1,7 @@
 import { Circle, Group, Path } from "@shopify/react-native-skia";
 import type { DerivedValue } from "react-native-reanimated";
 import { petals, star } from "../shapes";
-import { FACE_RADIUS, MARK_RADIUS, ORBIT_RADIUS } from "./measures";
+import { FACE_RADIUS, MARK_RADIUS, ORBIT_RADIUS } from "./layout";
 import type { DialColors } from "./useDialColors";
 
 const TIP = -(FACE_RADIUS - 4);

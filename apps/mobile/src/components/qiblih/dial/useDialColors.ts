@@ -12,6 +12,8 @@ export const useDialColors = () => ({
   good: useCanvasColor("good"),
   dawn: useCanvasColor("dawn"),
   dawnWash: useCanvasColor("dawn-wash"),
+  dusk: useCanvasColor("dusk"),
+  duskWash: useCanvasColor("dusk-wash"),
   onFill: useCanvasColor("on-fill"),
 });
 

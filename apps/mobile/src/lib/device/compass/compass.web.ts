@@ -1,5 +1,5 @@
-import { type Orientation, readOrientation } from "@devotional/qiblih";
-import { type CompassDevice, type Outage, SILENCE_MS } from "./signal";
+import { createOrientationReader, type Orientation } from "@devotional/qiblih";
+import { type CompassDevice, type Outage, SILENCE_MS } from "./types";
 
 type OrientationEvent = DeviceOrientationEvent & {
   webkitCompassAccuracy?: number;
@@ -27,6 +27,10 @@ async function requestAccess(): Promise<PermissionState> {
   );
 }
 
+/** A relative event's alpha starts from wherever the phone happened to point. */
+const isAbsolute = (event: OrientationEvent) =>
+  event.absolute || event.type === "deviceorientationabsolute";
+
 function northOf(event: OrientationEvent): Orientation["north"] | null {
   if (typeof event.webkitCompassHeading === "number") {
     return {
@@ -34,33 +38,38 @@ function northOf(event: OrientationEvent): Orientation["north"] | null {
       accuracy: event.webkitCompassAccuracy ?? 0,
     };
   }
-  // A relative event's alpha starts from wherever the phone happened to point.
-  const isAbsolute =
-    event.absolute || event.type === "deviceorientationabsolute";
-  return isAbsolute && event.alpha !== null ? { alpha: event.alpha } : null;
+  return isAbsolute(event) && event.alpha !== null
+    ? { alpha: event.alpha }
+    : null;
 }
 
 export const compass: CompassDevice = {
   unlock: requestAccess,
 
-  // A browser speaks only when the phone moves, so silence matters only at the start.
+  // A browser sends events only when the phone moves, so silence matters only at the start.
   watch({ field, onOutage, onReading }) {
     const listening = new AbortController();
     const { signal } = listening;
-    let latest: Omit<Orientation, "screenAngle"> | undefined;
+    const read = createOrientationReader(field);
+    let latest: Pick<Orientation, "north" | "beta" | "gamma"> | undefined;
+    let relativeAlpha: number | undefined;
 
     const report = () => {
       if (latest) {
         const screenAngle = window.screen.orientation?.angle ?? 0;
-        onReading(readOrientation({ ...latest, screenAngle }, field));
+        const t = performance.now() / 1000;
+        onReading(read({ ...latest, relativeAlpha, screenAngle, t }));
       }
     };
     const onEvent = (event: OrientationEvent) => {
       const north = northOf(event);
       if (north) {
         latest = { north, beta: event.beta ?? 0, gamma: event.gamma ?? 0 };
-        report();
       }
+      if (!isAbsolute(event)) {
+        relativeAlpha = event.alpha ?? relativeAlpha;
+      }
+      report();
     };
     for (const name of EVENTS) {
       window.addEventListener(name, onEvent, { signal });

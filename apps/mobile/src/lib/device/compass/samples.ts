@@ -5,6 +5,7 @@ import {
   toRadians,
   type Vector3,
 } from "@devotional/qiblih";
+import { requireOptionalNativeModule } from "expo";
 import {
   Accelerometer,
   DeviceMotion,
@@ -20,6 +21,21 @@ const INTERVAL_MS = 16;
 const STALE_SECONDS = 0.5;
 const MISSING: Vector3 = [0, 0, 0];
 
+type OnSample = (sample: SensorSample) => void;
+
+/** `modules/compass-motion`, which passes on Core Motion's g, µT, rad/s and seconds. */
+interface CompassMotion {
+  addListener: (
+    name: "sample",
+    listener: (event: {
+      acceleration: Vector3;
+      magneticField: Vector3;
+      rotationRate: Vector3;
+      timestamp: number;
+    }) => void
+  ) => { remove: () => void };
+}
+
 interface Timed {
   t: number;
   vector: Vector3;
@@ -33,7 +49,7 @@ const timed = (
   vector: scale([event.x, event.y, event.z], factor),
 });
 
-function listenToTurning(onRate: (rate: Timed) => void) {
+function listenToRotationRate(onRate: (rate: Timed) => void) {
   if (Platform.OS !== "ios") {
     Gyroscope.setUpdateInterval(INTERVAL_MS);
     return Gyroscope.addListener((event) => onRate(timed(event)));
@@ -49,13 +65,7 @@ function listenToTurning(onRate: (rate: Timed) => void) {
   });
 }
 
-/**
- * Joins the phone's three sensors into samples in the filter's signs and units. Listening
- * needs no permission, and a sensor that the phone lacks simply stays silent.
- */
-export function listenToSamples(
-  onSample: (sample: SensorSample) => void
-): () => void {
+function listenToExpoSensors(onSample: OnSample) {
   // Both report in g, but an iPhone lying face up says −1 where Android says +1.
   const upward = Platform.OS === "ios" ? -GRAVITY : GRAVITY;
   let field: Timed | undefined;
@@ -68,7 +78,7 @@ export function listenToSamples(
     Magnetometer.addListener((event) => {
       field = timed(event);
     }),
-    listenToTurning((latest) => {
+    listenToRotationRate((latest) => {
       rate = latest;
     }),
     listenToScreenAngle((latest) => {
@@ -79,7 +89,7 @@ export function listenToSamples(
       const { t, vector: accel } = timed(event, upward);
       const fresh = (last?: Timed) =>
         last && t - last.t < STALE_SECONDS ? last.vector : undefined;
-      if (field) {
+      if (field !== undefined) {
         const mag = fresh(field) ?? MISSING;
         onSample({ t, accel, mag, gyro: fresh(rate), screenAngle });
       }
@@ -90,4 +100,25 @@ export function listenToSamples(
       subscription.remove();
     }
   };
+}
+
+/**
+ * Gives the phone's three sensors as samples in the filter's signs and units. Listening
+ * needs no permission, and a sensor that the phone lacks simply stays silent.
+ */
+export function listenToSamples(onSample: OnSample): () => void {
+  // Absent on Android and in Expo Go.
+  const motion = requireOptionalNativeModule<CompassMotion>("CompassMotion");
+  if (!motion) {
+    return listenToExpoSensors(onSample);
+  }
+  const subscription = motion.addListener("sample", (event) =>
+    onSample({
+      t: event.timestamp,
+      accel: scale(event.acceleration, -GRAVITY),
+      mag: event.magneticField,
+      gyro: event.rotationRate,
+    })
+  );
+  return () => subscription.remove();
 }

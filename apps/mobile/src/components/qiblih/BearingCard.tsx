@@ -38,7 +38,7 @@ function Figures({
 }
 
 /** The bearing and distance, and the place that they are reckoned from. */
-export function WayCard({ way, place }: { way: Way; place: NamedPlace }) {
+export function BearingCard({ way, place }: { way: Way; place: NamedPlace }) {
   const navigation = useNavigation();
   const hasBearing = way.kind === "bearing";
   return (
