@@ -41,7 +41,7 @@ const FAILED_TURNS = {
   room: {
     title: "The room is at fault",
     message:
-      "Move a few steps from metal and wiring and turn again, or use the checks below.",
+      "Step away from metal and turn again. If it is so everywhere, take off any magnetic case.",
   },
   "room-or-phone": {
     title: "The turn did not help",
