@@ -81,7 +81,7 @@ test("a double tap completes once", async ({ page }) => {
   await expect(page.getByText(/^Completed at/)).toBeVisible();
   await expect(page.getByText(/both kept|Could not save/)).toBeHidden();
   await button(page, "Back to Today").click();
-  await expect(button(page, "Sharaf: 1 day kept, 0 full")).toBeVisible();
+  await expect(button(page, /This month: 1 day kept, 0 full/)).toBeVisible();
 });
 
 test("the toast lies clear of the page of words", async ({ page }) => {

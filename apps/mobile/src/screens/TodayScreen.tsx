@@ -10,19 +10,22 @@ import { useDay } from "@/components/today/useDay";
 import { YesterdayOffer } from "@/components/today/YesterdayOffer";
 import { useHasLargeText } from "@/hooks/useHasLargeText";
 import { passageOn } from "@/lib/db/day-plan";
+import { useRecentDevotions } from "@/lib/db/devotions";
 
 export function TodayScreen() {
   const day = useDay();
   const { moment, place } = day;
+  // Read outside the keyed page, so that it holds its data while a new date loads.
+  const logs = useRecentDevotions();
   // Large banners would push the due devotion screens down.
   const hasLargeText = useHasLargeText();
   return (
     // The key opens each new date, and each morning after a late night, at the top.
     <SkyPage day={day} key={`${moment.date} ${wakingDate(moment)}`}>
       {hasLargeText ? null : <DayBanners day={day} />}
-      <TodaysDevotions moment={moment} />
+      <TodaysDevotions logs={logs} moment={moment} />
       {hasLargeText ? <DayBanners day={day} /> : null}
-      <YesterdayOffer moment={moment} />
+      <YesterdayOffer logs={logs} moment={moment} />
       <PassageCard piece={passageOn(moment.date)} />
       <PlaceBanner place={place} />
       <PrayerRows />

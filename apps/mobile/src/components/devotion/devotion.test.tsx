@@ -93,7 +93,7 @@ describe("past midnight", () => {
     expect(streak()).toBe("Streak: 2 days");
     expect(
       screen
-        .getAllByLabelText(/-minute devotion/)
+        .getAllByLabelText(/\d\smin, /)
         .map(({ props }) => props.accessibilityLabel.split(", ", 2))
     ).toEqual([
       ["Last night’s Evening", "Friday"],

@@ -35,7 +35,7 @@ function MonthBeads({ today }: { today: CivilDate }) {
   return (
     <Touchable
       accessibilityHint="Opens the calendar"
-      aria-label={`${name}: ${kept} kept, ${full} full`}
+      aria-label={`${name}, ${meaning}, ${total}. This month: ${kept} kept, ${full} full`}
       className="gap-2 pt-4 pb-2"
       onPress={() => navigation.navigate("Tabs", { screen: "Calendar" })}
     >

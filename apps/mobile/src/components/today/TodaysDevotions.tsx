@@ -1,15 +1,24 @@
 import { civilParts } from "@devotional/almanac";
-import { dueDevotion, type Moment, wakingDate } from "@devotional/practice";
+import {
+  dueDevotion,
+  type Logs,
+  type Moment,
+  wakingDate,
+} from "@devotional/practice";
 import {
   DevotionCard,
   DevotionCards,
 } from "@/components/devotion/DevotionCards";
 import { useTimeFormat } from "@/hooks/useTimeFormat";
-import { useRecentDevotions } from "@/lib/db/devotions";
 import { useSettings } from "@/lib/db/settings";
 
-export function TodaysDevotions({ moment }: { moment: Moment }) {
-  const logs = useRecentDevotions();
+export function TodaysDevotions({
+  logs,
+  moment,
+}: {
+  logs: Logs;
+  moment: Moment;
+}) {
   const { morningTime, eveningTime } = useSettings();
   const showTime = useTimeFormat();
   const { date } = moment;

@@ -1,19 +1,27 @@
-import { type Moment, unrecordedYesterday } from "@devotional/practice";
+import {
+  type Logs,
+  type Moment,
+  unrecordedYesterday,
+} from "@devotional/practice";
 import { useNavigation } from "@react-navigation/native";
 import X from "lucide-react-native/icons/x";
 import { View } from "react-native";
 import { IconButton } from "@/components/ui/icon-button";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
-import { useRecentDevotions } from "@/lib/db/devotions";
 import { useSaveSettings, useSettings } from "@/lib/db/settings";
 
 /** Asks once about an empty yesterday. Either answer ends it. */
-export function YesterdayOffer({ moment }: { moment: Moment }) {
+export function YesterdayOffer({
+  logs,
+  moment,
+}: {
+  logs: Logs;
+  moment: Moment;
+}) {
   const navigation = useNavigation();
   const { answeredOfferDate } = useSettings();
   const save = useSaveSettings();
-  const logs = useRecentDevotions();
   const date = unrecordedYesterday({ logs, clock: moment });
   if (!date || date === answeredOfferDate) {
     return null;

@@ -158,7 +158,7 @@ describe("an empty yesterday", () => {
 });
 
 describe("the record", () => {
-  it.each([/^Streak/, /^Sharaf: 2 days kept/])(
+  it.each([/^Streak/, /This month: 2 days kept/])(
     "leads from %s to the calendar",
     async (name) => {
       await launch({ prepare: mornings("2027-01-04", 2) });
