@@ -241,6 +241,12 @@ describe("the iOS release", () => {
     assert.equal(info[afterKey.split('"')[0]], "group.app.devotionaljournal");
   });
 
+  it("links the compass's one motion manager", () => {
+    assert.ok(
+      JSON.stringify(linkedModules("apple")).includes("CompassMotionModule")
+    );
+  });
+
   it("links the module that keeps user data out of iCloud", () => {
     assert.ok(
       linkedModules("apple").some(({ appDelegateSubscribers }) =>

@@ -21,7 +21,6 @@ export {
   replaceScheduledReminders,
   type ScheduledReminder,
 } from "./reminders";
-export { isDamage } from "./salvage/damage";
 export type { SalvageReport } from "./salvage/salvage";
 export type { OtherVersion, PrayedTexts } from "./schema";
 export {

@@ -1,4 +1,3 @@
-import { isDamage } from "@devotional/storage";
 import { AccessibilityInfo } from "react-native";
 import { toast } from "sonner-native";
 
@@ -17,9 +16,3 @@ export function notifyFailure(message: string): void {
   toast.error(message, { duration: 6000 });
   AccessibilityInfo.announceForAccessibility(message);
 }
-
-/** What to do about a failure to read or write the user's data. */
-export const storageErrorHint = (error: unknown): string =>
-  isDamage(error)
-    ? "The data on this device is damaged. Restore a backup from Settings."
-    : "Check that this device has free space, then try again.";

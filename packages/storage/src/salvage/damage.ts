@@ -10,7 +10,7 @@ import {
 // SQLite's own words for SQLITE_CORRUPT and SQLITE_NOTADB, which every driver passes on.
 const DAMAGE = /malformed|file is not a database|unsupported file format/;
 
-export const isDamage = (error: unknown): boolean => DAMAGE.test(String(error));
+const isDamage = (error: unknown): boolean => DAMAGE.test(String(error));
 
 /** A stored value that the app could not have written, in a file whose structure is sound. */
 export class GarbledValueError extends Error {}

@@ -37,7 +37,7 @@ export function EraseSection() {
     action: "erase everything",
     async run() {
       // The lock is asked last, since a confirmation can outlast an unlock.
-      if ((await confirm(QUESTION)) && (await unlock())) {
+      if (await unlock()) {
         await eraseEverything();
       }
     },
@@ -47,7 +47,7 @@ export function EraseSection() {
       className="mt-3"
       disabled={isPending}
       label="Erase everything"
-      onPress={() => write()}
+      onPress={async () => (await confirm(QUESTION)) && write()}
       tone="danger"
       variant="outline"
     />

@@ -1,6 +1,6 @@
 import { useMutation } from "@tanstack/react-query";
 import { useCallback, useRef } from "react";
-import { notifyFailure, storageErrorHint } from "@/lib/notify";
+import { notifyFailure } from "@/lib/notify";
 
 interface Options<Input> {
   /** Completes "Could not …", such as "save that setting". */
@@ -30,7 +30,9 @@ export function useWrite<Input = void>({
       failures.current += 1;
       console.warn(`Could not ${action}`, error);
       if (toast === "each" || (toast === "first" && failures.current === 1)) {
-        notifyFailure(`Could not ${action}. ${storageErrorHint(error)}`);
+        notifyFailure(
+          `Could not ${action}. Check that this device has free space, then try again.`
+        );
       }
     },
     // The input may be journal text, which must not stay in the cache.
