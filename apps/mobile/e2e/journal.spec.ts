@@ -155,6 +155,8 @@ test("a finished devotion leads to the editor", async ({ page }) => {
   await button(page, "Mark complete").click();
   await button(page, "Write a reflection").click();
   await expect(editor(page)).toBeFocused();
+  await expect(page).toHaveURL(/passage=/);
+  await expect(page.getByRole("switch")).toBeHidden();
 });
 
 test("an entry's date is changed, but not to a future one", async ({

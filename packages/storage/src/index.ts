@@ -4,11 +4,7 @@ export {
   readDevotionLogsOn,
   undoDevotion,
 } from "./devotions";
-export {
-  createDraftQueue,
-  type DraftQueue,
-  retryUnsavedDrafts,
-} from "./draft-queue";
+export { retryUnsavedDrafts } from "./draft-queue";
 export type { SqlDriver, SqlParam, UserFile } from "./driver";
 export * from "./greatest-name";
 export * from "./kept-days";
@@ -22,7 +18,7 @@ export {
   type ScheduledReminder,
 } from "./reminders";
 export type { SalvageReport } from "./salvage/salvage";
-export type { OtherVersion, PrayedTexts } from "./schema";
+export type { OtherVersion } from "./schema";
 export {
   DEFAULT_SETTINGS,
   readSettings,

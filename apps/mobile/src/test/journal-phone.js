@@ -21,6 +21,12 @@ export function choosesFile(name, text) {
   mockPhone.pickedFile = { name, uri };
 }
 
+/** The files outside the app's own documents, by address. */
+export const filesGivenOut = () =>
+  new Map(
+    [...mockPhone.files].filter(([uri]) => !uri.startsWith("file:///document/"))
+  );
+
 const resolving = () => jest.fn(() => Promise.resolve());
 
 export const mockCalls = {

@@ -66,6 +66,8 @@ const winnerFirst = (limit: string) => (a: RowVersion, b: RowVersion) => {
   return (
     by(hasSeen) ||
     by((one, other) => isLater(one, other, limit)) ||
+    // Salvage can leave a shorter copy of the very same edit.
+    (b.text?.length ?? 0) - (a.text?.length ?? 0) ||
     by((one, other) => lastEdit(one) + one.text > lastEdit(other) + other.text)
   );
 };

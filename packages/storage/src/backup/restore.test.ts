@@ -47,6 +47,13 @@ describe("texts from release 1, which kept no ancestry,", () => {
     });
   });
 
+  it("put the whole text before a salvaged part of it", async () => {
+    const part = { entries: [entry("By […]r.", EARLIER)] };
+    expect(bodiesById((await merged(part, older)).entries).one).toBe(
+      "By the river."
+    );
+  });
+
   it("are one when the newer only adds to the older", async () => {
     const longer = { entries: [entry("By the river. Cold.", LATER)] };
     expect((await merged(older, longer)).entries).toEqual(longer.entries);

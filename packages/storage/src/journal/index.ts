@@ -1,7 +1,6 @@
 export { MAX_ENTRY_LENGTH } from "../vocabulary";
 export {
   type EntryInput,
-  isOtherVersion,
   isSameInput,
   lengthOf,
   problemWith,

@@ -5,7 +5,12 @@ import { anEntry, openTestStorage, seed } from "@devotional/storage/testing";
 import { screen } from "@testing-library/react-native";
 import { Platform } from "react-native";
 import { readPosition } from "@/lib/device/position";
-import { choosesFile, mockCalls, mockPhone } from "@/test/journal-phone";
+import {
+  choosesFile,
+  filesGivenOut,
+  mockCalls,
+  mockPhone,
+} from "@/test/journal-phone";
 import { expectWarning, type } from "@/test/journal-steps";
 import { LONDON, launch, press, resume, wait } from "@/test/launch";
 import { deviceReminders } from "@/test/reminders";
@@ -42,7 +47,7 @@ describe("making a backup", () => {
       screen.getByText("Last made on Wednesday 6 January 2027")
     ).toBeOnTheScreen();
     await press(MAKE);
-    expect(Object.fromEntries(mockPhone.files)).toEqual({
+    expect(Object.fromEntries(filesGivenOut())).toEqual({
       "file:///chosen/devotional-backup-2027-01-06.json":
         expect.stringContaining("By the river"),
       "file:///chosen/devotional-backup-2027-01-06-2.json":
@@ -58,7 +63,7 @@ describe("making a backup", () => {
     await expectWarning("Could not make a backup", () => press(MAKE));
     mockPhone.pickedFolder = null;
     await press(MAKE);
-    expect(mockPhone.files.size).toBe(0);
+    expect(filesGivenOut().size).toBe(0);
     await press(/Share a backup/);
     expect(shareAsync).toHaveBeenCalledTimes(1);
     await review(await oldPhonesFile());
@@ -73,11 +78,11 @@ describe("making a backup", () => {
     );
     await press(/Share a backup/);
     await wait(45_000);
-    expect(mockPhone.files.size).toBe(1);
+    expect(filesGivenOut().size).toBe(1);
     await wait(6000);
-    expect(mockPhone.files.size).toBe(Platform.OS === "android" ? 1 : 0);
+    expect(filesGivenOut().size).toBe(Platform.OS === "android" ? 1 : 0);
     await wait(30_000);
-    expect(mockPhone.files.size).toBe(0);
+    expect(filesGivenOut().size).toBe(0);
   });
 
   it("is offered in the Journal once writing is 30 days old and in none", async () => {
@@ -88,7 +93,7 @@ describe("making a backup", () => {
     expect(screen.queryByText(/in no backup/)).toBeNull();
     await resume({ at: "2027-02-06T07:00:00Z" });
     await press(/in no backup/);
-    expect([...mockPhone.files.values()].join()).toContain("Words");
+    expect([...filesGivenOut().values()].join()).toContain("Words");
     expect(screen.queryByText(/in no backup/)).toBeNull();
   });
 });
@@ -103,7 +108,7 @@ describe("restoring", () => {
     ).toBeOnTheScreen();
     await wait();
     expect(deviceReminders.pending).not.toEqual([]);
-    expect([...mockPhone.files.keys()]).toEqual([mockPhone.pickedFile.uri]);
+    expect([...filesGivenOut().keys()]).toEqual([mockPhone.pickedFile.uri]);
   });
 
   it("from Welcome ends onboarding, and asks to follow the position again", async () => {
