@@ -46,7 +46,7 @@ export function RestoreReview({
   const action = backup.isDamaged ? "Add" : "Restore";
   return (
     <View aria-live="polite" className="gap-2">
-      <Text level={3} variant="strong">
+      <Text level={2} variant="strong">
         {backup.isDamaged
           ? "Damaged backup"
           : `Backup of ${dateOf(backup.createdAt)}`}
