@@ -76,12 +76,14 @@ async function addLooserMatches({
   query,
   found,
   isFinished,
+  namedCount,
 }: Attempt): Promise<boolean> {
   const terms = isFinished ? query.terms.map(finished) : query.terms;
   if (terms.length <= MAX_RELATED_PHRASE_TERMS) {
     await found.addMatching(relatedPhraseMatch(terms), IN_BOOK_ORDER);
   }
-  if (terms.length === 1) {
+  // A citation's words, scattered through some other paragraph, are only noise.
+  if (terms.length === 1 || (namedCount > 0 && terms.length > 2)) {
     return false;
   }
 

@@ -53,8 +53,8 @@ async function findCandidates(db: ContentDatabase, term: Term) {
   const edits = new Set([...likely, ...strayEditsOf(typed)]);
   const splits = splitsOf(typed).slice(2, -2);
   const words = await db.all<Word>(
-    `select id, text, parts from word left join spelling on joined = text
-     where text in (select value from json_each(?))`,
+    `select word.id, text, parts from json_each(?) edit
+     cross join word on text = edit.value left join spelling on joined = text`,
     [JSON.stringify([...edits, ...splits.flat()])]
   );
   // Ids rise with rarity, and a stray letter is only one of an alphabet's worth.
@@ -77,6 +77,9 @@ async function findCandidates(db: ContentDatabase, term: Term) {
 
 /** For each expression, whether any paragraph matches it. */
 async function testMatches(db: ContentDatabase, expressions: string[]) {
+  if (expressions.length === 0) {
+    return [];
+  }
   const rows = await db.all<{ isFound: number }>(
     `select exists (select 1 from search where search match expression.value) as isFound
      from json_each(?) expression`,
