@@ -34,7 +34,7 @@ it("says which word it took a slip for", async () => {
   await launch({ link: "library" });
   await type("forgivness");
   expect(screen.getByRole("status")).toHaveTextContent(
-    /^Searched the library for “forgiveness” instead of “forgivness”\./
+    /^Searched the library for “forgiveness” instead of “forgivness”\. Prayers on this topic come first/
   );
   expect(screen.getAllByTestId("hit")[0]).toHaveTextContent(/ · \d+ min$/);
 });

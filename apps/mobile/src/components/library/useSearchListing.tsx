@@ -1,3 +1,4 @@
+import type { Prayer } from "@devotional/library";
 import {
   MAX_HITS,
   parseQuery,
@@ -24,14 +25,17 @@ const NOTHING_FOUND =
 const ONLY_THREE_BOOKS =
   "Only the starter edition’s three books were searched: The Hidden Words, Gleanings, and Prayers and Meditations.";
 
-function summaryOf(result: SearchResult, noteCount: number): string {
-  const { hits, corrections, isCapped, isApproximate } = result;
+function summaryOf(
+  result: SearchResult & { prayers: Prayer[] },
+  noteCount: number
+): string {
+  const { hits, prayers, corrections, isCapped, isApproximate } = result;
   const total = hits.length + noteCount;
   if (total === 0) {
     return "";
   }
   const count = total === 1 ? "1 result" : `${total} results`;
-  return [
+  const sentences = [
     ...corrections.map(
       ({ typed, meant }) =>
         `Searched the library for “${meant}” instead of “${typed}”.`
@@ -39,10 +43,12 @@ function summaryOf(result: SearchResult, noteCount: number): string {
     ...(isApproximate
       ? ["No passage has those exact words; these come closest."]
       : []),
+    ...(prayers.length > 1 ? ["Prayers on this topic come first."] : []),
     isCapped
       ? `Showing the first ${MAX_HITS}. Add a word to refine your search.`
-      : count,
-  ].join(" ");
+      : `${count}.`,
+  ];
+  return sentences.length === 1 && !isCapped ? count : sentences.join(" ");
 }
 
 export function useSearchListing(
