@@ -1,4 +1,5 @@
 import {
+  isInPrayer,
   isSigned,
   labelledCitation,
   type Neighbour,
@@ -33,10 +34,11 @@ export function SectionHeader({ section }: { section: Section }) {
 interface StepProps {
   direction: "Previous" | "Next";
   neighbour: Neighbour | null;
+  noun: "prayer" | "section";
   onTurn: (paragraphId: string) => void;
 }
 
-function Step({ direction, neighbour, onTurn }: StepProps) {
+function Step({ direction, neighbour, noun, onTurn }: StepProps) {
   const hasLargeText = useHasLargeText();
   if (!neighbour) {
     return <View className="flex-1" />;
@@ -45,12 +47,12 @@ function Step({ direction, neighbour, onTurn }: StepProps) {
   return (
     <View className={hasLargeText ? "w-full" : "flex-1"}>
       <Touchable
-        aria-label={`${direction} section: ${neighbour.title}`}
+        aria-label={`${direction} ${noun}: ${neighbour.title}`}
         className={cn(CARD, "grow gap-0.5 px-4 py-3")}
         onPress={() => onTurn(neighbour.firstParagraphId)}
       >
         <Text className={cn(side)} tone="action" variant="strong">
-          {direction} section
+          {direction} {noun}
         </Text>
         <Text className={cn(side)} numberOfLines={3} variant="caption">
           {neighbour.title}
@@ -69,6 +71,7 @@ export function SectionFooter({
 }: { section: Section } & Pick<StepProps, "onTurn">) {
   const hasLargeText = useHasLargeText();
   const piece = useMemo(() => selectPiece(section, section.id), [section]);
+  const noun = isInPrayer(section.id) ? "prayer" : "section";
   const length = piece.paragraphs.reduce(
     (sum, { text }) => sum + text.length,
     0
@@ -91,9 +94,15 @@ export function SectionFooter({
         <Step
           direction="Previous"
           neighbour={section.previous}
+          noun={noun}
           onTurn={onTurn}
         />
-        <Step direction="Next" neighbour={section.next} onTurn={onTurn} />
+        <Step
+          direction="Next"
+          neighbour={section.next}
+          noun={noun}
+          onTurn={onTurn}
+        />
       </View>
     </View>
   );

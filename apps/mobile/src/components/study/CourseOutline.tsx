@@ -20,7 +20,7 @@ function captionOf({
   if (isComplete) {
     return `Lesson ${number} · Complete`;
   }
-  return `Lesson ${number}${needsFullLibrary ? " · Part needs the full library" : ""}`;
+  return `Lesson ${number}${needsFullLibrary ? " · Partly in the full library" : ""}`;
 }
 
 export function CourseOutline({ course }: { course: CourseWithProgress }) {

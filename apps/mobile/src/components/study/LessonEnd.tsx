@@ -48,7 +48,6 @@ export function LessonEnd({ course, lesson }: Props) {
           accessibilityHint="Marks this lesson as not complete"
           label="Undo"
           onPress={() => setComplete(false)}
-          tone="ink-soft"
           variant="plain"
         />
       </View>

@@ -7,6 +7,7 @@ import { View } from "react-native";
 import { TextSizeControl } from "@/components/scripture/TextSizeControl";
 import { Screen } from "@/components/ui/screen";
 import { Text } from "@/components/ui/text";
+import { useHasLargeText } from "@/hooks/useHasLargeText";
 import { LessonEnd } from "./LessonEnd";
 import { LessonText } from "./LessonText";
 import { useLessonScroll } from "./useLessonScroll";
@@ -26,6 +27,7 @@ export function LessonView({ course, lesson, text, depth }: Props) {
     { courseId: course.id, lessonId: lesson.id },
     lesson.isComplete && depth > END ? 0 : depth
   );
+  const hasLargeText = useHasLargeText();
   return (
     <Screen
       {...scroll}
@@ -35,7 +37,8 @@ export function LessonView({ course, lesson, text, depth }: Props) {
     >
       <View className="gap-1">
         <Text variant="caption">{course.title}</Text>
-        <Text level={2} variant="title">
+        {/* At the title's size, large text would split a long word. */}
+        <Text level={2} variant={hasLargeText ? "heading" : "title"}>
           {lesson.title}
         </Text>
       </View>

@@ -56,9 +56,9 @@ describe("studying", () => {
     );
     await press(/^The Fire Tablet/);
     await seen("Begin the course");
-    expect(screen.queryAllByText(/^Lesson \d · Part needs/)).toHaveLength(
-      isStarter ? 6 : 0
-    );
+    expect(
+      screen.queryAllByText(/^Lesson \d · Partly in the full/)
+    ).toHaveLength(isStarter ? 6 : 0);
   });
 
   it("says when progress cannot be saved, and saves on a second try", async () => {

@@ -12,7 +12,7 @@ import {
   undoLesson,
 } from "@devotional/storage";
 import { useQuery, useQueryClient } from "@tanstack/react-query";
-import { notify } from "@/lib/notify";
+import { AccessibilityInfo } from "react-native";
 import { content } from "./content";
 import { useStorage } from "./storage";
 import { useWrite } from "./write";
@@ -48,7 +48,9 @@ export function useSetLessonComplete(key: LessonKey) {
     async run(isComplete: boolean) {
       await (isComplete ? completeLesson : undoLesson)(storage, key);
       await client.invalidateQueries({ queryKey: COURSES_KEY });
-      notify(isComplete ? "Lesson complete" : "Lesson reopened");
+      AccessibilityInfo.announceForAccessibility(
+        isComplete ? "Lesson complete" : "Lesson reopened"
+      );
     },
   }).write;
 }
