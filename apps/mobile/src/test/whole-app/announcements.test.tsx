@@ -25,6 +25,13 @@ describe("VoiceOver", () => {
     expect(spoken()).toEqual([expect.stringMatching(/^over the limit/)]);
   });
 
+  it("hears a lesson completed and undone", async () => {
+    await launch({ link: "study/pilgrimage/setting-out" });
+    await press("Mark complete");
+    await press("Undo");
+    expect(spoken()).toEqual(["Lesson complete", "Lesson reopened"]);
+  });
+
   it("hears a field's error", async () => {
     await launch({ link: "settings/place" });
     await press("Coordinates", "radio");

@@ -12,11 +12,14 @@ async function pressBack() {
   const modal = screen
     .UNSAFE_queryAllByType(Modal)
     .findLast(({ props }) => props.visible);
-  await act(() =>
-    modal
-      ? modal.props.onRequestClose()
-      : DeviceEventEmitter.emit("hardwareBackPress")
-  );
+  await act(() => {
+    if (modal) {
+      modal.props.onRequestClose();
+    } else {
+      DeviceEventEmitter.emit("hardwareBackPress");
+    }
+    return jest.advanceTimersByTimeAsync(0);
+  });
   await wait(500);
 }
 
@@ -69,6 +72,6 @@ describe("Android's back button", () => {
     expect(button("Mark complete")).toBeOnTheScreen();
     await pressBack();
     expect(button("Mark complete")).toBeNull();
-    expect(button("Morning, 06:00")).toBeOnTheScreen();
+    expect(button(/^Morning, 06:00/)).toBeOnTheScreen();
   });
 });

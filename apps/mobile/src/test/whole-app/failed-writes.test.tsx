@@ -1,12 +1,17 @@
-// Each write that a user can ask for, on a full disk and then with room. Devotions,
-// lessons, saved entries, drafts and restores are failed in their own screens' tests.
+// Each write that a user can ask for, on a full disk and then with room. Completions,
+// saved entries, drafts, restores and erasing are failed in their own screens' tests.
 import {
   listScheduledReminders,
   readSectionMarks,
   readSettings,
 } from "@devotional/storage";
 import { createJournalWriter } from "@devotional/storage/journal";
-import { aMark, anEntry, seed } from "@devotional/storage/testing";
+import {
+  aDevotionLog,
+  aMark,
+  anEntry,
+  seed,
+} from "@devotional/storage/testing";
 import { fireEvent, screen } from "@testing-library/react-native";
 import { Alert } from "react-native";
 import { toast } from "sonner-native";
@@ -60,6 +65,49 @@ const WRITES = {
     arrive: pressing("Continue", "Skip"),
     act: pressing("Begin"),
   },
+  "a skipped place": {
+    settings: { ...LONDON, onboarded: false },
+    arrive: pressing("Continue"),
+    act: pressing("Skip"),
+  },
+  "a devotion's undoing": {
+    link: "devotion/morning",
+    arrive: pressing("Mark complete"),
+    act: pressing("Undo"),
+    says: /^Could not undo/,
+  },
+  "a past day's devotion": {
+    link: "calendar/2027-01-03",
+    arrive: pressing(/^Evening,/),
+    act: pressing("Mark complete"),
+  },
+  "an answer about yesterday": {
+    prepare: (storage) =>
+      seed(storage, { logs: [aDevotionLog({ localDate: "2027-01-04" })] }),
+    act: pressing("Dismiss"),
+  },
+  "a kept passage": { act: pressing("Keep") },
+  "a kept passage's removal": {
+    arrive: pressing("Keep"),
+    act: pressing("Stop keeping"),
+  },
+  "the choice of obligatory prayer": {
+    link: "qiblih/prayers",
+    act: () => press("Long", "radio"),
+  },
+  "the count of 95": {
+    link: "greatest-name",
+    async act() {
+      await press(/Count one/);
+      await wait(300);
+    },
+    says: /^Could not keep the count/,
+  },
+  "a lesson's undoing": {
+    link: "study/pilgrimage/setting-out",
+    arrive: pressing("Mark complete"),
+    act: pressing("Undo"),
+  },
   "a place": {
     link: "settings/place",
     arrive: async () =>
@@ -80,7 +128,11 @@ const WRITES = {
     settings: { journalLock: true },
     act: () => press(LOCK, "switch"),
   },
-  "the date of a backup": { link: "settings", act: pressing(/Make a backup/) },
+  "the date of a backup": {
+    link: "settings",
+    act: pressing(/Make a backup/),
+    says: /^Could not make a backup/,
+  },
   "a highlight": {
     link: READER,
     arrive: openMarks,
@@ -105,6 +157,25 @@ const WRITES = {
     arrive: openNote,
     act: confirming("Delete note"),
   },
+  "the deletion of a note's other version": {
+    link: "library",
+    prepare: (storage) =>
+      seed(storage, {
+        marks: [
+          {
+            ...NOTE,
+            otherVersions: [
+              { text: "Another", updatedAt: NOTE.updatedAt, version: null },
+            ],
+          },
+        ],
+      }),
+    async arrive() {
+      await press("Notes", "radio");
+      await press("Compare the versions");
+    },
+    act: confirming("Delete version"),
+  },
   "a draft's discarding": {
     link: "entry/one",
     act: confirming("Discard draft"),
@@ -121,7 +192,7 @@ beforeEach(() => {
 
 it.each(Object.entries(WRITES))(
   "says that %s was not saved, changes nothing, and takes a second try",
-  async (_, { arrive, act, ...options }) => {
+  async (_, { arrive, act, says = /^Could not save/, ...options }) => {
     const { driver } = await launch({ prepare, ...options });
     await arrive?.();
     const before = driver.bytes();
@@ -129,7 +200,7 @@ it.each(Object.entries(WRITES))(
 
     driver.setFull(true);
     await act();
-    expect(await screen.findByText(/^Could not save/)).toBeOnTheScreen();
+    expect(await screen.findByText(says)).toBeOnTheScreen();
     expect(isChanged()).toBe(false);
     driver.setFull(false);
     await act();

@@ -20,6 +20,9 @@ it.each([
   ["calendar/2027-11-28", "History"],
   ["qiblih", "Why this way"],
   ["qiblih/prayers", "Obligatory Prayers"],
+  ["greatest-name", "Count of 95"],
+  ["prayers", "Prayer book"],
+  ["calendar/2027-01-19", "Readings for the Feast"],
   ["settings", "Journal"],
 ])("hides no text from TalkBack at /%s", async (link, name) => {
   await launch({ link, settings: LONDON });

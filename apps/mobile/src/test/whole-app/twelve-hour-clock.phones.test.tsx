@@ -15,13 +15,20 @@ const setClock = (hours) =>
 beforeEach(() => setClock(12));
 
 it.each([
-  ["Today", undefined, "Sunrise 6:03 AM, sunset 6:14 PM"],
+  ["Today", undefined, "Sunset 6:14 PM"],
+  ["the obligatory prayer", "qiblih/prayers", /12:08 PM/],
   ["Settings", "settings", "At 6:00 PM on the eve"],
   ["a day", "calendar/2027-03-02", "At 6:00 PM on the eve"],
   ["the printed year", "print/183", /6:14 PM/],
 ])("%s shows every time with AM or PM", async (_screen, link, example) => {
   await launch({ at: IN_THE_FAST, settings: LONDON, link });
   expect(screen.getByText(example)).toBeOnTheScreen();
+  expect(screen.queryByText(WITHOUT_AM_OR_PM)).toBeNull();
+});
+
+it("gives Today's sunrise with AM before dawn", async () => {
+  await launch({ at: "2027-03-20T05:00Z", settings: LONDON });
+  expect(screen.getByText(/Sunrise.* 6:03 AM/)).toBeOnTheScreen();
   expect(screen.queryByText(WITHOUT_AM_OR_PM)).toBeNull();
 });
 
