@@ -10,7 +10,7 @@ const heading = (page: Page, name: string | RegExp) =>
 const tab = (page: Page, name: string) => page.getByRole("tab", { name });
 
 /** Presses Tab until the control has focus, and never stops on something hidden. */
-async function tabTo(control: Locator) {
+async function tabTo(control: Locator, key = "Tab") {
   await control.waitFor();
   for (let stops = 0; stops < MOST_STOPS; stops += 1) {
     const focus = await control.evaluate((node) => ({
@@ -23,7 +23,7 @@ async function tabTo(control: Locator) {
     if (focus.hasArrived) {
       return;
     }
-    await control.page().keyboard.press("Tab");
+    await control.page().keyboard.press(key);
   }
   await expect(control).toBeFocused();
 }
@@ -55,13 +55,15 @@ test("onboarding, a devotion, Settings and a change of place", async ({
   await page.goto("/");
   await use(button(page, "Continue"));
   await type(page.getByRole("searchbox"), "Harrogate");
-  await use(button(page, /^Harrogate/));
+  await use(button(page, /^Harrogate England/));
   await use(page.getByLabel("Morning time"), "ArrowDown");
   await use(button(page, "Begin"));
 
-  await use(button(page, "Morning, 05:00"));
+  await use(button(page, /^Morning, 05:00/));
   await use(button(page, "Larger text"));
   await use(button(page, "Mark complete"), "Space");
+  await use(button(page, "Undo"));
+  await use(button(page, "Mark complete"));
   await use(button(page, "Back to Today"));
   await expect(page.getByLabel("Streak: 1 day")).toBeVisible();
 
@@ -77,6 +79,49 @@ test("onboarding, a devotion, Settings and a change of place", async ({
   await use(button(page, "Qiblih compass"));
   await use(button(page, /^Obligatory Prayers/));
   await expect(heading(page, "Obligatory Prayers")).toBeVisible();
+});
+
+test("yesterday, the count of 95 and the prayer book", async ({ page }) => {
+  await onboard(page, { at: AT });
+  await use(button(page, /^Yesterday/));
+  await use(button(page, /^Evening,/));
+  await use(button(page, "Mark complete"));
+  await use(button(page, "Back to that day"));
+  await expect(button(page, "Evening, Done")).toBeVisible();
+  await use(button(page, "Back"));
+
+  await use(button(page, /^Obligatory prayer/));
+  await use(button(page, /^Count 95/));
+  await use(button(page, /^0 of 95/), "Space");
+  await page.keyboard.press("Enter");
+  await expect(button(page, /^2 of 95/)).toBeFocused();
+  await use(button(page, "Back"));
+  await use(page.getByRole("radio", { name: "Long" }), "Space");
+  // Tabbing forwards passes the prayer's end, where there is no next part.
+  await tabTo(button(page, /^(Next part|Read on)$/), "Shift+Tab");
+  await page.keyboard.press("Enter");
+  await expect(page.getByRole("radio", { name: "Long" })).not.toBeInViewport();
+  await use(button(page, "Back"));
+
+  await use(button(page, /^Prayer book/));
+  await use(button(page, "Healing"));
+  await use(page.getByTestId("prayer").first());
+  await use(button(page, "Keep"));
+  await expect(button(page, "Stop keeping")).toBeFocused();
+});
+
+test("the question before erasing holds the focus, which does not begin on Erase", async ({
+  page,
+}) => {
+  const erase = button(page, "Erase everything");
+  await onboard(page, { at: AT });
+  await use(button(page, "Settings"));
+  await use(erase);
+  await page.getByRole("dialog").waitFor();
+  await expect(button(page, "Erase")).not.toBeFocused();
+  await expectFocusTrapped(page.getByRole("dialog"));
+  await page.keyboard.press("Escape");
+  await expect(erase).toBeFocused();
 });
 
 test("the Calendar, printing and a lesson", async ({ page }) => {
@@ -109,8 +154,14 @@ test("the Journal, whose question before deleting holds the focus", async ({
   await type(page.getByRole("textbox"), "By the river");
   await use(page.getByRole("switch"), "Space");
   await expect(page.getByRole("switch")).not.toBeChecked();
+  await use(button(page, "Change the date"));
+  await expect(page.getByLabel("Date of this entry")).toBeFocused();
   await use(button(page, "Save"));
   await expect(button(page, "Save")).toBeHidden();
+  await use(button(page, "Jump to a month"));
+  await use(button(page, "January 2027"));
+  await expect(button(page, "Jump to a month")).toBeFocused();
+  await use(button(page, "Back to the latest"));
   await type(page.getByRole("searchbox"), "river");
   await use(entry);
 

@@ -1,8 +1,11 @@
 import { AxeBuilder } from "@axe-core/playwright";
 import { expect, type Page } from "@playwright/test";
+import { onboard, openTab } from "../support/steps";
 import { test } from "../support/test";
+import { DAILY_TOURS } from "./daily-tours";
 import { slippedBoxes, smallTargets, textFaults } from "./layout-faults";
-import { tour } from "./tour";
+import { TAB_TOURS } from "./tab-tours";
+import { takeTour } from "./tour";
 
 const TABS = ["Today", "Library", "Calendar", "Study", "Journal"];
 
@@ -19,37 +22,49 @@ const layoutFaults = async (page: Page) => [
   ...(await slippedBoxes(page)),
 ];
 
-test("in the light theme, axe finds nothing and every target is 48 pt", async ({
-  page,
-}) => {
-  test.slow();
-  await tour(page, async () => [
-    ...(await violations(page)),
-    ...(await layoutFaults(page)),
-  ]);
-});
-
-test("in the dark theme, axe finds nothing", async ({ page }) => {
-  test.slow();
-  await page.emulateMedia({ colorScheme: "dark" });
-  await tour(page, () => violations(page));
-});
-
-// The tour presses "Mark complete" and the tabs, and a press fails on a covered control.
-test("at 320 pt and 200% text, nothing is clipped, overlapping or out of reach", async ({
-  page,
-}) => {
-  test.slow();
+async function setSmallScreenAndLargeText(page: Page) {
   await page.setViewportSize({ width: 320, height: 568 });
   await page.addInitScript(() =>
     addEventListener("DOMContentLoaded", () => {
       document.documentElement.style.fontSize = "200%";
     })
   );
-  await tour(page, () => layoutFaults(page));
+}
 
+for (const [name, tour] of Object.entries({ ...DAILY_TOURS, ...TAB_TOURS })) {
+  test.describe(name, () => {
+    test.slow();
+
+    test("in the light theme, axe finds nothing and every target is 48 pt", ({
+      page,
+    }) =>
+      takeTour(page, tour, async () => [
+        ...(await violations(page)),
+        ...(await layoutFaults(page)),
+      ]));
+
+    test("in the dark theme, axe finds nothing", async ({ page }) => {
+      await page.emulateMedia({ colorScheme: "dark" });
+      await takeTour(page, tour, () => violations(page));
+    });
+
+    // A tour presses its controls, and a press fails on a covered one.
+    test("at 320 pt and 200% text, nothing is clipped, overlapping or out of reach", async ({
+      page,
+    }) => {
+      await setSmallScreenAndLargeText(page);
+      await takeTour(page, tour, () => layoutFaults(page));
+    });
+  });
+}
+
+test("at 320 pt and 200% text, every tab is wholly in view", async ({
+  page,
+}) => {
+  await setSmallScreenAndLargeText(page);
+  await onboard(page);
   for (const name of TABS) {
-    await page.getByRole("tab", { name }).click();
+    await openTab(page, name);
     await expect(
       page.getByRole("tab", { name, selected: true })
     ).toBeInViewport({ ratio: 1 });
