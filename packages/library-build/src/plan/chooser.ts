@@ -5,6 +5,10 @@ import type { Selection } from "./selections";
 import { findSimilarities } from "./similarity";
 import type { PlanInput, Slot } from "./slots";
 
+/** Beside a prayer of the hour, which cannot move either, a clash could not be repaired. */
+const canKeepRequired = ({ day, companions }: Slot) =>
+  day.isInEveryYear && !companions.some((slot) => slot.isForHourPrayer);
+
 /** Fills one slot at a time with the text that costs least, given the rest. */
 export function createChooser({ edition, required, selections }: PlanInput) {
   const gaps = GAPS[edition];
@@ -27,8 +31,8 @@ export function createChooser({ edition, required, selections }: PlanInput) {
       needs.filter(({ holders }) => holders.has(text)),
     ])
   );
-  const needsOf = (selection: Selection | null, { day }: Slot) =>
-    (selection && day.isInEveryYear && needsMetBy.get(selection)) || [];
+  const needsOf = (selection: Selection | null, slot: Slot) =>
+    (selection && canKeepRequired(slot) && needsMetBy.get(selection)) || [];
 
   /** A slot keeps a required text that would otherwise come too seldom. */
   const isFree = (slot: Slot) =>
@@ -110,7 +114,7 @@ export function createChooser({ edition, required, selections }: PlanInput) {
 
   function cheapestPlaceFor(texts: Set<Selection>, slots: Slot[]) {
     const [cheapest] = slots
-      .filter((slot) => slot.day.isInEveryYear && isFree(slot))
+      .filter((slot) => canKeepRequired(slot) && isFree(slot))
       .flatMap((slot) =>
         [...texts]
           .filter((text) => slot.candidates.includes(text))

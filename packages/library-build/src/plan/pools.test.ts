@@ -55,6 +55,12 @@ describe("resolving the pools", () => {
     ]);
   });
 
+  it("refuses a stand-in that the starter lacks", () => {
+    expect(() => resolve("gleanings.117.1:15 quote unity starter")).toThrow(
+      "meant for the starter, which lacks it"
+    );
+  });
+
   it("reports every broken reference with its line", () => {
     expect(() =>
       resolve("[reading love]\ngleanings.999\ngleanings.5.2:99")
@@ -85,6 +91,11 @@ describe("resolving the pools", () => {
     ["gleanings.135.5:4 quote power", 'it never says who "He" is'],
     ["gleanings.76.4 reading revelation", "does not say of Whom it speaks"],
     ["gleanings.14.1-2 reading revelation", "ends on a rebuke"],
+    ["gleanings.70.2:3-5 quote search", "ends on a rebuke"],
+    ["gleanings.106.1-3 reading protection", "ends on a rebuke"],
+    ["gleanings.94.3:3-5 passage praise", 'it never says who "He" is'],
+    ["gleanings.63.1:2-3 passage revelation", "of what place it speaks"],
+    ["prayers-meditations.178.9 reading mercy", "of Whom it speaks"],
     ["prayers-meditations.19 prayer mercy", "a prayer for the sick"],
   ])("refuses %j for its wording", (text, fault) => {
     expect(() => resolve(text)).toThrow(fault);
@@ -104,6 +115,7 @@ describe("resolving the pools", () => {
     ["days-remembrance.29.7:1 quote praise", "of Whom it speaks"],
     ["days-remembrance.29.9:1-2 quote praise", "of Whom it speaks"],
     ["some-answered-questions.8.2 reading tests", "of Whom it speaks"],
+    ["days-remembrance.32.2-4 reading unity", "ends on a rebuke"],
     ["prayers.unity-2 prayer unity", "a prayer for a gathering"],
     ["paris-talks.1.7 passage unity", "never the day's passage"],
   ])("refuses %j in the full edition", (text, fault) => {

@@ -30,7 +30,11 @@ export function requiredTexts(
   return Object.entries({ "best loved": bestLoved, ...teachings }).flatMap(
     ([reason, references]) =>
       references.flatMap((reference) => {
-        const part = resolveScripture(corpus, reference);
+        // Where the starter numbers sentences differently, their paragraph stands in.
+        const [paragraph = ""] = reference.split(":");
+        const part =
+          resolveScripture(corpus, reference) ??
+          resolveScripture(corpus, paragraph);
         return part
           ? {
               label: `${reference} (${reason})`,

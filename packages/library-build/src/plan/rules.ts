@@ -77,7 +77,7 @@ export const MONTHS: Month[] = [
   { word: /\bknowledge/i, themes: ["knowledge"] },
   { word: /\bpower\b/i, themes: ["power", "protection"] },
   { word: /speech|tongue|utterance/i, themes: ["speech", "word"] },
-  { word: /question|\bask|search|seek/i, themes: ["search", "knowledge"] },
+  { word: /question|search|seek/i, themes: ["search", "knowledge"] },
   { word: /\bhonou?r|\bnoble/i, themes: ["nobility", "service"] },
   { word: /sovereign/i, themes: ["power", "justice"] },
   { word: /dominion/i, themes: ["eternity", "unity"] },

@@ -17,6 +17,9 @@ export interface Selection extends PoolEntry {
 function select(corpus: Corpus, entry: PoolEntry) {
   const piece = resolveScripture(corpus, entry.reference);
   if (!piece) {
+    if (!entry.editions.includes("full")) {
+      throw new Error("it is meant for the starter, which lacks it");
+    }
     return null;
   }
   checkContext(corpus, piece);

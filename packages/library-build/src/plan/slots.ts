@@ -63,6 +63,10 @@ function candidatesFor(
     day,
     ofTheRole.filter(({ isHourPrayer }) => isHourPrayer)
   );
+  // With no rival, a repair changes the readings around it and not the prayer.
+  if (hourPrayer && day.seasons.length === 0) {
+    return [hourPrayer];
+  }
   const fitting = ofTheRole.filter(
     (text) => !text.isHourPrayer || text === hourPrayer
   );

@@ -1,6 +1,6 @@
 import { splitSentences } from "@devotional/library";
 import type { PoolEntry } from "./pools";
-import { OCCASIONS, type Occasion } from "./tags";
+import { OCCASIONS, type Occasion, type Role } from "./tags";
 
 /** Signs that a text depends on what comes before it in its book. */
 const OUT_OF_CONTEXT: [sign: RegExp, fault: string][] = [
@@ -45,13 +45,16 @@ const PARTICULAR_PRAYERS: [sign: RegExp, fault: string][] = [
 /** A capital inside a sentence, or a first word, that is not the head of "He Who…". */
 const PRONOUN =
   /(?:^|[\p{L},;] )(?:He|His|Him|Himself)\b(?!,? (?:[Ww]ho|that\b|is My))/u;
-/** A name or title; a text about creation can mean only its Creator. */
+/** A name or title. */
 const NAMED =
-  /\b(?:God|Lord|King|[Cc]reat|handiwork|Most High|Son of Him|Beloved|Báb|Bahá|Beauty|Almighty|All-\p{Lu}|Self-Su|Manifestation|Ancient of Days|Desire of|Who(?:m|se)? \p{Ll}+ (?!it that))/u;
+  /\b(?:God|Lord|King|Creator|Most High|Son of Him|Beloved|Báb|Bahá|Beauty|Almighty|All-\p{Lu}|Self-Su|Manifestation|Ancient of Days|Desire of|Who(?:m|se)? \p{Ll}+ (?!it that))/u;
+const OF_CREATION = /\b(?:creat|handiwork)/i;
 
-function hasDanglingPronoun(text: string): boolean {
+/** Within a devotion, words on creation imply the Creator; a passage is shown alone. */
+function hasDanglingPronoun(text: string, roles: Role[]): boolean {
   const [opening = ""] = splitSentences(text);
-  return PRONOUN.test(opening) && !NAMED.test(text);
+  const isImplied = !roles.includes("passage") && OF_CREATION.test(text);
+  return PRONOUN.test(opening) && !NAMED.test(text) && !isImplied;
 }
 
 /** The faults that a pattern can find. Others are found only by reading. */
@@ -64,7 +67,7 @@ export function faultOfWording(
   if (fault) {
     return fault;
   }
-  if (hasDanglingPronoun(text)) {
+  if (hasDanglingPronoun(text, roles)) {
     return 'it never says who "He" is';
   }
   const hour = OCCASIONS.find((occasion) => HOURS[occasion].test(text));

@@ -111,6 +111,21 @@ for (const edition of ["starter", "full"] as const) {
         }
       });
 
+      it.runIf(edition === "full")(
+        "speaks of the Fast as kept only on its last day, and not then as arriving",
+        async () => {
+          const plans = await plansOf(184);
+          const kept = plans.filter((plan) =>
+            piecesOf(plan).some(({ reference }) =>
+              reference.startsWith("selections-abdul-baha.35.2:")
+            )
+          );
+
+          expect(kept).toEqual([plans.at(-2)]);
+          expect(textOf(plans.at(-1).morning.prayer)).not.toContain("arrived");
+        }
+      );
+
       it("gives the long Fast prayer whole and in order", async () => {
         const section = "prayers-meditations.177.";
         const shown = (await plansOf(184))
@@ -124,8 +139,8 @@ for (const edition of ["starter", "full"] as const) {
       });
 
       it.each([
-        ["morning", /\.(128|144|156|158|175)$/, 40],
-        ["evening", /\.17[12]$|evening-3/, edition === "full" ? 40 : 30],
+        ["morning", /\.(128|144|156|158|175)$/, 45],
+        ["evening", /\.17[12]$|evening-3/, edition === "full" ? 45 : 30],
       ])("has a prayer of the %s in most weeks", async (hour, kind, least) => {
         const days = (await plansOf(184)).filter((plan) =>
           kind.test(plan[hour].prayer.reference)
@@ -220,6 +235,16 @@ describe("making a plan", { timeout: SLOW }, () => {
 
     expect(() => makePlan(corpus, pools)).toThrow(
       "prayers-meditations.169 is not a prayer for this"
+    );
+  });
+
+  it("requires a best-loved sentence that the starter numbers differently", () => {
+    const pools = readPools().filter(
+      ({ reference }) => reference !== "gleanings.117.1"
+    );
+
+    expect(() => makePlan(corpus, pools)).toThrow(
+      "gleanings.117.1:15 (best loved) comes 0 times"
     );
   });
 
