@@ -112,6 +112,10 @@ export async function listEntries(
   });
 
   return storage.read(async (db) => {
+    if (condition) {
+      // Each keystroke scans the journal, which outgrows SQLite's 2 MB cache in a few years.
+      await db.run(sql`PRAGMA cache_size = -32000`);
+    }
     const limit = lastDate || latestPlausible(storage.now());
     const rows = withSoundDates(await selectPage(db, { where, offset, limit }));
     const shown = await filterDrafts(db, drafts, where);
