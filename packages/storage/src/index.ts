@@ -9,7 +9,7 @@ export type { SqlDriver, SqlParam, UserFile } from "./driver";
 export * from "./greatest-name";
 export * from "./kept-days";
 export * from "./marks";
-export { NewerDatabaseError, readVersion } from "./migrate";
+export { NewerDatabaseError } from "./migrate";
 export { openStorage } from "./open-storage";
 export * from "./progress";
 export {

@@ -15,13 +15,15 @@ export const readVersion = async (driver: SqlDriver): Promise<number> =>
 
 export async function migrate(
   driver: SqlDriver,
-  scripts: readonly string[]
+  scripts: readonly string[],
+  beforeCreate?: () => Promise<void>
 ): Promise<void> {
   const applied = await readVersion(driver);
   if (applied > scripts.length) {
     throw new NewerDatabaseError();
   }
   if (applied === 0) {
+    await beforeCreate?.();
     // A browser pays for each page that it reads, whatever the page's size.
     await driver.exec("PRAGMA page_size = 32768");
   }

@@ -16,6 +16,8 @@ import { SETTINGS, type TableSpec } from "./tables";
 import { createEditCounter } from "./versions";
 
 interface Options {
+  /** Called for a new, empty file, but not for one that takes the place of a damaged one. */
+  beforeCreate?: () => Promise<void>;
   driver: UserFile;
   newId: () => string;
   now: () => Date;
@@ -33,6 +35,7 @@ export async function openStorage({
   driver,
   now,
   newId,
+  beforeCreate,
   onSalvage,
 }: Options): Promise<Storage> {
   async function salvageFile() {
@@ -68,7 +71,7 @@ export async function openStorage({
     }
   }
 
-  await despiteDamage(() => migrate(driver, migrations));
+  await despiteDamage(() => migrate(driver, migrations, beforeCreate));
   await repairTable(SETTINGS);
 
   const db = drizzle(async (sql, params, method) => {

@@ -1,6 +1,5 @@
 import {
   openStorage,
-  readVersion,
   type SalvageReport,
   type SqlDriver,
   type Storage,
@@ -96,14 +95,12 @@ export async function openUserDatabase({
     })
   );
   try {
-    // iOS keeps the lock's flag through an uninstall, and it would lock an empty journal.
-    if ((await readVersion(driver).catch(() => null)) === 0) {
-      await lockDevice.writeFlag(false).catch(console.warn);
-    }
     const storage = await openStorage({
       driver,
       now,
       newId: randomUUID,
+      // iOS keeps the lock's flag through an uninstall, and it would lock an empty journal.
+      beforeCreate: () => lockDevice.writeFlag(false).catch(console.warn),
       onSalvage,
     });
     await firstRead(storage).catch(async (error: unknown) =>
