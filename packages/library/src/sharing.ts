@@ -2,10 +2,15 @@ import { openingWordsOf } from "./books";
 import { labelledCitation, textOf } from "./references";
 import type { Paragraph, Piece } from "./texts";
 
-const PRAYER_ID = /^(prayers(-meditations)?\.|selections-bab\.prayers-)/;
+export const PRAYER_ID_PREFIXES = [
+  "prayers.",
+  "prayers-meditations.",
+  "selections-bab.prayers-",
+];
 
 /** Whether a paragraph or section belongs to a prayer, which is a section of its own. */
-export const isInPrayer = (id: string): boolean => PRAYER_ID.test(id);
+export const isInPrayer = (id: string): boolean =>
+  PRAYER_ID_PREFIXES.some((prefix) => id.startsWith(prefix));
 
 const isByAuthor = ({ kind }: Paragraph) => kind === "text" || kind === "verse";
 

@@ -6,7 +6,12 @@ import { aMark, openTestStorage, seed } from "../testing";
 import { removeMark, saveMark } from "./marks";
 import { saveNoteDraft } from "./note-drafts";
 import { readReadingPosition, saveReadingPosition } from "./positions";
-import { listMarks, listNoteDrafts, readSectionMarks } from "./read-marks";
+import {
+  listBookmarkedIds,
+  listMarks,
+  listNoteDrafts,
+  readSectionMarks,
+} from "./read-marks";
 
 const sqlite = await initSqlite();
 const paragraphId = "gleanings.5.2";
@@ -32,6 +37,22 @@ describe("marks", () => {
       isBookmarked: true,
       note: "Mine",
     });
+  });
+
+  it("lists only the bookmarks under the given prefixes, the latest first", async () => {
+    const storage = await openTestStorage(sqlite);
+    const ids = ["a.1.1", "a-b.1.1", "c.z-1.1", "c.y-1.1", "a.z.9"];
+    await seed(storage, {
+      marks: [
+        ...ids.map((id) => aMark({ paragraphId: id, kind: "bookmark" })),
+        aMark({ paragraphId: "a.2.1" }),
+      ],
+    });
+    expect(await listBookmarkedIds(storage, ["a.", "c.z-"])).toEqual([
+      "a.z.9",
+      "c.z-1.1",
+      "a.1.1",
+    ]);
   });
 
   it("stores any note as typed", async () => {

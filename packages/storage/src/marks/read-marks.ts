@@ -5,6 +5,7 @@ import {
   gt,
   inArray,
   lt,
+  or,
   type SQLWrapper,
   sql,
 } from "drizzle-orm";
@@ -108,15 +109,22 @@ export const listMarks = (
   storage: Storage,
   { kind, limit, offset }: { kind: MarkKind; limit: number; offset: number }
 ): Promise<Mark[]> =>
-  storage.read((db) =>
-    db
-      .select()
+  storage.read((db) => {
+    const order = recentFirst(storage);
+    // The index alone chooses the page, so no other row is read.
+    const page = db
+      .select({ rowid: sql`rowid` })
       .from(annotation)
       .where(eq(annotation.kind, kind))
-      .orderBy(...recentFirst(storage))
+      .orderBy(...order)
       .limit(limit)
-      .offset(offset)
-  );
+      .offset(offset);
+    return db
+      .select()
+      .from(annotation)
+      .where(inArray(sql`rowid`, page))
+      .orderBy(...order);
+  });
 
 /** The paragraph and text of every mark of a kind, the most recently changed first. */
 export const listAllMarks = (
@@ -133,6 +141,27 @@ export const listAllMarks = (
       .where(eq(annotation.kind, kind))
       .orderBy(...recentFirst(storage))
   );
+
+/** The bookmarked paragraphs whose ids begin with any of `prefixes`, the latest first. */
+export async function listBookmarkedIds(
+  storage: Storage,
+  prefixes: string[]
+): Promise<string[]> {
+  const { paragraphId, kind } = annotation;
+  // "~" follows every character of an id, so each prefix is one range of the index.
+  const ranges = prefixes.map((prefix) =>
+    and(gt(paragraphId, prefix), lt(paragraphId, `${prefix}~`))
+  );
+  const rows = await storage.read((db) =>
+    db
+      .select({ paragraphId })
+      .from(annotation)
+      // The "+" keeps SQLite from reading every bookmark through the index of kinds.
+      .where(and(or(...ranges), eq(sql`+${kind}`, "bookmark")))
+      .orderBy(...recentFirst(storage))
+  );
+  return rows.map((row) => row.paragraphId);
+}
 
 export const readNotes = (
   storage: Storage,

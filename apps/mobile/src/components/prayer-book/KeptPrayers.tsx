@@ -9,7 +9,7 @@ import { Page } from "@/components/ui/page";
 import { QueryState } from "@/components/ui/query-state";
 import { Text } from "@/components/ui/text";
 import { TopBar } from "@/components/ui/top-bar";
-import { useKeptPrayers } from "@/lib/db/prayers";
+import { useKeptPrayers } from "@/lib/db/marks";
 import { PrayerRow } from "./PrayerRow";
 
 /** The topic id of the user's own list. */

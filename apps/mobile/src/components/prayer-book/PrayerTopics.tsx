@@ -1,7 +1,8 @@
 import { StackActions, useNavigation } from "@react-navigation/native";
 import { Loading, QueryState } from "@/components/ui/query-state";
 import { Screen } from "@/components/ui/screen";
-import { useKeptPrayers, usePrayerTopics } from "@/lib/db/prayers";
+import { useKeptPrayers } from "@/lib/db/marks";
+import { usePrayerTopics } from "@/lib/db/prayers";
 import { KEPT, LatestKeptPrayers } from "./KeptPrayers";
 import { TopicGrid } from "./TopicGrid";
 

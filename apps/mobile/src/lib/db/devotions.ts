@@ -11,6 +11,7 @@ import {
 } from "@devotional/storage";
 import {
   keepPreviousData,
+  type QueryClient,
   queryOptions,
   useQuery,
   useQueryClient,
@@ -118,6 +119,13 @@ export function useDevotionTexts({ date, occasion }: DevotionKey) {
   });
 }
 
+/** Reads run in turn, so the open devotion's comes before the pass over years of logs. */
+function rereadLogs(client: QueryClient) {
+  for (const scope of ["date", "range", "runs"]) {
+    client.invalidateQueries({ queryKey: [LOGS, scope] });
+  }
+}
+
 /** `onCompleted` is not called for a devotion that was already complete. */
 export function useCompleteDevotion(
   { date, occasion }: DevotionKey,
@@ -140,7 +148,7 @@ export function useCompleteDevotion(
         },
       });
       if (result === "completed") {
-        client.invalidateQueries({ queryKey: [LOGS] });
+        rereadLogs(client);
         onCompleted();
       }
     },
@@ -154,7 +162,7 @@ export function useUndoDevotion({ date, occasion }: DevotionKey) {
     action: "undo this devotion",
     async run() {
       await undoDevotion(storage, { localDate: date, occasion });
-      client.invalidateQueries({ queryKey: [LOGS] });
+      rereadLogs(client);
     },
   }).write;
 }

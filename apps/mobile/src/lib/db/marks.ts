@@ -4,13 +4,16 @@ import {
   keepPresentParagraphs,
   markTargetOf,
   type Piece,
+  PRAYER_ID_PREFIXES,
   readCitedText,
+  readPrayers,
   sectionIdOf,
   substringsOf,
 } from "@devotional/library";
 import {
   discardNoteDraft,
   listAllMarks,
+  listBookmarkedIds,
   listMarks,
   listNoteDrafts,
   type Mark,
@@ -214,14 +217,18 @@ export function useMarkList(kind: MarkKind | null) {
   });
 }
 
-/** The ids of all bookmarked paragraphs, the latest first. */
-export const bookmarkedIdsQuery = (storage: Storage) => ({
-  queryKey: [...LISTS_KEY, "bookmarked"],
-  queryFn: async () =>
-    (await listAllMarks(storage, "bookmark")).map(
-      ({ paragraphId }) => paragraphId
-    ),
-});
+/** The latest first. */
+export function useKeptPrayers() {
+  const storage = useStorage();
+  return useQuery({
+    queryKey: [...LISTS_KEY, "kept-prayers"],
+    queryFn: async () =>
+      readPrayers(
+        content,
+        await listBookmarkedIds(storage, PRAYER_ID_PREFIXES)
+      ),
+  });
+}
 
 /** The drafts, and the latest 30 notes, that hold every typed word. */
 export function useNoteSearch(typed: string) {
