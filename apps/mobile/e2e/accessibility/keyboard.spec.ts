@@ -59,7 +59,7 @@ test("onboarding, a devotion, Settings and a change of place", async ({
   await use(page.getByLabel("Morning time"), "ArrowDown");
   await use(button(page, "Begin"));
 
-  await use(button(page, /^Morning, 05:00/));
+  await use(button(page, /^Morning, .+, 05:00/));
   await use(button(page, "Larger text"));
   await use(button(page, "Mark complete"), "Space");
   await use(button(page, "Undo"));

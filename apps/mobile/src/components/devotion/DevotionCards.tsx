@@ -41,7 +41,7 @@ export function DevotionCard(props: CardProps) {
   // A finished card has no preview, since the plan may have changed since.
   const { minutes, subject } = previewOf(date, occasion);
   const facts = isDone ? ["Done"] : [when, `${minutes}\u00a0min`];
-  const spoken = isDone ? facts : [...facts, subject];
+  const spoken = isDone ? facts : [subject, ...facts];
   const discTone = isDone ? accent : "ink-soft";
   return (
     <Touchable
@@ -60,35 +60,32 @@ export function DevotionCard(props: CardProps) {
           {title}
         </Text>
       </View>
-      {/* Reversed, so that the words come in the order of the accessible name. */}
-      <View className="grow flex-col-reverse justify-between gap-1.5">
-        <View className="-mr-1 flex-row items-center gap-1">
-          <Text
-            className="flex-1 font-medium"
-            tone={isDone || isDue ? accent : "ink-soft"}
-            variant="caption"
-          >
-            {facts.filter(Boolean).join(" · ")}
-          </Text>
-          <View
-            className={cn(
-              "size-8 items-center justify-center rounded-full",
-              isDone && WASH[accent],
-              isDue && DUE[occasion].disc
-            )}
-          >
-            <Icon
-              icon={isDone ? Check : ArrowRight}
-              size={18}
-              tone={isDue ? "on-fill" : discTone}
-            />
-          </View>
+      {isDone ? null : (
+        <Text tone="ink" variant="caption">
+          {subject}
+        </Text>
+      )}
+      <View className="mt-auto -mr-1 flex-row items-center gap-1">
+        <Text
+          className="flex-1 font-medium"
+          tone={isDone || isDue ? accent : "ink-soft"}
+          variant="caption"
+        >
+          {facts.filter(Boolean).join(" · ")}
+        </Text>
+        <View
+          className={cn(
+            "size-8 items-center justify-center rounded-full",
+            isDone && WASH[accent],
+            isDue && DUE[occasion].disc
+          )}
+        >
+          <Icon
+            icon={isDone ? Check : ArrowRight}
+            size={18}
+            tone={isDue ? "on-fill" : discTone}
+          />
         </View>
-        {isDone ? null : (
-          <Text tone="ink" variant="caption">
-            {subject}
-          </Text>
-        )}
       </View>
     </Touchable>
   );

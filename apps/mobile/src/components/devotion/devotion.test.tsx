@@ -93,8 +93,9 @@ describe("past midnight", () => {
     expect(streak()).toBe("Streak: 2 days");
     expect(
       screen
-        .getAllByLabelText(/\d\smin, /)
-        .map(({ props }) => props.accessibilityLabel.split(", ", 2))
+        .getAllByLabelText(/\d\smin$/)
+        .map(({ props }) => props.accessibilityLabel.split(", "))
+        .map((parts) => [parts[0], parts.at(-2)])
     ).toEqual([
       ["Last night’s Evening", "Friday"],
       ["Morning", "06:00"],

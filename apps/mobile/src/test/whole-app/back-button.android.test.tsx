@@ -72,6 +72,6 @@ describe("Android's back button", () => {
     expect(button("Mark complete")).toBeOnTheScreen();
     await pressBack();
     expect(button("Mark complete")).toBeNull();
-    expect(button(/^Morning, 06:00/)).toBeOnTheScreen();
+    expect(button(/^Morning, .+, 06:00/)).toBeOnTheScreen();
   });
 });

@@ -34,7 +34,7 @@ it("gives Today's sunrise with AM before dawn", async () => {
 
 it("follows a change of the phone's setting", async () => {
   await launch({ at: IN_THE_FAST, settings: LONDON });
-  await press(/^Morning, 6:00\sAM/);
+  await press(/^Morning, .+, 6:00\sAM/);
   await press("Mark complete");
   expect(await screen.findByText("Completed at 7:00 AM")).toBeOnTheScreen();
   setClock(24);
