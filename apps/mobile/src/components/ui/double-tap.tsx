@@ -22,8 +22,8 @@ export function isSecondTap(tap?: Point): boolean {
   return Boolean(
     first &&
       tap &&
-      Math.abs(tap.pageX - first.pageX) <= SLOP &&
-      Math.abs(tap.pageY - first.pageY) <= SLOP
+      Math.abs(tap.pageX - first.pageX) < SLOP &&
+      Math.abs(tap.pageY - first.pageY) < SLOP
   );
 }
 
