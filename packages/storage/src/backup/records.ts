@@ -1,4 +1,4 @@
-import { type SQL, sql } from "drizzle-orm";
+import { or, type SQL, sql } from "drizzle-orm";
 import { putEntries } from "../journal/entry";
 import { isAmong, putRows } from "../put-rows";
 import { GarbledValueError } from "../salvage/damage";
@@ -19,10 +19,24 @@ function keyColumns(spec: TableSpec): SQL[] {
   return spec.key.map((field) => sql`${columns[field]}`);
 }
 
-const selectRows = (db: Database, spec: TableSpec) =>
+/** A row's subject is the first field of its record's key: a date, paragraph, book, course or entry. */
+function isAbout(spec: TableSpec, subjects: string[]) {
+  const [first] = keyColumns(spec);
+  const { otherVersionOf } = backedUpColumns(spec);
+  return otherVersionOf
+    ? or(
+        isAmong(sql`coalesce(${otherVersionOf}, ${first})`, subjects),
+        // Release 1 marked an other version only in its id.
+        sql`instr(${first}, '~')`
+      )
+    : isAmong(sql`${first}`, subjects);
+}
+
+const selectRows = (db: Database, spec: TableSpec, subjects?: string[]) =>
   db
     .select(backedUpColumns(spec))
     .from(spec.table)
+    .where(subjects && isAbout(spec, subjects))
     .orderBy(...keyColumns(spec))
     .catch((error: unknown) => {
       // JSON.parse's message would quote the user's words.
@@ -31,11 +45,19 @@ const selectRows = (db: Database, spec: TableSpec) =>
         : error;
     });
 
-export async function selectRecords(db: Database): Promise<Records> {
+/** Every row; or, given `subjects`, the rows about them and all the deletions. */
+export async function selectRecords(
+  db: Database,
+  subjects?: string[]
+): Promise<Records> {
   const records: Record<string, Row[]> = {};
   for (const name of TABLE_NAMES) {
     // biome-ignore lint/performance/noAwaitInLoops: a failure must leave no statement running after the job
-    records[name] = await selectRows(db, BACKED_UP[name]);
+    records[name] = await selectRows(
+      db,
+      BACKED_UP[name],
+      name === "deletions" ? undefined : subjects
+    );
   }
   return records as Records;
 }

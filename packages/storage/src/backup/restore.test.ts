@@ -11,7 +11,13 @@ import {
   restore,
   sqlite,
 } from "../test/user-data";
-import { aDevotionLog, aMark, anEntry, openTestStorage } from "../testing";
+import {
+  aDevotionLog,
+  aMark,
+  anEntry,
+  openTestStorage,
+  seed,
+} from "../testing";
 import { createBackup, previewRestore, readBackup } from ".";
 
 const EARLIER = "2027-01-05T21:00:00.000Z";
@@ -68,6 +74,17 @@ describe("texts from release 1, which kept no ancestry,", () => {
     ).toMatchObject([
       { noteText: "true", otherVersions: [{ text: "not true" }] },
     ]);
+  });
+
+  it("are not reviewed as new when an earlier version holds them", async () => {
+    const device = await openTestStorage(sqlite);
+    const copy = { ...older.entries[0], id: `one~${Date.parse(EARLIER)}` };
+    await seed(device, { entries: [...newer.entries, copy] });
+    const { counts } = await previewRestore(
+      device,
+      await readBackup(fileOf(backupOf(older)))
+    );
+    expect(counts.otherVersions).toEqual({ added: 0, replaced: 0, removed: 0 });
   });
 
   it("keep the label of an earlier version, and do not gain a second", async () => {

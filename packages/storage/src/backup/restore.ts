@@ -25,8 +25,23 @@ export interface RestorePreview {
   counts: Record<CountedKind, ChangeCounts>;
 }
 
-async function plan(db: Database, storage: Storage, backup: Backup) {
-  const before = await selectRecords(db);
+/** All that a backup can change. A note and its draft share a subject, as do an entry and its draft. */
+function subjectsOf(backup: Backup): string[] {
+  const keys = TABLE_NAMES.flatMap((name) =>
+    backup[name].map((row: Row) =>
+      name === "deletions" ? String(row.id) : recordKeyOf(name, row)
+    )
+  );
+  // The whole key too, since an entry's id may hold a slash.
+  return [...new Set(keys.flatMap((key) => [key, ...key.split("/", 1)]))];
+}
+
+async function plan(
+  db: Database,
+  storage: Storage,
+  { backup, subjects }: { backup: Backup; subjects?: string[] }
+) {
+  const before = await selectRecords(db, subjects);
   const after = mergeRecords(before, backup, {
     addOnly: backup.isDamaged === true,
     limit: latestPlausible(storage.now()),
@@ -132,7 +147,7 @@ export async function previewRestore(
 ): Promise<RestorePreview> {
   await storage.repair();
   const { before, after, settings } = await storage.read((db) =>
-    plan(db, storage, backup)
+    plan(db, storage, { backup, subjects: subjectsOf(backup) })
   );
   const { deletions, ...counts } = mapTables((_, name) =>
     count(mainRows(name, before[name]), mainRows(name, after[name]))
@@ -163,7 +178,7 @@ export const restoreBackup = (
   }
 ): Promise<Settings> =>
   storage.write(async (db) => {
-    const { before, after, settings } = await plan(db, storage, backup);
+    const { before, after, settings } = await plan(db, storage, { backup });
     for (const name of TABLE_NAMES) {
       const changes = compare(
         byKey(name, before[name]),

@@ -1,8 +1,14 @@
 import fc from "fast-check";
 import { expect, it } from "vitest";
 import { removeMark, saveNoteDraft } from "../marks";
-import { aPhone, PARAGRAPH, recordsOf, restore } from "../test/user-data";
-import { createBackup } from ".";
+import {
+  aPhone,
+  fileOf,
+  PARAGRAPH,
+  recordsOf,
+  restore,
+} from "../test/user-data";
+import { createBackup, previewRestore, readBackup } from ".";
 
 const HOUR = 3_600_000;
 const YEAR = 8766 * HOUR;
@@ -48,6 +54,20 @@ const steps = fc.array(
   { minLength: 4, maxLength: 30, size: "max" }
 );
 
+/** Restores, and checks that the review foretold how many texts there would be. */
+async function restoreAsReviewed(phone, file) {
+  const { counts } = await previewRestore(
+    phone,
+    await readBackup(fileOf(file))
+  );
+  const foretold = Object.values(counts).reduce(
+    (sum, { added, removed }) => sum + added - removed,
+    (await allTexts(phone)).length
+  );
+  await restore(phone, file);
+  expect(await allTexts(phone)).toHaveLength(foretold);
+}
+
 /** Plays the steps, and gives the texts that no user has edited away or deleted. */
 async function play(phones, given) {
   const wanted = new Set();
@@ -62,9 +82,9 @@ async function play(phones, given) {
       });
     } else if (action === "take") {
       files.push(await createBackup(phones[1 - on]));
-      await restore(phone, files.at(-1));
+      await restoreAsReviewed(phone, files.at(-1));
     } else if (action === "old file") {
-      await restore(phone, files[pick % files.length]);
+      await restoreAsReviewed(phone, files[pick % files.length]);
     } else {
       // Each text is a shortening of all those before it.
       const text = "a".repeat(given.length - at);
