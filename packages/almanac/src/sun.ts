@@ -27,17 +27,43 @@ const SINE_OF_HORIZON = Math.sin((-50 / 60 + 8.8 / 3600) * DEG2RAD);
 /** Enough halvings to narrow half a day to a twentieth of a second. */
 const BISECTIONS = 20;
 
-/** At a mean midnight: the Sun's declination in radians, and how far it runs ahead, in days. */
-function sunAtMidnight(day: number, lon: number) {
-  const time = MakeTime(new Date(day * MS_PER_DAY));
+/** How far the Sun runs ahead of the mean sun, in days, and its declination in radians. */
+interface SunSample {
+  declination: number;
+  lead: number;
+}
+
+/** The Sun moves smoothly enough to be sampled this seldom. */
+const SAMPLE_DAYS = 4;
+const samples = new Map<number, SunSample>();
+
+function sampleAt(index: number): SunSample {
+  const known = samples.get(index);
+  if (known) {
+    return known;
+  }
+  const time = MakeTime(new Date(index * SAMPLE_DAYS * MS_PER_DAY));
   const { ra, dec } = EquatorFromVector(
     RotateVector(Rotation_ECT_EQD(time), SunPosition(time).vec)
   );
-  const turns = (SiderealTime(time) - ra) / 24 + lon / 360 - 0.5;
-  return {
+  const turns = (SiderealTime(time) - ra) / 24 - 0.5;
+  const sample = {
     lead: turns - Math.round(turns),
     declination: dec * DEG2RAD,
   };
+  samples.set(index, sample);
+  return sample;
+}
+
+/** By a parabola through the three nearest samples. `day` counts from 1970. */
+function sunAt(day: number): SunSample {
+  const index = Math.round(day / SAMPLE_DAYS);
+  const x = day / SAMPLE_DAYS - index;
+  const interpolate = (key: keyof SunSample) =>
+    (sampleAt(index - 1)[key] * x * (x - 1)) / 2 +
+    sampleAt(index)[key] * (1 - x * x) +
+    (sampleAt(index + 1)[key] * x * (x + 1)) / 2;
+  return { lead: interpolate("lead"), declination: interpolate("declination") };
 }
 
 /**
@@ -51,8 +77,8 @@ function solarDay({ date, lat, lon, zone }: Place & { date: CivilDate }) {
   }
   const midday = instantAt({ date, time: "12:00", zone }).getTime();
   const day = Math.floor(midday / MS_PER_DAY + lon / 360) - lon / 360;
-  const start = sunAtMidnight(day, lon);
-  const end = sunAtMidnight(day + 1, lon);
+  const start = sunAt(day);
+  const end = sunAt(day + 1);
   const sinLat = Math.sin(lat * DEG2RAD);
   const cosLat = Math.cos(lat * DEG2RAD);
   // A fraction is of the true solar day, so 0.5 is noon.

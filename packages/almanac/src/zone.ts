@@ -75,6 +75,24 @@ function offsetShownBy(format: Intl.DateTimeFormat, instant: number): number {
   return (wall - wholeMinute) / MS_PER_MINUTE;
 }
 
+/** No zone changes its clocks and changes them back within this. */
+const CACHE_SPAN = 6 * MS_PER_DAY;
+
+/** Intl is slow, so it is asked about the ends of a span, and within it only if they differ. */
+function withCache(rule: OffsetRule): OffsetRule {
+  const offsets = new Map<number, number>();
+  function atStartOf(span: number): number {
+    const offset = offsets.get(span) ?? rule(span * CACHE_SPAN);
+    offsets.set(span, offset);
+    return offset;
+  }
+  return (instant) => {
+    const span = Math.floor(instant / CACHE_SPAN);
+    const offset = atStartOf(span);
+    return offset === atStartOf(span + 1) ? offset : rule(instant);
+  };
+}
+
 function namedRule(timeZone: string | undefined): OffsetRule | null {
   // Intl would take a missing name to mean the device's zone.
   if (!timeZone) {
@@ -91,7 +109,7 @@ function namedRule(timeZone: string | undefined): OffsetRule | null {
       minute: "numeric",
     });
     const rule: OffsetRule = (instant) => offsetShownBy(format, instant);
-    return Math.abs(rule(PROBE)) <= WIDEST_OFFSET ? rule : null;
+    return Math.abs(rule(PROBE)) <= WIDEST_OFFSET ? withCache(rule) : null;
   } catch {
     return null;
   }

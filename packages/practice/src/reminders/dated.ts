@@ -4,20 +4,19 @@ import {
   addDays,
   type CivilDate,
   clockIn,
-  daysInMonth,
   fastingHours,
-  feastsOf,
+  feastName,
   formatTime,
   formatWithoutYear,
   fromBadi,
-  type HolyDay,
-  holyDaysOf,
+  holyDayOn,
   instantAt,
   MONTH_OF_FASTING,
   monthOf,
   type ObservanceHour,
   observanceHour,
   sunClocks,
+  toBadi,
 } from "@devotional/almanac";
 import type { Notice, PlanContext } from "./reminder";
 
@@ -27,6 +26,9 @@ const EVE_TIME = "12:00";
 const MINUTES_BEFORE_SUNSET = 60;
 /** Leaves half an hour to eat, even if Android delivers an hour late. */
 export const MINUTES_BEFORE_SUNRISE = 90;
+const DAYS_OF_FASTING = 19;
+/** One Fast is enough, and each day costs a sunrise and a sunset to plan. */
+const FAST_HORIZON_MS = 364 * 86_400_000;
 
 function clockBefore(instant: Date, minutes: number, zone: string) {
   const { date, time } = clockIn({
@@ -64,8 +66,15 @@ function describeHour(
   return `Observed at about ${formatTime(hour.time, hourCycle)}${day} (${hour.custom}).`;
 }
 
-function noticesOf(holyDay: HolyDay, context: PlanContext): Notice[] {
-  const { date, name, workSuspended } = holyDay;
+export function holyDayNotices(
+  date: CivilDate,
+  context: PlanContext
+): Notice[] {
+  const holyDay = holyDayOn(date);
+  if (!holyDay) {
+    return [];
+  }
+  const { name, workSuspended } = holyDay;
   const about = { title: name, target: { date }, time: HOLY_DAY_TIME };
   const eve = addDays(date, -1);
   const hour = observanceHour({ ...context, holyDay });
@@ -105,50 +114,48 @@ function noticesOf(holyDay: HolyDay, context: PlanContext): Notice[] {
   return notices;
 }
 
-export const holyDayReminders = (year: number, context: PlanContext) =>
-  holyDaysOf(year).flatMap((day) => noticesOf(day, context));
-
-export const feastReminders = (year: number): Notice[] =>
-  feastsOf(year).map(({ date, month, name }) => {
-    const eve = addDays(date, -1);
-    return {
+export function feastNotices(date: CivilDate): Notice[] {
+  const { month } = toBadi(date);
+  const eve = addDays(date, -1);
+  return [
+    {
       id: `feast-${date}`,
-      title: `${name} (${monthOf(month).meaning})`,
+      title: `${feastName(month)} (${monthOf(month).meaning})`,
       body: `From sunset on ${formatWithoutYear(eve)} until sunset on ${formatWithoutYear(date)}.`,
       target: { date },
       date: eve,
       time: FEAST_TIME,
-    };
-  });
+    },
+  ];
+}
 
-/** Only for the coming twelve months, since every day costs a sunrise and a sunset. */
-export function fastReminders(
-  year: number,
+export const fastDaysOf = (year: number) =>
+  Array.from({ length: DAYS_OF_FASTING }, (_, at) => ({
+    date: fromBadi({ year, month: MONTH_OF_FASTING, day: at + 1 }),
+  }));
+
+export function fastNotices(
+  date: CivilDate,
   { place, now, zone, hourCycle }: PlanContext
 ): Notice[] {
-  const month = { year, month: MONTH_OF_FASTING };
-  const length = daysInMonth(month);
-  const yesterday = addDays(clockIn({ instant: now, zone }).date, -1);
-  const horizon = addDays(yesterday, 365);
-  return Array.from({ length }, (_, at) => at + 1).flatMap((day) => {
-    const date = fromBadi({ ...month, day });
-    if (!place || date < yesterday || date >= horizon) {
-      return [];
-    }
-    const { begins, ends, byClock } = fastingHours({ date, place });
-    const from = formatTime(begins.time, hourCycle);
-    const until =
-      formatTime(ends.time, hourCycle) +
-      (ends.date === begins.date ? "" : ` on ${formatWithoutYear(ends.date)}`);
-    const hours = byClock
-      ? `${from} to ${until}, by the clock`
-      : `sunrise ${from}, sunset ${until}`;
-    return {
+  if (!place || Date.parse(date) - now.getTime() > FAST_HORIZON_MS) {
+    return [];
+  }
+  const { begins, ends, byClock } = fastingHours({ date, place });
+  const from = formatTime(begins.time, hourCycle);
+  const until =
+    formatTime(ends.time, hourCycle) +
+    (ends.date === begins.date ? "" : ` on ${formatWithoutYear(ends.date)}`);
+  const hours = byClock
+    ? `${from} to ${until}, by the clock`
+    : `sunrise ${from}, sunset ${until}`;
+  return [
+    {
       ...clockBefore(begins.instant, MINUTES_BEFORE_SUNRISE, zone),
       id: `fast-${date}`,
-      title: `The Fast, day ${day} of ${length}`,
+      title: `The Fast, day ${toBadi(date).day} of ${DAYS_OF_FASTING}`,
       body: `${formatWithoutYear(begins.date)} in ${place.name}: ${hours}.`,
       target: { date },
-    };
-  });
+    },
+  ];
 }

@@ -1,4 +1,5 @@
 export {
+  kindsAbout,
   kindsSwitchedOn,
   REMINDER_KINDS,
   type ReminderKind,

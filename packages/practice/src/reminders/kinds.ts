@@ -1,18 +1,19 @@
 import {
   type CivilDate,
+  feastsOf,
   formatTime,
   type HourCycle,
-  holyDayOn,
-  isFastDay,
-  isFeastDay,
+  holyDaysOf,
+  toBadi,
 } from "@devotional/almanac";
 import type { Occasion } from "../occasion";
 import {
   FEAST_TIME,
-  fastReminders,
-  feastReminders,
+  fastDaysOf,
+  fastNotices,
+  feastNotices,
   HOLY_DAY_TIME,
-  holyDayReminders,
+  holyDayNotices,
   MINUTES_BEFORE_SUNRISE,
 } from "./dated";
 import type { Notice, PlanContext } from "./reminder";
@@ -22,13 +23,14 @@ interface Kind<Setting> {
   caption: (hourCycle: HourCycle, settings: PlanContext["settings"]) => string;
   /** Android lets each channel be muted alone. An id must never change. */
   channel: { id: string; name: string };
-  /** The days whose page offers its switch. */
-  isAbout?: (date: CivilDate) => boolean;
+  /** For a dated kind: its days in a Badí‘ year, and each day's reminders, at most a week ahead. */
+  dated?: {
+    daysOf: (year: number) => { date: CivilDate }[];
+    noticesFor: (date: CivilDate, context: PlanContext) => Notice[];
+  };
   needsPlace?: boolean;
   /** For a daily kind: the devotion that it announces. */
   occasion?: Occasion;
-  /** For a dated kind: its reminders for one Badí‘ year. */
-  planYear?: (year: number, context: PlanContext) => Notice[];
   setting: Setting;
   title: string;
 }
@@ -58,8 +60,7 @@ const KINDS = [
     caption: (hourCycle) =>
       `At ${formatTime(HOLY_DAY_TIME, hourCycle)}. Also a week ahead if work is suspended, and on the eve if it is kept at night`,
     channel: { id: "holyDay", name: "Holy Days" },
-    isAbout: (date) => holyDayOn(date) !== null,
-    planYear: holyDayReminders,
+    dated: { daysOf: holyDaysOf, noticesFor: holyDayNotices },
   },
   {
     setting: "remindFeasts",
@@ -67,17 +68,15 @@ const KINDS = [
     caption: (hourCycle) =>
       `At ${formatTime(FEAST_TIME, hourCycle)} on the eve`,
     channel: { id: "feast", name: "Feasts" },
-    isAbout: isFeastDay,
-    planYear: feastReminders,
+    dated: { daysOf: feastsOf, noticesFor: feastNotices },
   },
   {
     setting: "remindFast",
     title: "Every day of the Fast",
     caption: () => `${MINUTES_BEFORE_SUNRISE} minutes before sunrise`,
     channel: { id: "fast", name: "The Fast" },
-    isAbout: isFastDay,
     needsPlace: true,
-    planYear: fastReminders,
+    dated: { daysOf: fastDaysOf, noticesFor: fastNotices },
   },
 ] as const satisfies readonly Kind<string>[];
 
@@ -90,3 +89,9 @@ export const REMINDER_KINDS: readonly ReminderKind[] = KINDS;
 
 export const kindsSwitchedOn = (switches: ReminderSwitches) =>
   REMINDER_KINDS.filter(({ setting }) => switches[setting]);
+
+/** The kinds that announce a date. */
+export const kindsAbout = (date: CivilDate) =>
+  REMINDER_KINDS.filter(({ dated }) =>
+    dated?.daysOf(toBadi(date).year).some((day) => day.date === date)
+  );

@@ -1,4 +1,10 @@
-import { clockIn, instantAt, toBadi } from "@devotional/almanac";
+import {
+  addDays,
+  type CivilDate,
+  clockIn,
+  instantAt,
+  toBadi,
+} from "@devotional/almanac";
 import type { Occasion } from "../occasion";
 import { type DailyPlan, planDaily } from "./daily";
 import {
@@ -46,39 +52,55 @@ const toReminder = (
 const sortable = ({ date, time }: Pick<Notice, "date" | "time">) =>
   `${date} ${time}`;
 
+const compare = (a: string, b: string) => Number(a > b) - Number(a < b);
+
+/** The days to announce, in order. Lazy, since the plan stops once it is full. */
+function* daysFrom(first: CivilDate, kinds: ReminderKind[]) {
+  const { year } = toBadi(first);
+  for (let ahead = 0; ahead < MOST_YEARS; ahead += 1) {
+    yield* kinds
+      .flatMap((kind) =>
+        (kind.dated?.daysOf(year + ahead) ?? []).map(({ date }) => ({
+          kind,
+          date,
+        }))
+      )
+      .filter(({ date }) => date >= first)
+      .sort((a, b) => compare(a.date, b.date));
+  }
+}
+
 function planDated(context: ReminderContext, room: number) {
   const { now, zone } = context;
-  const kinds = activeKinds(context);
-  const clock = clockIn({ instant: now, zone });
-  const present = sortable(clock);
-  const overdue = sortable(
-    clockIn({ instant: new Date(now.getTime() - LATEST_DELIVERY_MS), zone })
-  );
-  const noticesIn = (year: number) =>
-    kinds.flatMap((kind) =>
-      (kind.planYear?.(year, context) ?? []).map((notice) => ({
-        kind,
-        notice,
-        at: sortable(notice),
-      }))
-    );
-
-  const first = toBadi(clock.date).year;
-  const coming: ReturnType<typeof noticesIn> = [];
+  const present = sortable(clockIn({ instant: now, zone }));
+  const overdue = clockIn({
+    instant: new Date(now.getTime() - LATEST_DELIVERY_MS),
+    zone,
+  });
+  const coming: { at: string; kind: ReminderKind; notice: Notice }[] = [];
   const late: string[] = [];
-  for (let ahead = 0; ahead < MOST_YEARS && coming.length < room; ahead += 1) {
-    for (const found of noticesIn(first + ahead)) {
-      if (found.at > present) {
-        coming.push(found);
-      } else if (found.at > overdue) {
-        late.push(found.notice.id);
+  let lastDate: CivilDate | undefined;
+  for (const { kind, date } of daysFrom(overdue.date, activeKinds(context))) {
+    if (coming.length >= room) {
+      // A day in the following week may still be announced sooner.
+      lastDate ??= addDays(date, 7);
+      if (date > lastDate) {
+        break;
+      }
+    }
+    for (const notice of kind.dated?.noticesFor(date, context) ?? []) {
+      const at = sortable(notice);
+      if (at > present) {
+        coming.push({ at, kind, notice });
+      } else if (at > sortable(overdue)) {
+        late.push(notice.id);
       }
     }
   }
   return {
     late,
     coming: coming
-      .sort((a, b) => Number(a.at > b.at) - Number(a.at < b.at))
+      .sort((a, b) => compare(a.at, b.at))
       .slice(0, room)
       .map(({ notice, kind }) => toReminder(notice, kind, zone)),
   };

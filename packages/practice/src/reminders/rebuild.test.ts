@@ -64,6 +64,20 @@ describe("rebuilding", () => {
     expect(record).toHaveBeenLastCalledWith(scheduler.pending);
   });
 
+  it("keeps the Fast's reminder at its place's sunrise when the phone changes zone", async () => {
+    const { scheduler, open } = launch();
+    await open({ on: ["remindFast"] });
+    await open({ on: ["remindFast"], zone: "America/New_York" });
+    expect(dueOn(scheduler, "2027-03-14")).toMatchObject([{ time: "06:34" }]);
+  });
+
+  it("brings weekly reminders back when a wrong clock is put right", async () => {
+    const { scheduler, open } = launch();
+    await open({ on: MORNING, at: "2037-01-06T15:00Z" });
+    await open({ on: MORNING });
+    expect(dueOn(scheduler, "2027-01-07")).toHaveLength(1);
+  });
+
   it("rewords what a 12-hour clock changes", async () => {
     const { scheduler, open } = launch();
     await open({ on: ["remindFast"] });

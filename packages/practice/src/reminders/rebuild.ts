@@ -32,14 +32,15 @@ export function createRebuilder({ scheduler, record, log }: RebuilderOptions) {
   let scheduled = new Map<string, Reminder>();
 
   function isUpToDate(reminder: Reminder, plan: ReminderPlan): boolean {
-    const { id, title, body, fireAt, isWeekly } = reminder;
+    const { id, title, body, time, fireAt, isWeekly } = reminder;
     const known = scheduled.get(id);
-    const repeatsByItself = isWeekly && !plan.silenced.includes(id);
-    return (
-      known?.title === title &&
-      known.body === body &&
-      (repeatsByItself || known.fireAt.getTime() === fireAt.getTime())
-    );
+    if (known?.title !== title || known.body !== body || known.time !== time) {
+      return false;
+    }
+    // A weekly reminder moves on by itself, but not back if the clock was wrong.
+    return isWeekly && !plan.silenced.includes(id)
+      ? known.fireAt <= fireAt
+      : known.fireAt.getTime() === fireAt.getTime();
   }
 
   /** Returns the reminders that are pending afterwards. */

@@ -1,5 +1,5 @@
 import type { CivilDate } from "@devotional/almanac";
-import { REMINDER_KINDS } from "@devotional/practice/reminders";
+import { kindsAbout, REMINDER_KINDS } from "@devotional/practice/reminders";
 import { ReminderSwitches } from "./ReminderSwitches";
 
 export function ReminderSettings() {
@@ -16,7 +16,7 @@ export function DailyReminderSwitches() {
 
 /** The switches for whatever a day is kept as. */
 export function DayReminderSwitches({ date }: { date: CivilDate }) {
-  const kinds = REMINDER_KINDS.filter(({ isAbout }) => isAbout?.(date));
+  const kinds = kindsAbout(date);
   return kinds.length > 0 ? (
     <ReminderSwitches
       kinds={kinds}
