@@ -99,7 +99,7 @@ test.describe("in Chicago", () => {
     page,
   }) => {
     const newDay = page
-      .getByText("1 Bahá has begun, at sunset (19:03)")
+      .getByText("1 Bahá has begun, at sunset (19:03 in Chicago)")
       .filter({ visible: true });
     await openCalendar(page, { at: "2027-03-20T23:30:00Z", city: "Chicago" });
     await page.goto("/calendar");
