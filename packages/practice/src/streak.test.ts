@@ -1,7 +1,8 @@
 import { addDays } from "@devotional/almanac";
 import fc from "fast-check";
 import { describe, expect, it } from "vitest";
-import { countKeptDays, keptRunsOf, streakOn } from "./streak";
+import { countKeptDays, offsetToRecord, streakOn } from "./streak";
+import { at } from "./test/places";
 
 const LOS_ANGELES = -420;
 const NEW_YORK = -240;
@@ -16,6 +17,12 @@ const inMay = (days, utcOffsetMinutes = 0) =>
     occasion: "morning",
     utcOffsetMinutes,
   }));
+
+const runOf = (first, last, firstOffset = 0, lastOffset = 0) => ({
+  ...inMay([last], lastOffset)[0],
+  days: last - first + 1,
+  firstOffset,
+});
 
 const countOn = (day, logs, utcOffsetMinutes = 0, time = "12:00") =>
   streakOn({ logs, time, today: addDays("2027-04-30", day), utcOffsetMinutes })
@@ -50,7 +57,7 @@ describe("the streak", () => {
   });
 
   it("totals the days kept before a reset too, but none from a wrong clock", () => {
-    const runs = keptRunsOf(inMay([1, 2, 2, 9, 10, 11, 12, 20]));
+    const runs = [runOf(1, 2), runOf(9, 12), runOf(20, 20)];
     expect(countKeptDays(runs, "2027-05-10")).toBe(5);
   });
 
@@ -84,6 +91,36 @@ describe("the streak", () => {
     expect(countOn(11, inMay([8, 9, 10, 11]))).toBe(4);
   });
 
+  it("is the same whether a run comes as one log or as all of them", () => {
+    const offset = fc.constantFrom(NEW_YORK, BANGKOK);
+    const length = fc.integer({ min: 1, max: 3 });
+    const steps = fc.array(fc.tuple(length, length, offset, offset));
+    const time = fc.constantFrom("01:00", "12:00");
+    fc.assert(
+      fc.property(steps, fc.nat(25), offset, time, (spans, day, now, clock) => {
+        let last = 0;
+        const forms = spans.map(([gap, days, from, to]) => {
+          const first = last + gap + 1;
+          last = first + days;
+          const rest = Array.from({ length: days }, (_, back) => last - back);
+          return {
+            run: runOf(first, last, from, to),
+            logs: [...inMay([first], from), ...inMay(rest, to)],
+          };
+        });
+        const countOf = (form) =>
+          countOn(
+            day,
+            forms.flatMap((each) => each[form]),
+            now,
+            clock
+          );
+        expect(countOf("run")).toBe(countOf("logs"));
+      }),
+      { seed: 1863, numRuns: 500 }
+    );
+  });
+
   it("ignores the order of logs, and never falls when one is added", () => {
     const days = fc.uniqueArray(fc.integer({ min: 1, max: 20 }));
     fc.assert(
@@ -96,5 +133,38 @@ describe("the streak", () => {
       }),
       { seed: 1844 }
     );
+  });
+});
+
+describe("a day recorded after a flight from New York to Bangkok", () => {
+  const inBangkok = (time) =>
+    at(`2027-05-${time}+07:00`, null, "Asia/Bangkok").moment;
+
+  it.each([
+    ["the last at home", [1, 2], [3, 5], 5],
+    ["two at home, the later first", [1], [3, 2, 5], 5],
+    ["the day of arrival", [1, 2, 3], [5], 6],
+    ["one on each side", [1, 2], [5, 3], 6],
+  ])("leaves the lost date bridged: %s", (_name, kept, recorded, today) => {
+    const logs = inMay(kept, NEW_YORK);
+    const moment = inBangkok(`0${today}T18:00`);
+    for (const log of inMay(recorded)) {
+      const date = log.localDate;
+      logs.push({
+        ...log,
+        utcOffsetMinutes: offsetToRecord({ date, logs, moment }),
+      });
+    }
+    expect(countOn(today, logs, BANGKOK)).toBe(4);
+  });
+
+  it.each([
+    ["last night", "05T01:00"],
+    ["a date that is still running at home", "05T09:00"],
+  ])("takes the present offset for %s", (_name, time) => {
+    const logs = inMay([3], NEW_YORK);
+    expect(
+      offsetToRecord({ date: "2027-05-04", logs, moment: inBangkok(time) })
+    ).toBe(BANGKOK);
   });
 });

@@ -1,86 +1,108 @@
-import { addDays, type CivilDate, daysBetween } from "@devotional/almanac";
-import { type Completion, wakingDate } from "./occasion";
+import {
+  type CivilDate,
+  clockIn,
+  daysBetween,
+  fixedZone,
+} from "@devotional/almanac";
+import { type Moment, type Occasion, wakingDate } from "./occasion";
 
 /** On a flight this far east, a whole date can pass in the air. */
 const LOST_DATE_MINUTES = 8 * 60;
+/** A flight west can leave a log dated tomorrow. A later one came from a wrong clock, and waits for its date. */
+const TOMORROW = 1;
 
 /**
- * Consecutive kept dates. The app has SQLite find these, so that no rule walks
- * through years of logs.
+ * A log, which may stand for the whole run of kept dates that it ends. The app
+ * has SQLite group them so, and never walks through years of dates.
  */
-export interface KeptRun {
-  days: number;
-  first: CivilDate;
-  /** The easternmost UTC offset among the first date's logs. */
-  firstOffset: number;
-  last: CivilDate;
-  /** The westernmost among the last date's. */
-  lastOffset: number;
+export interface StreakLog {
+  /** The run's length; 1 if absent. */
+  days?: number;
+  /** The easternmost UTC offset on the run's first date. */
+  firstOffset?: number;
+  localDate: CivilDate;
+  occasion?: Occasion;
+  /** For a run, the westernmost on its last date. */
+  utcOffsetMinutes: number;
 }
 
-interface Now {
+/** A log's first and last dates, in days from today, with the offset at each. */
+function endsOf(log: StreakLog, today: CivilDate) {
+  const { utcOffsetMinutes: offset, days = 1, firstOffset = offset } = log;
+  const day = daysBetween(today, log.localDate);
+  return {
+    first: { day: day - days + 1, offset: firstOffset },
+    last: { day, offset },
+  };
+}
+
+const newestFirst = (a: StreakLog, b: StreakLog) =>
+  Number(a.localDate < b.localDate) - Number(a.localDate > b.localDate) ||
+  a.utcOffsetMinutes - b.utcOffsetMinutes;
+
+/** Counts kept dates backwards until one was missed. */
+export function streakOn(input: {
+  logs: StreakLog[];
   /** "HH:mm" on the phone's clock; midday if absent. */
   time?: string;
   today: CivilDate;
   utcOffsetMinutes: number;
-}
-
-export function keptRunsOf(logs: Completion[]): KeptRun[] {
-  const offsetsByDate = new Map<CivilDate, number[]>();
-  for (const { localDate, utcOffsetMinutes } of logs) {
-    const others = offsetsByDate.get(localDate) ?? [];
-    offsetsByDate.set(localDate, [...others, utcOffsetMinutes]);
-  }
-  const runs: KeptRun[] = [];
-  for (const [date, offsets] of [...offsetsByDate].sort(([a], [b]) =>
-    a < b ? -1 : 1
-  )) {
-    const run = runs.at(-1);
-    const end = { last: date, lastOffset: Math.min(...offsets) };
-    if (run && daysBetween(run.last, date) === 1) {
-      Object.assign(run, end, { days: run.days + 1 });
-    } else {
-      const firstOffset = Math.max(...offsets);
-      runs.push({ ...end, days: 1, first: date, firstOffset });
-    }
-  }
-  return runs;
-}
-
-/**
- * A run's days up to tomorrow, where a flight west can leave a log. Later ones
- * came from a wrong clock, and wait for their date.
- */
-const daysUntil = (tomorrow: CivilDate, { first, last, days }: KeptRun) =>
-  last <= tomorrow ? days : Math.max(0, daysBetween(first, tomorrow) + 1);
-
-/** Counts kept dates backwards until one was missed. `runs` are in date order. */
-export function streakOn(
-  input: Now & ({ logs: Completion[] } | { runs: KeptRun[] })
-): { count: number } {
-  const { today, time = "12:00", utcOffsetMinutes } = input;
-  const runs = "runs" in input ? input.runs : keptRunsOf(input.logs);
-  const tomorrow = addDays(today, 1);
-  const notYetMissed = wakingDate({ date: today, time });
+}): { count: number } {
+  const { logs, today, time = "12:00", utcOffsetMinutes } = input;
+  const notYetMissed = daysBetween(today, wakingDate({ date: today, time }));
 
   let count = 0;
-  let next = { first: notYetMissed, firstOffset: utcOffsetMinutes };
-  for (let at = runs.length - 1; at >= 0; at -= 1) {
-    const run = runs[at] as KeptRun;
-    const missed = daysBetween(run.last, next.first) - 1;
-    const hasFlownEast = next.firstOffset - run.lastOffset >= LOST_DATE_MINUTES;
+  let latestUncounted = TOMORROW;
+  let next = { day: notYetMissed, offset: utcOffsetMinutes };
+  for (const log of [...logs].sort(newestFirst)) {
+    const { first, last } = endsOf(log, today);
+    const missed = next.day - last.day - 1;
+    const hasFlownEast = next.offset - last.offset >= LOST_DATE_MINUTES;
     if (missed > (hasFlownEast ? 1 : 0)) {
       break;
     }
-    count += daysUntil(tomorrow, run);
-    if (run.first <= notYetMissed) {
-      next = run;
+    if (first.day <= latestUncounted) {
+      count += Math.min(last.day, latestUncounted) - first.day + 1;
+      latestUncounted = first.day - 1;
+    }
+    if (first.day <= notYetMissed) {
+      next = first;
     }
   }
   return { count };
 }
 
-export function countKeptDays(runs: KeptRun[], today: CivilDate): number {
-  const tomorrow = addDays(today, 1);
-  return runs.reduce((sum, run) => sum + daysUntil(tomorrow, run), 0);
+/** `runs` must not share a date. */
+export const countKeptDays = (runs: StreakLog[], today: CivilDate): number =>
+  runs.reduce((sum, { localDate, days = 1 }) => {
+    const waiting =
+      localDate > today ? daysBetween(today, localDate) - TOMORROW : 0;
+    return sum + Math.max(0, days - waiting);
+  }, 0);
+
+/**
+ * The UTC offset to store with a devotion. One recorded afterwards takes that of
+ * the nearest kept date, or today's, so it stays on its own side of a flight.
+ */
+export function offsetToRecord(input: {
+  date: CivilDate;
+  logs: StreakLog[];
+  moment: Moment;
+}): number {
+  const { date, logs, moment } = input;
+  const present = moment.utcOffsetMinutes;
+  const hasEndedAt = (offset: number) =>
+    date < wakingDate(clockIn({ ...moment, zone: fixedZone(offset) }));
+  if (!hasEndedAt(present)) {
+    return present;
+  }
+  let nearest = { day: daysBetween(date, moment.date), offset: present };
+  for (const end of logs.flatMap((log) => Object.values(endsOf(log, date)))) {
+    const closerBy = Math.abs(nearest.day) - Math.abs(end.day);
+    if (closerBy > 0 || (closerBy === 0 && end.day < nearest.day)) {
+      nearest = end;
+    }
+  }
+  // Where the date is still running, the log would claim to have been prayed now.
+  return hasEndedAt(nearest.offset) ? nearest.offset : present;
 }

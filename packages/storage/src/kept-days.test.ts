@@ -21,19 +21,12 @@ it("finds each run of kept dates, with the offsets at its ends", async () => {
   expect(await listKeptRuns(storage)).toEqual([]);
   await seed(storage, { logs: LOGS });
   expect(await listKeptRuns(storage)).toEqual([
+    { localDate: "2028-03-03", utcOffsetMinutes: 0, days: 1, firstOffset: 0 },
     {
-      first: "2028-02-28",
-      last: "2028-03-01",
+      localDate: "2028-03-01",
+      utcOffsetMinutes: -300,
       days: 3,
       firstOffset: 120,
-      lastOffset: -300,
-    },
-    {
-      first: "2028-03-03",
-      last: "2028-03-03",
-      days: 1,
-      firstOffset: 0,
-      lastOffset: 0,
     },
   ]);
 });

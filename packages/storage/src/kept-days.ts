@@ -5,13 +5,13 @@ import type { Storage } from "./storage";
 const { localDate, occasion, utcOffsetMinutes } = devotionLog;
 
 /**
- * Each run of consecutive kept dates, in order. SQLite makes the pass over
- * years of logs, off the JavaScript thread: within a run, a date less its
- * position is constant.
+ * One log for each run of consecutive kept dates, dated at its end, newest
+ * first. SQLite makes the pass over years of logs, off the JavaScript thread:
+ * within a run, a date less its position is constant.
  */
 export async function listKeptRuns(storage: Storage) {
   const rows = await storage.read((db) =>
-    db.values<[string, string, number, number, number]>(sql`
+    db.values<[string, number, number, number]>(sql`
       with kept as (
         select ${localDate} as date,
           julianday(${localDate}) - row_number() over (order by ${localDate}) as run
@@ -20,17 +20,16 @@ export async function listKeptRuns(storage: Storage) {
         select min(date) as first_date, max(date) as last_date, count(*) as days
         from kept group by run
       )
-      select first_date, last_date, days,
+      select last_date, days,
         (select max(${utcOffsetMinutes}) from ${devotionLog} where ${localDate} = first_date),
         (select min(${utcOffsetMinutes}) from ${devotionLog} where ${localDate} = last_date)
-      from runs order by first_date`)
+      from runs order by last_date desc`)
   );
-  return rows.map(([first, last, days, firstOffset, lastOffset]) => ({
-    first,
-    last,
+  return rows.map(([last, days, firstOffset, lastOffset]) => ({
+    localDate: last,
+    utcOffsetMinutes: lastOffset,
     days,
     firstOffset,
-    lastOffset,
   }));
 }
 

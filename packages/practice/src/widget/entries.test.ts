@@ -1,7 +1,7 @@
 import { addDays, clockIn } from "@devotional/almanac";
 import { array, assert, integer, property } from "fast-check";
 import { describe, expect, it } from "vitest";
-import { keptRunsOf, streakOn } from "../streak";
+import { streakOn } from "../streak";
 import { entryAt, widgetDates, widgetEntries } from "./entries";
 
 const logOn = (localDate, utcOffsetMinutes = 0) => ({
@@ -12,7 +12,7 @@ const logOn = (localDate, utcOffsetMinutes = 0) => ({
 
 const entriesFrom = (today, { logs = [], zone = "Europe/London" } = {}) =>
   widgetEntries({
-    runs: logs && keptRunsOf(logs),
+    runs: logs,
     zone,
     quotes: widgetDates(today).map((date) => ({
       date,
@@ -80,6 +80,12 @@ describe("widget entries", () => {
       }),
       { seed: 1, numRuns: 50 }
     );
+  });
+
+  it("bridge a date as the app does, when summer time begins on the night of arrival", () => {
+    const logs = [logOn("2027-03-26", -420)];
+    const noon = { date: "2027-03-28", time: "12:00" };
+    expect(entryAt(entriesFrom(noon.date, { logs }), noon).streak).toBe(1);
   });
 
   it("keep the last when they run out, and the first after a flight west", () => {

@@ -7,7 +7,7 @@ import {
   toBadi,
 } from "@devotional/almanac";
 import { NIGHT_ENDS } from "../occasion";
-import { type KeptRun, streakOn } from "../streak";
+import { type StreakLog, streakOn } from "../streak";
 
 const DAYS_AHEAD = 30;
 
@@ -38,30 +38,36 @@ export const widgetDates = (today: CivilDate): CivilDate[] =>
  */
 export function widgetEntries(input: {
   /** Null hides the streak. */
-  runs: KeptRun[] | null;
+  runs: StreakLog[] | null;
   quotes: WidgetQuote[];
   zone: string;
 }): WidgetEntry[] {
   const { runs, zone } = input;
+  let hasEnded = false;
+  function streakAt(today: CivilDate, time: string) {
+    if (!runs || hasEnded) {
+      return runs && 0;
+    }
+    const instant = instantAt({ date: today, time, zone });
+    const { utcOffsetMinutes } = clockIn({ instant, zone });
+    const { count } = streakOn({ logs: runs, today, time, utcOffsetMinutes });
+    hasEnded = count === 0 && runs.every(({ localDate }) => localDate < today);
+    return count;
+  }
   return input.quotes.flatMap((quote) => {
     const { date } = quote;
-    const midnight = instantAt({ date, time: "00:00", zone });
-    const { utcOffsetMinutes } = clockIn({ instant: midnight, zone });
-    const streakAt = (time: string) =>
-      runs && streakOn({ runs, today: date, time, utcOffsetMinutes }).count;
-    const first = {
+    const entryFrom = (time: string, streak: number | null) => ({
       ...quote,
       badiDate: formatBadiDay(toBadi(date)),
-      time: "00:00",
-      startsAt: midnight.getTime(),
-      streak: streakAt("00:00"),
-    };
-    const streak = streakAt(NIGHT_ENDS);
-    if (streak === first.streak) {
-      return first;
-    }
-    const startsAt = instantAt({ date, time: NIGHT_ENDS, zone }).getTime();
-    return [first, { ...first, time: NIGHT_ENDS, startsAt, streak }];
+      time,
+      startsAt: instantAt({ date, time, zone }).getTime(),
+      streak,
+    });
+    const first = entryFrom("00:00", streakAt(date, "00:00"));
+    const later = streakAt(date, NIGHT_ENDS);
+    return later === first.streak
+      ? first
+      : [first, entryFrom(NIGHT_ENDS, later)];
   });
 }
 

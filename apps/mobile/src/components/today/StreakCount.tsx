@@ -21,7 +21,7 @@ export function StreakCount({ moment }: { moment: Moment }) {
   const navigation = useNavigation();
   const runs = useKeptRuns();
   const { date: today, time, utcOffsetMinutes } = moment;
-  const { count } = streakOn({ runs, today, time, utcOffsetMinutes });
+  const { count } = streakOn({ logs: runs, today, time, utcOffsetMinutes });
   const total = countKeptDays(runs, today);
   const since = wakingDate(moment);
   const isKept = useRecentDevotions().some((log) => log.localDate >= since);

@@ -1,6 +1,10 @@
 import { addDays, type CivilDate } from "@devotional/almanac";
 import { type Devotion, type Piece, readCitedText } from "@devotional/library";
-import { type DevotionKey, dayStatesOf } from "@devotional/practice";
+import {
+  type DevotionKey,
+  dayStatesOf,
+  offsetToRecord,
+} from "@devotional/practice";
 import {
   completeDevotion,
   listDevotionsBetween,
@@ -139,7 +143,11 @@ export function useCompleteDevotion(
       const result = await completeDevotion(storage, {
         localDate: date,
         occasion,
-        utcOffsetMinutes: readMoment().utcOffsetMinutes,
+        utcOffsetMinutes: offsetToRecord({
+          date,
+          logs: await client.ensureQueryData(devotionHistoryQuery(storage)),
+          moment: readMoment(),
+        }),
         texts: {
           passage: passageOn(date).reference,
           quote: quote.reference,
