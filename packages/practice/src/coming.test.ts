@@ -1,3 +1,4 @@
+import { addDays, holyDaysOf } from "@devotional/almanac";
 import { expect, it } from "vitest";
 import { comingObservance } from "./coming";
 
@@ -10,4 +11,19 @@ it.each([
   ["2027-05-24", "Ascension of Bahá’u’lláh"],
 ])("on %s looks ahead to %s", (today, name) => {
   expect(comingObservance(today)?.name).toBe(name);
+});
+
+it("gives at least five days' notice of every day on which work is suspended", () => {
+  const unannounced = Array.from({ length: 90 }, (_, at) =>
+    holyDaysOf(172 + at)
+  )
+    .flat()
+    .filter(
+      ({ date, workSuspended }) =>
+        workSuspended &&
+        ![5, 6, 7].some((days) =>
+          comingObservance(addDays(date, -days))?.daysOff.includes(date)
+        )
+    );
+  expect(unannounced).toEqual([]);
 });

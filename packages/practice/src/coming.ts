@@ -1,16 +1,23 @@
 import {
   addDays,
   type CivilDate,
-  daysBetween,
   type Observance,
   observancesFrom,
 } from "@devotional/almanac";
 
 const WEEK = 7;
 
+export interface ComingObservance extends Observance {
+  /** Every day of the coming week on which work is suspended, so that a nearer day hides none. */
+  daysOff: CivilDate[];
+}
+
 /** The first Feast or Holy Day of the coming week, leaving tomorrow's to its eve's banner. */
-export function comingObservance(today: CivilDate): Observance | null {
-  const [next] = observancesFrom(addDays(today, 1));
-  const days = next ? daysBetween(today, next.date) : 0;
-  return next && days > 1 && days <= WEEK ? next : null;
+export function comingObservance(today: CivilDate): ComingObservance | null {
+  const tomorrow = addDays(today, 1);
+  const last = addDays(today, WEEK);
+  const week = observancesFrom(tomorrow).filter(({ date }) => date <= last);
+  const [next] = week;
+  const daysOff = week.flatMap((day) => (day.workSuspended ? day.date : []));
+  return next && next.date > tomorrow ? { ...next, daysOff } : null;
 }

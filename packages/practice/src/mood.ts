@@ -1,12 +1,11 @@
 import {
   addDays,
   type CivilDate,
-  CLOCK_DAY,
   holyDayOn,
   seasonDayOf,
   sunClocks,
 } from "@devotional/almanac";
-import { localPlace, type MomentAtPlace } from "./nightfall";
+import { isAfterSunset, localPlace, type MomentAtPlace } from "./nightfall";
 import type { DevotionKey } from "./occasion";
 
 export type Mood = "ordinary" | "festive" | "solemn";
@@ -27,11 +26,10 @@ export const observedDateOf = ({ date, occasion }: DevotionKey): CivilDate =>
 
 /** The mood turns at sunset, or at 18:00 where the user's own is not known. */
 export function moodAt(at: MomentAtPlace): Mood {
-  const { date, time, instant } = at.moment;
+  const { date } = at.moment;
   const place = localPlace(at);
   const sunset = place && sunClocks({ date, place }).sunset;
-  const hasTurned = sunset ? instant >= sunset.instant : time >= CLOCK_DAY.ends;
-  return moodOf(hasTurned ? addDays(date, 1) : date);
+  return moodOf(isAfterSunset(at.moment, sunset) ? addDays(date, 1) : date);
 }
 
 /**

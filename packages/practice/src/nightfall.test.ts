@@ -7,7 +7,8 @@ const REYKJAVIK = { lat: 64.1466, lon: -21.9426, zone: "Atlantic/Reykjavik" };
 describe("nightfall", () => {
   it("comes at the minute that is shown, never before the sun has set (16:25:10)", () => {
     expect(nightfallAt(at("2027-01-18T16:25Z", LONDON))).toEqual({
-      sunset: "16:26",
+      byClock: false,
+      time: "16:26",
       hasSet: false,
     });
     expect(nightfallAt(at("2027-01-18T16:26Z", LONDON)).hasSet).toBe(true);
@@ -27,7 +28,15 @@ describe("nightfall", () => {
     expect(nightfallAt(at("2027-06-23T23:59Z", REYKJAVIK)).hasSet).toBe(false);
   });
 
-  it("has no time under the midnight sun", () => {
-    expect(nightfallAt(at("2027-06-23T20:00Z", TROMSO)).sunset).toBeNull();
+  it.each([
+    ["2027-06-23T17:59+02:00", false],
+    ["2027-06-23T18:00+02:00", true],
+    ["2027-12-21T18:00+01:00", true],
+  ])("goes by the clock where the sun does not set (%s)", (iso, hasSet) => {
+    expect(nightfallAt(at(iso, TROMSO))).toEqual({
+      byClock: true,
+      time: "18:00",
+      hasSet,
+    });
   });
 });

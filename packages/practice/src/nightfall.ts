@@ -1,4 +1,10 @@
-import { clockIn, type Place, sunClocks, TEHRAN } from "@devotional/almanac";
+import {
+  CLOCK_DAY,
+  clockIn,
+  type Place,
+  sunClocks,
+  TEHRAN,
+} from "@devotional/almanac";
 import type { Moment } from "./occasion";
 
 export interface MomentAtPlace {
@@ -20,18 +26,28 @@ export const isOwnSun = (at: MomentAtPlace): boolean =>
   localPlace(at) !== null && !at.place?.isOld;
 
 export interface Nightfall {
+  /** True where the sun does not set on this date, so the clock rules. */
+  byClock: boolean;
   /** Said only of the user's own sun. */
   hasSet: boolean;
-  /** "HH:mm", or null where the sun does not set on this date. */
-  sunset: string | null;
+  /** "HH:mm" at the place. */
+  time: string;
 }
+
+/** Whether the next Badí‘ day has begun: at `sunset`, or by the clock if there is none. */
+export const isAfterSunset = (
+  moment: Moment,
+  sunset: { instant: Date } | null
+) =>
+  sunset ? moment.instant >= sunset.instant : moment.time >= CLOCK_DAY.ends;
 
 /** The sunset that ends today's Badí‘ day and begins the next. */
 export function nightfallAt(at: MomentAtPlace): Nightfall {
-  const { date, instant } = at.moment;
-  const { sunset } = sunClocks({ date, place: at.place ?? TEHRAN });
+  const { moment, place } = at;
+  const { sunset } = sunClocks({ date: moment.date, place: place ?? TEHRAN });
   return {
-    sunset: sunset?.time ?? null,
-    hasSet: sunset !== null && instant >= sunset.instant && isOwnSun(at),
+    byClock: sunset === null,
+    time: sunset?.time ?? CLOCK_DAY.ends,
+    hasSet: isAfterSunset(moment, sunset) && isOwnSun(at),
   };
 }

@@ -42,6 +42,12 @@ export const NIGHT_ENDS = "03:00";
 export const wakingDate = ({ date, time }: ClockFace): CivilDate =>
   time < NIGHT_ENDS ? addDays(date, -1) : date;
 
+/** The date that a bare "Morning" or "Evening" means: until 03:00, an Evening is last night's. */
+export const devotionDateAt = (
+  occasion: Occasion,
+  clock: ClockFace
+): CivilDate => (occasion === "evening" ? wakingDate(clock) : clock.date);
+
 export const isCompleted = (at: {
   logs: Logs;
   date: CivilDate;

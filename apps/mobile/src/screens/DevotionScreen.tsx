@@ -1,5 +1,5 @@
-import { isCivilDate } from "@devotional/almanac";
-import type { DevotionKey } from "@devotional/practice";
+import { isCalendarDate } from "@devotional/almanac/calendar";
+import { type DevotionKey, devotionDateAt } from "@devotional/practice";
 import { useState } from "react";
 import { View } from "react-native";
 import {
@@ -7,10 +7,10 @@ import {
   useSharedValue,
 } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { Closing } from "@/components/devotion/Closing";
+import { DevotionFooter } from "@/components/devotion/DevotionFooter";
+import { DevotionHeader } from "@/components/devotion/DevotionHeader";
 import { DevotionText } from "@/components/devotion/DevotionText";
 import { FullDay } from "@/components/devotion/FullDay";
-import { Opening } from "@/components/devotion/Opening";
 import { OCCASIONS } from "@/components/devotion/occasions";
 import { ProgressBar } from "@/components/devotion/ProgressBar";
 import { useReadingProgress } from "@/components/devotion/useReadingProgress";
@@ -19,26 +19,29 @@ import { Page, PageScroll } from "@/components/ui/page";
 import { QueryState } from "@/components/ui/query-state";
 import { TopBarToaster } from "@/components/ui/toaster";
 import { TopBar } from "@/components/ui/top-bar";
-import { useToday } from "@/hooks/useMoment";
 import { useScreenAwake } from "@/hooks/useScreenAwake";
 import { useTitleOnScroll } from "@/hooks/useTitleOnScroll";
 import { useDevotionLogsOn, useDevotionTexts } from "@/lib/db/devotions";
+import { readMoment } from "@/lib/device/clock";
 import type { ScreenProps } from "@/lib/routes";
 
-const OPENING_TITLE_END = 140;
+const HEADER_TITLE_END = 140;
 
 export function DevotionScreen({ route: { params } }: ScreenProps<"Devotion">) {
-  const today = useToday();
   // Fixed on opening, so that the text never changes mid-reading.
-  const [devotion] = useState<DevotionKey>({
-    date: params.date && isCivilDate(params.date) ? params.date : today,
-    occasion: params.occasion === "evening" ? "evening" : "morning",
+  const [devotion] = useState((): DevotionKey => {
+    const occasion = params.occasion === "evening" ? "evening" : "morning";
+    const date =
+      params.date && isCalendarDate(params.date)
+        ? params.date
+        : devotionDateAt(occasion, readMoment());
+    return { date, occasion };
   });
   const [isCelebrating, setIsCelebrating] = useState(false);
   const textsQuery = useDevotionTexts(devotion);
   const logsQuery = useDevotionLogsOn(devotion.date);
   const { name, light } = OCCASIONS[devotion.occasion];
-  const title = useTitleOnScroll(OPENING_TITLE_END);
+  const title = useTitleOnScroll(HEADER_TITLE_END);
   const progress = useReadingProgress();
   const onScroll = useComposedEventHandler([title.onScroll, progress.onScroll]);
   const hidden = useSharedValue(0);
@@ -61,7 +64,7 @@ export function DevotionScreen({ route: { params } }: ScreenProps<"Devotion">) {
           className="gap-9 px-6 pt-2"
           onScroll={onScroll}
         >
-          <Opening {...devotion} />
+          <DevotionHeader {...devotion} />
           <QueryState query={textsQuery} what="this devotion">
             {(texts) => (
               <>
@@ -78,7 +81,7 @@ export function DevotionScreen({ route: { params } }: ScreenProps<"Devotion">) {
                 >
                   <QueryState query={logsQuery} what="your record of it">
                     {(logs) => (
-                      <Closing
+                      <DevotionFooter
                         devotion={devotion}
                         logs={logs}
                         onCelebrate={() => setIsCelebrating(true)}

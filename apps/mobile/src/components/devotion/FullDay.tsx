@@ -25,9 +25,9 @@ export function FullDay({ onEnd }: { onEnd: () => void }) {
         duration,
         useNativeDriver: process.env.EXPO_OS !== "web",
       });
-    const passage = Animated.sequence([fadeTo(1, 0), fadeTo(0, HOLD_MS)]);
-    passage.start(({ finished }) => finished && end());
-    return () => passage.stop();
+    const animation = Animated.sequence([fadeTo(1, 0), fadeTo(0, HOLD_MS)]);
+    animation.start(({ finished }) => finished && end());
+    return () => animation.stop();
   }, [opacity, duration]);
 
   return (

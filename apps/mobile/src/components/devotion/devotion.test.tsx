@@ -107,6 +107,16 @@ describe("past midnight", () => {
     expect(streak()).toBe("Streak: 0 days");
   });
 
+  it.each([
+    ["devotion/evening", "2027-02-10 evening"],
+    ["devotion/evening?date=9999-12-31", "2027-02-10 evening"],
+    ["devotion/morning", "2027-02-11 morning"],
+  ])("takes a link to %s as %s", async (link, log) => {
+    const { storage } = await launch({ at: "2027-02-11T00:40Z", link });
+    await press("Mark complete");
+    expect(await stored(storage)).toEqual([log]);
+  });
+
   it("records one left open past 03:00 for its own date", async () => {
     const { storage } = await launch({ at: "2027-02-11T02:59Z" });
     await press(/^Last night’s Evening/);
@@ -128,11 +138,24 @@ describe("travelling", () => {
 
   it("from New York on 10 May to Bangkok on the 12th", async () => {
     await keepThreeDaysOfMay("America/New_York", "-04:00");
-    await keepMorningAt("2027-05-12T09:00+07:00", "Asia/Bangkok");
+    await resume({ at: "2027-05-12T09:00+07:00", zone: "Asia/Bangkok" });
+    expect(streak()).toBe("Streak: 3 days");
+    await keep("Morning");
     expect(streak()).toBe("Streak: 4 days");
   });
 
-  it("keeps a devotion that a flight east leaves dated tomorrow", async () => {
+  it("bridges the lost date when the last day at home is recorded on arrival", async () => {
+    await launch({ at: "2027-05-09T07:00-04:00", zone: "America/New_York" });
+    await keep("Morning");
+    const arrival = { at: "2027-05-12T09:00+07:00", zone: "Asia/Bangkok" };
+    await launch({ ...arrival, link: "devotion/morning?date=2027-05-10" });
+    await press("Mark complete");
+    expect(await seen("Completed")).toBeOnTheScreen();
+    await press("Close");
+    expect(streak()).toBe("Streak: 2 days");
+  });
+
+  it("keeps a devotion that crossing the date line leaves dated tomorrow", async () => {
     await keepThreeDaysOfMay("Pacific/Auckland", "+12:00");
     await launch({ at: "2027-05-09T21:00-10:00", zone: "Pacific/Honolulu" });
     expect(streak()).toBe("Streak: 3 days");

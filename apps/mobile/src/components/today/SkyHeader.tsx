@@ -16,7 +16,7 @@ import { Touchable } from "@/components/ui/touchable";
 import { useTextScale } from "@/lib/device/text-scale";
 import { cn } from "@/lib/theme/cn";
 import { useColor } from "@/lib/theme/colors";
-import { NightfallLine } from "./NightfallLine";
+import { SunsetLine } from "./SunsetLine";
 import { SeaBackdrop, SkyBackdrop } from "./seascape/backdrops";
 import { type Scene, skyColorOf } from "./seascape/scene";
 import type { Day } from "./useDay";
@@ -78,7 +78,7 @@ export function SkyHeader({ day, scene }: { day: Day; scene: Scene }) {
             scene.mood === "festive" ? "pb-9" : "pb-6"
           )}
         >
-          <NightfallLine {...day} />
+          <SunsetLine {...day} />
           <ComingLine day={day} />
         </View>
       </View>

@@ -95,9 +95,40 @@ describe("the days that matter", () => {
     ["2027-02-27", "Ayyám-i-Há, day 2 of 4"],
     ["2027-04-23", "Riḍván, day 3 of 12"],
     ["2027-07-03", "Martyrdom of the Báb in 7 days; work suspended"],
+    ["2027-04-22", "Feast of Jamál in 6 days; work suspended on 29 April"],
+    [
+      "2027-10-25",
+      "Birth of the Báb in 5 days; work suspended on 30 October and 31 October",
+    ],
+    ["2101-03-21", "1 Bahá 258 B.E."],
   ])("on %s says %s", async (date, words) => {
     await launch({ at: `${date}T09:00Z` });
     expectText(words);
+  });
+
+  it("keeps a Holy Day by the clock where the sun does not set", async () => {
+    const zone = "Europe/Oslo";
+    await launch({
+      at: "2027-07-09T17:00+02:00",
+      zone,
+      settings: {
+        ...LONDON,
+        lat: 69.65,
+        lon: 18.96,
+        tz: zone,
+        placeName: "Tromsø",
+      },
+    });
+    expectText("No sunset; 17 Raḥmat from 18:00 in Tromsø");
+    expectText("Holy Day, from 18:00");
+    for (const [at, words] of [
+      ["07-09T18:00", "Holy Day, begun at 18:00"],
+      ["07-10T17:00", "Holy Day, today, until 18:00"],
+      ["07-10T23:00", "Holy Day, ended at 18:00"],
+    ]) {
+      await resume({ at: `2027-${at}+02:00` });
+      expectText(words);
+    }
   });
 
   it("follows the Fast from its eve, always to the next event", async () => {

@@ -1,31 +1,62 @@
-import { civilParts, daysBetween, type Observance } from "@devotional/almanac";
-import type { FastEvent, FastOutlook } from "@devotional/practice";
+import {
+  addDays,
+  civilParts,
+  daysBetween,
+  formatBadiDay,
+  toBadi,
+} from "@devotional/almanac";
+import type {
+  ComingObservance,
+  FastEvent,
+  FastOutlook,
+} from "@devotional/practice";
 import { countDays } from "@/lib/count-days";
 import type { Day } from "./useDay";
 
 export const capitalise = (text: string) =>
   text.charAt(0).toUpperCase() + text.slice(1);
 
-export function describeComing(coming: Observance, day: Day): string {
-  const wait = countDays(daysBetween(day.moment.date, coming.date));
-  return coming.workSuspended
-    ? `${coming.name} in ${wait}; work suspended`
-    : `${coming.name} in ${wait}, on ${civilParts(coming.date).weekday}`;
+export function describeComing(coming: ComingObservance, day: Day): string {
+  const { name, date, daysOff } = coming;
+  const wait = `${name} in ${countDays(daysBetween(day.moment.date, date))}`;
+  if (daysOff.length === 0) {
+    return `${wait}, on ${civilParts(date).weekday}`;
+  }
+  const dates = daysOff
+    .map(civilParts)
+    .map((parts) => `${parts.day}\u00a0${parts.month}`);
+  return daysOff.every((each) => each === date)
+    ? `${wait}; work suspended`
+    : `${wait}; work suspended on ${dates.join(" and ")}`;
 }
 
-export const describeToday = ({ nightfall }: Day) =>
-  nightfall.hasSet ? "ended at sunset" : "today, until sunset";
+export function describeSunset(day: Day): string {
+  const { byClock, hasSet, time } = day.nightfall;
+  const next = formatBadiDay(toBadi(addDays(day.moment.date, 1)));
+  const when = `${day.showTime(time)} ${day.where}`;
+  if (byClock) {
+    return `No sunset; ${next} ${hasSet ? "began at" : "from"} ${when}`;
+  }
+  return hasSet
+    ? `${next} has begun, at sunset (${when})`
+    : `${next} from sunset, ${when}`;
+}
+
+/** A local place is not named, since it stands just above the banners. */
+const bannerTime = (day: Day) =>
+  day.showTime(day.nightfall.time) + (day.isLocal ? "" : ` ${day.where}`);
+
+const dayEnd = (day: Day) =>
+  day.nightfall.byClock ? bannerTime(day) : "sunset";
+
+export const describeToday = (day: Day) =>
+  `${day.nightfall.hasSet ? "ended at" : "today, until"} ${dayEnd(day)}`;
 
 export function describeEve(day: Day): string {
-  const { sunset, hasSet } = day.nightfall;
-  if (sunset === null) {
-    return "tomorrow";
-  }
-  // A local place is named just above, in the sky.
-  const where = day.isLocal ? "" : ` ${day.where}`;
+  const { byClock, hasSet } = day.nightfall;
   return hasSet
-    ? "begun at sunset"
-    : `from sunset, ${day.showTime(sunset)}${where}`;
+    ? `begun at ${dayEnd(day)}`
+    : `from ${byClock ? "" : "sunset, "}${bannerTime(day)}`;
 }
 
 function formatWait(minutesLeft: number): string {

@@ -14,7 +14,7 @@ import { OCCASIONS } from "./occasions";
 import { Sky } from "./Sky";
 
 /** Names the Badí‘ day that the texts belong to, which for an Evening is the next. */
-export function Opening({ date, occasion }: DevotionKey) {
+export function DevotionHeader({ date, occasion }: DevotionKey) {
   // Fixed on opening, so that midnight does not move the page.
   const [openedOn] = useState(useToday());
   const observed = observedDateOf({ date, occasion });

@@ -114,7 +114,7 @@ interface Props {
 }
 
 /** What follows the prayer: the button that records it, or its record. */
-export function Closing({ devotion, texts, logs, onCelebrate }: Props) {
+export function DevotionFooter({ devotion, texts, logs, onCelebrate }: Props) {
   const { date, occasion } = devotion;
   const { name, accent } = OCCASIONS[occasion];
   const today = useToday();
