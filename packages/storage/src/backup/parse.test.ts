@@ -107,6 +107,32 @@ describe("a file that cannot be restored", async () => {
     }
   });
 
+  const long = await createBackup(
+    await deviceWith({
+      entries: ["a", "b", "c"].map((id) =>
+        anEntry({ id, body: `Text of ${id}` })
+      ),
+    })
+  );
+  it.each([
+    ["zeroed bytes", long.replace("Text of b", "\0".repeat(9)), "a,c"],
+    ["a stray quote", long.replace("Text of b", 'Te"t of b'), "a,c"],
+    ["no end", long.slice(0, long.indexOf("Text of c")), "a,b"],
+    ["no start", "\0".repeat(200) + long.slice(200), "a,b,c"],
+    [
+      "CRLF and no last line",
+      long.replaceAll("\n", "\r\n").slice(0, -4),
+      "a,b,c",
+    ],
+  ])("still offers its whole rows when it has %s", async (_, text, ids) => {
+    const { message, readable } = await readBackup(fileOf(text)).catch(
+      (error) => error
+    );
+    expect(message).toContain("is cut short or damaged");
+    expect(readable.isDamaged).toBe(true);
+    expect(readable.entries.map(({ id }) => id).join()).toBe(ids);
+  });
+
   it("is refused unread when over 100 MB", async () => {
     const text = () => Promise.reject(new Error("It was read"));
     await expect(

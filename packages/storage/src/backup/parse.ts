@@ -1,5 +1,7 @@
 import { z } from "zod";
 import { EXPORT_TITLE } from "../journal/export";
+import { TABLE_NAMES } from "../tables";
+import { listsInBrokenJson, parseJson } from "./broken-json";
 import { checksumOf } from "./checksum";
 import {
   type Backup,
@@ -43,7 +45,7 @@ const OTHER_ENCODING =
 const OPENING_LENGTH = 10_000;
 const JSON_OPENING = /^\{\s*(?:"|$)/;
 
-function whyUnreadable(text: string): string {
+function whyUnreadable(text: string, hasRows: boolean): string {
   if (text === "") {
     return "is empty. Copy the backup across again.";
   }
@@ -51,10 +53,11 @@ function whyUnreadable(text: string): string {
     return "is the journal’s text export, which is for reading and cannot be restored. Choose the file that “Make a backup” saved.";
   }
   const opening = text.slice(0, OPENING_LENGTH);
-  if (JSON_OPENING.test(opening)) {
+  const hasHeader = opening.includes(HEADER.format);
+  if (JSON_OPENING.test(opening) || (hasRows && !hasHeader)) {
     return "is cut short or damaged. Copy the backup across again.";
   }
-  if (opening.includes(HEADER.format)) {
+  if (hasHeader) {
     return "holds a backup with other text around it, as when it is pasted into a message or a document. Use the original file.";
   }
   // UTF-16, read as UTF-8, has a NUL beside each letter.
@@ -63,12 +66,12 @@ function whyUnreadable(text: string): string {
     : NOT_A_BACKUP;
 }
 
-function parseJson(text: string): unknown {
-  try {
-    return JSON.parse(text);
-  } catch {
-    return undefined;
-  }
+/** Undefined if no row is left. */
+function remainsOf(text: string): Backup | undefined {
+  const backup = damagedBackupSchema.parse(listsInBrokenJson(text));
+  return TABLE_NAMES.some((name) => backup[name].length > 0)
+    ? backup
+    : undefined;
 }
 
 /** "entries, item 3, body" */
@@ -91,7 +94,12 @@ export async function readBackup(file: BackupFile): Promise<Backup> {
   const text = (await file.text()).trim();
   const json = parseJson(text);
   if (json === undefined) {
-    throw refusal(whyUnreadable(text));
+    const readable = remainsOf(text);
+    throw new BackupRefusedError(
+      file.name,
+      whyUnreadable(text, readable !== undefined),
+      readable
+    );
   }
   const header = headerSchema.safeParse(json).data;
   if (!header) {
