@@ -49,7 +49,8 @@ ALTER TABLE `settings` ADD `hide_streak` integer DEFAULT false NOT NULL;--> stat
 ALTER TABLE `settings` ADD `obligatory_prayer` text DEFAULT 'short' NOT NULL;--> statement-breakpoint
 ALTER TABLE `settings` ADD `answered_offer_date` text;--> statement-breakpoint
 INSERT INTO `stale_search_text` SELECT `id` FROM `journal_entry`;--> statement-breakpoint
--- Release 1 could not tell a saved backup from a cancelled one, so all its texts await one.
+-- Release 1 could not tell a saved backup from a cancelled one, so its date goes, and all its texts await one.
+UPDATE `settings` SET `last_backup_at` = NULL;--> statement-breakpoint
 INSERT OR IGNORE INTO `pending_backup`
 SELECT `updated_at` || '#0', `created_at` FROM `journal_entry`
 UNION ALL SELECT `updated_at` || '#0', `updated_at` FROM `journal_draft`

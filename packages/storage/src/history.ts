@@ -3,7 +3,13 @@ import { and, eq, inArray } from "drizzle-orm";
 import { deletion, type OtherVersion, pendingBackup } from "./schema";
 import type { Database, Storage } from "./storage";
 import { BACKED_UP, keyOf, type Row, type TableName } from "./tables";
-import { joinVersions, lastEdit, type Versioned, versionOf } from "./versions";
+import {
+  creationOf,
+  joinVersions,
+  lastEdit,
+  type Versioned,
+  versionOf,
+} from "./versions";
 
 interface Target {
   /** The record's key fields, as `BACKED_UP` lists them. */
@@ -85,6 +91,11 @@ export async function recordDeletion(
     list,
     id: keyOf(BACKED_UP[list], key),
     deletedAt: storage.now().toISOString(),
-    version: await nextVersion(db, storage, { list, key, rows: all }),
+    // The creation tells this note from another phone's on the same paragraph.
+    version: await nextVersion(db, storage, {
+      list,
+      key,
+      rows: [...rows.map(creationOf), ...all],
+    }),
   });
 }

@@ -9,6 +9,7 @@ const RUN_NAME_LENGTH = 12;
 
 export interface Versioned {
   completedAt?: string;
+  createdAt?: string;
   deletedAt?: string;
   updatedAt?: string;
   version?: string | null;
@@ -26,9 +27,25 @@ export function createEditCounter(newId: () => string): () => string {
 export const changedAt = (row: Versioned): string =>
   row.updatedAt ?? row.completedAt ?? row.deletedAt ?? "";
 
+/** A time after `limit` came from a wrong clock, and is older than any other. */
+export function isLater(
+  one: Versioned,
+  other: Versioned,
+  limit: string
+): boolean {
+  const [time, otherTime] = [changedAt(one), changedAt(other)];
+  return time > limit === otherTime > limit
+    ? time > otherTime
+    : otherTime > limit;
+}
+
 /** A row from release 1 has no version, so its time names its one known edit. */
 export const versionOf = (row: Versioned): string =>
   row.version ?? `${changedAt(row)}#0`;
+
+/** A row's first edit, as release 1 would name it. */
+export const creationOf = (row: Versioned): Versioned =>
+  row.createdAt ? { updatedAt: row.createdAt } : row;
 
 export function lastEdit(row: Versioned): string {
   const version = versionOf(row);

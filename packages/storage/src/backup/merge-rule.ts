@@ -1,36 +1,17 @@
 // The one rule. A version that the other phone has edited or deleted since is
 // dropped. Of the rest the later wins, and a different text is kept beside it.
 import {
-  changedAt,
   hasSeen,
+  isLater,
   joinVersions,
   lastEdit,
   type Versioned,
   versionOf,
 } from "../versions";
-import { isJournalRow, type RowVersion } from "./row-versions";
+import { isOutdatedRelease1Row } from "./release-1";
+import type { RowVersion, Side } from "./row-versions";
 
-/** One phone's knowledge of one record. */
-export interface Side {
-  /** What shows the edits that it has seen: its versions, its deletion and, for a draft, the saved text's. */
-  history: (Versioned & { text?: string | null })[];
-  noteDraft?: Side | null;
-  versions: RowVersion[];
-}
-
-/** A time after `limit` came from a wrong clock, and is older than any other. */
-export function isLater(
-  one: Versioned,
-  other: Versioned,
-  limit: string
-): boolean {
-  const [time, otherTime] = [changedAt(one), changedAt(other)];
-  return time > limit === otherTime > limit
-    ? time > otherTime
-    : otherTime > limit;
-}
-
-export const isKnownTo = ({ history }: Side, version: RowVersion): boolean =>
+const isKnownTo = ({ history }: Side, version: RowVersion): boolean =>
   history.some((later) => hasSeen(later, version));
 
 function hasMovedOnFrom(
@@ -40,13 +21,6 @@ function hasMovedOnFrom(
 ): boolean {
   const holds = (own: RowVersion) =>
     own.text === version.text || lastEdit(own) === lastEdit(version);
-  // Release 1 kept no ancestry, so its row yields only to a later text that holds
-  // it all, or to a later deletion of its id. A paragraph's notes may be unrelated.
-  const replaces = (later: Side["history"][number]) =>
-    isLater(later, version, limit) &&
-    (later.deletedAt
-      ? isJournalRow(version.row) && side.versions.length === 0
-      : later.text?.includes(version.text ?? ""));
   // A note's other version may have begun as its draft.
   const records =
     side.noteDraft && version.text !== version.row.noteText
@@ -55,7 +29,7 @@ function hasMovedOnFrom(
   return (
     !records.some(({ versions }) => versions.some(holds)) &&
     (records.some((record) => isKnownTo(record, version)) ||
-      (version.version === null && side.history.some(replaces)))
+      isOutdatedRelease1Row(side, version, limit))
   );
 }
 

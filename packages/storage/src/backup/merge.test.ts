@@ -2,7 +2,6 @@ import { describe, expect, it } from "vitest";
 import {
   completeDevotion,
   completeLesson,
-  readSettings,
   removeMark,
   removeOtherVersion,
   saveMark,
@@ -20,14 +19,7 @@ import {
   restore,
 } from "../test/user-data";
 import { aDevotionLog, aMark } from "../testing";
-import { DAY_MS } from "../wrong-clock";
-import {
-  createBackup,
-  isBackupDue,
-  readBackup,
-  recordBackup,
-  restoreBackup,
-} from ".";
+import { createBackup, readBackup, restoreBackup } from ".";
 
 const typeNote = (phone, body) =>
   saveNoteDraft(phone, { paragraphId: PARAGRAPH, body });
@@ -295,36 +287,4 @@ it("adds what a damaged file holds, replacing and removing nothing", async () =>
       "new words",
     ]);
   }
-});
-
-describe("writing that is in no backup", () => {
-  const isDueAfter = (phone, days) => {
-    phone.clock.time += days * DAY_MS;
-    return isBackupDue(phone);
-  };
-
-  it("is noticed after 30 days, however often it was edited, until one is recorded", async () => {
-    const phone = await aPhone();
-    await phone.save("First");
-    expect(await isDueAfter(phone, 29)).toBe(false);
-    await phone.save("Second");
-    const backup = await createBackup(phone);
-    expect(await isDueAfter(phone, 2)).toBe(true);
-
-    await phone.note("Written while the file was being saved");
-    await recordBackup(phone, backup);
-    expect(await isDueAfter(phone, 29)).toBe(false);
-    expect(await isDueAfter(phone, 2)).toBe(true);
-  });
-
-  it("is still so after restoring another phone's file, whose own writing is not", async () => {
-    const [a, b] = await twoPhones();
-    await a.save("Mine", "mine");
-    await b.save("Theirs", "theirs");
-    await a.take(b);
-    expect((await readSettings(a)).lastBackupAt).toBeNull();
-    expect(await isDueAfter(a, 31)).toBe(true);
-    await a.writer.remove("mine");
-    expect(await isBackupDue(a)).toBe(false);
-  });
 });

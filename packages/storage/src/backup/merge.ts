@@ -7,19 +7,19 @@ import {
   TABLE_NAMES,
   type TableName,
 } from "../tables";
-import { hasSeen, versionOf } from "../versions";
+import { hasSeen, isLater, versionOf } from "../versions";
 import {
   addVersions,
-  isLater,
   mergeVersions,
-  type Side,
   superseding,
   withoutRepeats,
 } from "./merge-rule";
+import { isFinishedRelease1Draft } from "./release-1";
 import {
   asOtherVersion,
   type RowVersion,
   recordKeyOf,
+  type Side,
   toRows,
   toVersions,
 } from "./row-versions";
@@ -86,24 +86,30 @@ function draftOf({ name, key }: RecordId): RecordId | null {
     : null;
 }
 
+/** What another record says of this one's edits. Its deletion bears on this one only if nothing is left of it. */
+function editsOf(phone: Phone, id: RecordId): Side["history"] {
+  const [versions, deletions] = [versionsOf(phone, id), deletionsOf(phone, id)];
+  // In release 1, a draft and a text of the same age were still different edits.
+  return versions.length > 0
+    ? [...versions, ...deletions].flatMap(({ version }) =>
+        version ? { version } : []
+      )
+    : deletions;
+}
+
 function sideOf(phone: Phone, id: RecordId): Side {
   const versions = versionsOf(phone, id);
-  // In release 1, a draft and a text of the same age were still different edits.
-  const editsOf = (other: RecordId) =>
-    [...versionsOf(phone, other), ...deletionsOf(phone, other)].flatMap(
-      ({ version }) => (version ? { version } : [])
-    );
   const [saved, draft] = [savedAs(id), draftOf(id)];
   return {
     versions,
     history: [
       ...versions,
       ...deletionsOf(phone, id),
-      ...(saved ? editsOf(saved) : []),
+      ...(saved ? editsOf(phone, saved) : []),
     ],
     noteDraft: draft && {
       versions: versionsOf(phone, draft),
-      history: editsOf(draft),
+      history: editsOf(phone, draft),
     },
   };
 }
@@ -133,18 +139,6 @@ function settleWithDeletion(
   return [superseding(only, deletion)];
 }
 
-/** A draft from release 1 has no ancestry. It was finished if its entry is younger, or a later text holds it. */
-function wasFinished(
-  { row, text, version, updatedAt }: RowVersion,
-  saved: RowVersion
-) {
-  const becameEntry =
-    row.id === saved.row.id && updatedAt <= String(saved.row.createdAt);
-  const isHeld =
-    updatedAt <= saved.updatedAt && saved.text?.includes(text ?? "");
-  return version === null && (becameEntry || isHeld);
-}
-
 /**
  * Saving a draft replaces its text. So a draft that was not begun from the text
  * that now stands is kept beside it, as an other version.
@@ -154,19 +148,22 @@ function draftRows(
   id: RecordId,
   drafts: RowVersion[]
 ): Row[] | null {
-  const { ours, theirs, merged } = merge;
+  const { ours, theirs, merged, addOnly } = merge;
   const savedId = savedAs(id);
   const [saved, ...savedOthers] = savedId ? versionsOf(merged, savedId) : [];
   if (!(savedId && saved)) {
     return null;
   }
-  const isCurrent = (draft: RowVersion) =>
-    [ours, theirs].some(
+  const begunFromSaved = [ours, theirs]
+    .filter(
       (phone) =>
-        versionsOf(phone, savedId)[0]?.text === saved.text &&
-        versionsOf(phone, id).some(
-          ({ text, row }) => text === draft.text && !row.otherVersionOf
-        )
+        (addOnly && phone === ours) ||
+        versionsOf(phone, savedId)[0]?.text === saved.text
+    )
+    .flatMap((phone) => versionsOf(phone, id));
+  const isCurrent = (draft: RowVersion) =>
+    begunFromSaved.some(
+      ({ text, row }) => text === draft.text && !row.otherVersionOf
     );
   const current = toRows(id.name, drafts.filter(isCurrent));
   const stale = drafts.filter(
@@ -174,7 +171,7 @@ function draftRows(
       !(
         isCurrent(draft) ||
         draft.text === saved.text ||
-        wasFinished(draft, saved)
+        isFinishedRelease1Draft(draft, saved)
       )
   );
   if (id.name === "drafts") {

@@ -19,6 +19,14 @@ export interface RowVersion {
   version: string | null;
 }
 
+/** One phone's knowledge of one record. */
+export interface Side {
+  /** What shows the edits that it has seen: its versions, its deletion and, for a draft, the saved text's. */
+  history: Versioned[];
+  noteDraft?: Side | null;
+  versions: RowVersion[];
+}
+
 export const isJournalRow = (row: Row): row is Draft => "otherVersionOf" in row;
 
 /** The same for all the rows of one record. */

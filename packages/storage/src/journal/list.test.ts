@@ -1,19 +1,10 @@
-import { readFileSync } from "node:fs";
-import initSqlite from "@sqlite.org/sqlite-wasm";
 import fc from "fast-check";
 import { describe, expect, it } from "vitest";
 import { createBackup } from "../backup";
-import {
-  aDevotionLog,
-  anEntry,
-  createTestDriver,
-  openTestStorage,
-  seed,
-} from "../testing";
+import { release1File, sqlite } from "../test/user-data";
+import { aDevotionLog, anEntry, openTestStorage, seed } from "../testing";
 import { exportJournal } from "./export";
 import { listEntries, listEntryMonths } from "./list";
-
-const sqlite = await initSqlite();
 
 async function journalOf(entries) {
   const storage = await openTestStorage(sqlite);
@@ -92,13 +83,10 @@ describe("search", () => {
   });
 
   it("finds entries that release 1 folded, and waits for room to store the new folding", async () => {
-    const old = createTestDriver(
-      sqlite,
-      readFileSync("fixtures/user-v1.sqlite")
-    );
-    await old.exec(`with recursive n(i) as (select 1 union all select i + 1 from n where i < 450)
+    const file =
+      await release1File(`with recursive n(i) as (select 1 union all select i + 1 from n where i < 450)
       insert into journal_entry select i, '2026-03-21', null, '', i, 'naw-ruz ' || i, 'Naw-Rúz ' || i from n`);
-    const storage = await openTestStorage(sqlite, { file: old.bytes() });
+    const storage = await openTestStorage(sqlite, { file });
     storage.driver.setFull(true);
     expect(await idsFound(storage, "naw-ruz 450")).toEqual(["450"]);
     storage.driver.setFull(false);

@@ -70,6 +70,16 @@ function selectPage(
     .offset(offset);
 }
 
+/** The drafts that are edits of a saved entry. */
+async function selectEditedIds(db: Database, drafts: ListedDraft[]) {
+  const ids = drafts.map((draft) => draft.id);
+  const rows =
+    ids.length > 0
+      ? await db.select({ id }).from(journalEntry).where(isAmong(id, ids))
+      : [];
+  return new Set(rows.map((row) => row.id));
+}
+
 function draftStatus(draft: ListedDraft, isEdit: boolean): EntryStatus {
   if (!draft.isStored) {
     return "not-stored";
@@ -119,21 +129,7 @@ export async function listEntries(
     const limit = lastDate || latestPlausible(storage.now());
     const rows = withSoundDates(await selectPage(db, { where, offset, limit }));
     const shown = await filterDrafts(db, drafts, where);
-    const edited = new Set(
-      drafts.length > 0
-        ? (
-            await db
-              .select({ id })
-              .from(journalEntry)
-              .where(
-                isAmong(
-                  id,
-                  drafts.map((draft) => draft.id)
-                )
-              )
-          ).map((row) => row.id)
-        : []
-    );
+    const edited = await selectEditedIds(db, drafts);
     return {
       drafts: (offset === 0 ? shown : []).map((draft) =>
         summaryOf(draft, draftStatus(draft, edited.has(draft.id)))

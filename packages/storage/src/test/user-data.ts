@@ -1,3 +1,4 @@
+import { readFileSync } from "node:fs";
 import initSqlite from "@sqlite.org/sqlite-wasm";
 import { createBackup, readBackup, restoreBackup } from "../backup";
 import { HEADER } from "../backup/format";
@@ -5,7 +6,7 @@ import { selectRecords } from "../backup/records";
 import { createJournalWriter } from "../journal";
 import { saveMark } from "../marks";
 import { DEFAULT_SETTINGS } from "../settings";
-import { aMark, anEntry, openTestStorage } from "../testing";
+import { aMark, anEntry, createTestDriver, openTestStorage } from "../testing";
 
 export const sqlite = await initSqlite();
 
@@ -30,6 +31,16 @@ export const backupOf = ({ settings, ...records } = {}) =>
     drafts: [],
     ...records,
   });
+
+/** Release 1's database, after `script` has stood in for further use of that release. */
+export async function release1File(script = "select 1") {
+  const driver = createTestDriver(
+    sqlite,
+    readFileSync("fixtures/user-v1.sqlite")
+  );
+  await driver.exec(script);
+  return driver.bytes();
+}
 
 export const restore = async (storage, text, options) =>
   restoreBackup(storage, {
