@@ -36,7 +36,7 @@ export const isFileDamaged = (driver: SqlDriver): Promise<boolean> =>
   findsFault(driver, "PRAGMA integrity_check(1)");
 
 /** Zeroed bytes can read as empty rows or a shortened text, with no error. */
-export async function isTableDamaged(
+export function isTableDamaged(
   driver: SqlDriver,
   { table }: TableSpec
 ): Promise<boolean> {
@@ -44,11 +44,8 @@ export async function isTableDamaged(
   const holes = Object.values(getTableColumns(table)).map((column) =>
     hasHole(column.name)
   );
-  return (
-    (await findsFault(driver, `PRAGMA integrity_check(${name})`)) ||
-    findsFault(
-      driver,
-      `select 1 from ${name} where ${holes.join(" or ")} limit 1`
-    )
+  return findsFault(
+    driver,
+    `select 1 from pragma_integrity_check('${name}') where integrity_check != 'ok' union all select 1 from ${name} where ${holes.join(" or ")} limit 1`
   );
 }

@@ -2,42 +2,49 @@
 import type { SqlDriver } from "../driver";
 import { hasHole } from "./damage";
 
-const LARGEST_PAGE = 500;
-/** More rows than one damaged block can hold. Past this many, the scan itself is blocked. */
-const MOST_BAD_ROWS = 250;
+const LARGEST_BATCH = 500;
 
-/** Reads a query page by page, stepping over each row that fails. */
-async function scan(driver: SqlDriver, query: string) {
+const tryToRead = (driver: SqlDriver, query: string) =>
+  driver.run(query, []).catch(() => null);
+
+/** A text with zeroed bytes comes as bytes. */
+const valuesOf = (columns: string[]) =>
+  columns
+    .map((name) => `iif(${hasHole(name)}, cast("${name}" as blob), "${name}")`)
+    .join();
+
+/** Reads in batches, stepping over each row that fails, until a damaged page bars the way. */
+async function scan(driver: SqlDriver, values: string, source: string) {
   const rows: unknown[][] = [];
   let offset = 0;
-  let size = LARGEST_PAGE;
-  let badRows = 0;
-  while (badRows < MOST_BAD_ROWS) {
-    const page = await driver
-      .run(`${query} limit ${size} offset ${offset}`, [])
-      .catch(() => null);
-    if (page) {
-      rows.push(...page);
-      offset += page.length;
-      if (page.length < size) {
+  let size = LARGEST_BATCH;
+  const read = (what: string) =>
+    tryToRead(
+      driver,
+      `select ${what} from ${source} limit ${size} offset ${offset}`
+    );
+  for (;;) {
+    const batch = await read(values);
+    if (batch) {
+      rows.push(...batch);
+      offset += batch.length;
+      if (batch.length < size) {
         return { rows, total: offset };
       }
-      size = Math.min(LARGEST_PAGE, size * 2);
-      badRows = 0;
+      size = Math.min(LARGEST_BATCH, size * 2);
     } else if (size > 1) {
       size = Math.ceil(size / 4);
-    } else {
+    } else if ((await read("1"))?.length) {
       offset += 1;
-      badRows += 1;
+    } else {
+      return { rows, total: null };
     }
   }
-  return { rows, total: null };
 }
 
 /**
  * Every row that can be reached: from each end of the table, and then by each rowid that an
- * index knows. A text with zeroed bytes comes as bytes. `total` is how many rows there were,
- * or null if nothing could be read to its end.
+ * index knows. `total` is how many rows there were, or null if nothing could be read to its end.
  */
 export async function readRows(
   driver: SqlDriver,
@@ -51,20 +58,22 @@ export async function readRows(
     indexes: { name: string; firstColumn: string }[];
   }
 ) {
-  const values = columns.map(
-    (name) => `iif(${hasHole(name)}, cast("${name}" as blob), "${name}")`
-  );
-  const select = `select rowid, ${values.join()} from ${table} not indexed`;
+  const values = valuesOf(columns);
   const scans = await Promise.all(
     ["asc", "desc"].map((way) =>
-      scan(driver, `${select} order by rowid ${way}`)
+      scan(
+        driver,
+        `rowid, ${values}`,
+        `${table} not indexed order by rowid ${way}`
+      )
     )
   );
   const indexScans = await Promise.all(
     indexes.map(({ name, firstColumn }) =>
       scan(
         driver,
-        `select rowid from ${table} indexed by ${name} order by "${firstColumn}"`
+        "rowid",
+        `${table} indexed by ${name} order by "${firstColumn}"`
       )
     )
   );
@@ -76,10 +85,10 @@ export async function readRows(
   for (const id of new Set(indexed)) {
     if (!found.has(id)) {
       const [row] = await driver
-        .run(`${select} where rowid = ?`, [Number(id)])
+        .run(`select ${values} from ${table} where rowid = ?`, [Number(id)])
         .catch(() => []);
       if (row) {
-        found.set(id, row.slice(1));
+        found.set(id, row);
       }
     }
   }
@@ -90,11 +99,39 @@ export async function readRows(
   };
 }
 
+/**
+ * Reads every page of the file as if it were a table with these columns, and gives the rows that are
+ * wanted. One damaged page near a table's root would otherwise hide all the sound pages below it.
+ */
+export async function readEveryPage(
+  driver: SqlDriver,
+  columns: string[],
+  isWanted: (row: unknown[]) => boolean
+): Promise<unknown[][]> {
+  const rows: unknown[][] = [];
+  const pageCount = Number(await tryToRead(driver, "PRAGMA page_count"));
+  for (let page = 2; page <= pageCount; page += 1) {
+    const found = await driver
+      .exec(
+        `BEGIN;
+         insert into sqlite_schema values ('table', 'page', 'page', ${page}, 'create table page ("${columns.join('","')}")');
+         PRAGMA writable_schema = RESET; PRAGMA writable_schema = ON`
+      )
+      .then(() => driver.run(`select ${valuesOf(columns)} from page`, []))
+      .catch(() => []);
+    // The damaged file must stay as it is. Some errors have rolled back already.
+    await driver.exec("ROLLBACK").catch(() => undefined);
+    rows.push(...found.filter(isWanted));
+  }
+  return rows;
+}
+
 /** The index of logs holds all that the streak needs, so it outlives the logs' own pages. */
-export const readLogIndex = async (driver: SqlDriver) =>
+export const readLogIndex = async (driver: SqlDriver, columns: string[]) =>
   (
     await scan(
       driver,
-      "select local_date, occasion, utc_offset_minutes from devotion_log indexed by devotion_log_days order by local_date"
+      columns.join(),
+      "devotion_log indexed by devotion_log_days order by local_date"
     )
   ).rows;

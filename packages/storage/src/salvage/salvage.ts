@@ -11,8 +11,8 @@ import {
   type TableSpec,
 } from "../tables";
 import { ALL_TABLES } from "./damage";
-import { hasGap, rowMender } from "./mend-row";
-import { readLogIndex, readRows } from "./read-rows";
+import { readEveryPage, readLogIndex, readRows } from "./read-rows";
+import { hasGap, rowRepairer, withTimesFilled } from "./repair-row";
 
 export interface SalvageCount {
   /** Null where the file no longer says how many there were. */
@@ -47,14 +47,35 @@ async function insertRows(
 /** A log known only from the index is given noon as its time. */
 async function restoreLogsFromIndex(damaged: SqlDriver, fresh: SqlDriver) {
   const columns = ["local_date", "occasion", "utc_offset_minutes"];
-  const rows = await readLogIndex(damaged);
+  const rows = await readLogIndex(damaged, columns);
   await fresh.run(
     `insert or ignore into devotion_log (${columns.join()}, id, completed_at)
      select value ->> 0, value ->> 1, value ->> 2, lower(hex(randomblob(16))),
        strftime('%Y-%m-%dT%H:%M:%fZ', value ->> 0, (720 - (value ->> 2)) || ' minutes')
      from json_each(?)`,
-    [JSON.stringify(rows.map(rowMender(BACKED_UP.devotions, columns)))]
+    [JSON.stringify(rows.map(rowRepairer(BACKED_UP.devotions, columns)))]
   );
+}
+
+/** Entries and marks that their table no longer leads to. Their two times tell them from any other row. */
+function readOrphans(
+  damaged: SqlDriver,
+  spec: TableSpec,
+  { columns, rows }: { columns: string[]; rows: unknown[][] }
+) {
+  const repair = rowRepairer(spec, columns);
+  const required = ["id", "created_at", "updated_at"].map((name) =>
+    columns.indexOf(name)
+  );
+  const ids = new Set(rows.map(([id]) => id));
+  return readEveryPage(damaged, columns, (row) => {
+    const repaired = ids.has(row[0]) ? [] : repair(row);
+    const isOrphan = required.every((at) => repaired[at]);
+    if (isOrphan) {
+      ids.add(row[0]);
+    }
+    return isOrphan;
+  });
 }
 
 async function copyTable(
@@ -75,8 +96,13 @@ async function copyTable(
     }))
   );
   const { rows, total } = await readRows(damaged, { table, columns, indexes });
-  const mended = rows.map(rowMender(spec, columns));
-  await insertRows(fresh, table, columns, mended);
+  if (rows.length !== total && columns.includes("created_at")) {
+    rows.push(...(await readOrphans(damaged, spec, { columns, rows })));
+  }
+  const repaired = rows
+    .map(rowRepairer(spec, columns))
+    .map((row) => (spec.text ? withTimesFilled(row, columns) : row));
+  await insertRows(fresh, table, columns, repaired);
   if (spec === BACKED_UP.devotions) {
     await restoreLogsFromIndex(damaged, fresh);
   } else if (spec === BACKED_UP.marks) {
@@ -86,7 +112,7 @@ async function copyTable(
   }
 
   const saved = Number(await fresh.run(`select count(*) from ${table}`, []));
-  const partial = mended.filter((row, at) =>
+  const partial = repaired.filter((row, at) =>
     row.some((value, column) => hasGap(value) && value !== rows[at]?.[column])
   ).length;
   const lost = total === null ? null : Math.max(0, total - saved);

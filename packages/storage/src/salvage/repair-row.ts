@@ -1,7 +1,7 @@
 import { type Column, getTableColumns } from "drizzle-orm";
 import { fieldSchema } from "../backup/format";
 import { defaultOf } from "../column-default";
-import type { TableSpec } from "../tables";
+import type { Row, TableSpec } from "../tables";
 
 const HOLE = /\0+/g;
 const GAP = " […] ";
@@ -12,7 +12,7 @@ function remainsOf(bytes: Uint8Array): string | null {
   return text === GAP ? null : text;
 }
 
-function valueMender(spec: TableSpec, [field, column]: [string, Column]) {
+function valueRepairer(spec: TableSpec, [field, column]: [string, Column]) {
   const schema = fieldSchema(field, column);
   const fallback = defaultOf(column) ?? null;
   const isValid = (value: unknown) => {
@@ -37,17 +37,36 @@ function valueMender(spec: TableSpec, [field, column]: [string, Column]) {
   };
 }
 
+const TIME_COLUMNS = ["created_at", "updated_at", "local_date"];
+
+/** So that one garbled date does not cost the words beside it. */
+export function withTimesFilled(row: unknown[], columns: string[]): unknown[] {
+  const known = TIME_COLUMNS.map((name) => row[columns.indexOf(name)]).find(
+    Boolean
+  );
+  if (!known) {
+    return row;
+  }
+  const instant = new Date(String(known)).toISOString();
+  const times: Row = {
+    created_at: instant,
+    updated_at: instant,
+    local_date: instant.split("T")[0],
+  };
+  return columns.map((name, at) => row[at] ?? times[name] ?? null);
+}
+
 /**
  * Gives each value that a backup would refuse its default. Where there is
  * none the value is null, and the table's own constraints turn the row away.
  */
-export function rowMender(spec: TableSpec, columns: string[]) {
+export function rowRepairer(spec: TableSpec, columns: string[]) {
   const fields = Object.entries(getTableColumns(spec.table));
-  const menders = columns.map((name) => {
+  const repairers = columns.map((name) => {
     const field = fields.find(([, column]) => column.name === name);
-    return field ? valueMender(spec, field) : (value: unknown) => value;
+    return field ? valueRepairer(spec, field) : (value: unknown) => value;
   });
-  return (row: unknown[]) => menders.map((mend, at) => mend(row[at]));
+  return (row: unknown[]) => repairers.map((repair, at) => repair(row[at]));
 }
 
 export const hasGap = (value: unknown): boolean =>
