@@ -32,6 +32,7 @@ const onboarding: Tour = async (page, look) => {
 
 const devotions: Tour = async (page, look) => {
   await onboard(page, { city: "Leeds" });
+  await button(page, /^Yesterday/).waitFor();
   await look("Today in the Fast");
   await button(page, /^Morning,/).click();
   await button(page, "Mark complete").waitFor();
