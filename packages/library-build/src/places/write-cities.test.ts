@@ -65,6 +65,19 @@ describe("city search", () => {
     ["vancuver bc", /^Vancouver, British Columbia/],
     ["chicaog", /^Chicago/],
     ["lerrwick", /^Lerwick/],
+    ["Sydney, N.S.", /^Sydney, Nova Scotia/],
+    ["St. John's, N.L.", /^St\. John's, Newfoundland/],
+    ["Washington, D.C.", /^Washington, D\.C\./],
+    ["Lerwick, Shetland Islands", /^Lerwick, Scotland/],
+    ["Ennis Co. Clare", /^Ennis, .*Ireland/],
+    ["Portland ME 04101", /^Portland, Maine/],
+    ["Richmond Vic Australia", /^Richmond, Victoria/],
+    ["Toronto Ontaro", /^Toronto, Ontario/],
+    ["Cape Town SA", /^Cape Town/],
+    ["Sao Paulo Brasil", /^São Paulo, Brazil/],
+    ["Quebec City", /^Québec, Canada/],
+    ["Panama City", /^Panamá, .*Panama$/],
+    ["Gothenburg", /^Göteborg/],
   ])("puts the right city first for %s", async (query, label) => {
     expect((await labels(query))[0]).toMatch(label);
   });

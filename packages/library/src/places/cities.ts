@@ -17,6 +17,7 @@ export interface City extends Point {
  * An area is the part of a region that lies in one zone. City ids run from the
  * biggest down, and `qualifier` tells namesakes in one region apart. The index
  * holds the words of a city's names and area, and each name as `nameToken` gives it.
+ * Its prefix index answers a name's first letter, which would otherwise be the slowest search.
  */
 export const CITIES_SCHEMA = `
 create table city_area (
@@ -37,7 +38,8 @@ create table city (
   qualifier text
 );
 create virtual table city_search using fts5(
-  words, content='', detail=none, columnsize=0, tokenize="ascii tokenchars '_'"
+  words, content='', detail=none, columnsize=0, prefix=2,
+  tokenize="ascii tokenchars '_'"
 );
 `;
 

@@ -1,61 +1,59 @@
 import type { ContentDatabase } from "../content-database";
 import { foldedWords } from "../fold";
+import { singleEditsOf } from "../single-edits";
 import { type City, nameToken, readCities } from "./cities";
 
 const MAX_CITIES = 20;
 const MAX_QUERY_LENGTH = 120;
 const MAX_QUERY_WORDS = 14;
-/** A shorter word begins too many others, so it is a prefix only while it is being typed. */
-const MIN_PREFIX_LENGTH = 3;
 const TYPO_LIMITS = { minLetters: 4, maxLetters: 20, maxWords: 3 };
-const ALPHABET = [..."abcdefghijklmnopqrstuvwxyz"];
+/** Between the letters of "N.S.W." */
+const INITIALS_DOT = /(?<=(?:^|[ ,.])[a-z])\.(?=[a-z](?:$|[ ,.]))/gi;
 
 const anyOf = (expressions: string[]) => `(${expressions.join(" OR ")})`;
 const allOf = (expressions: string[]) => `(${expressions.join(" AND ")})`;
+const exactWord = (word: string) => `"${word}"`;
 const exactName = (words: string[]) => `"${nameToken(words)}"`;
 
-/** One expression a word, which matches anywhere in a name, region or country. A lone letter says too little. */
+const anywhere = (word: string, star = "") =>
+  anyOf([exactWord(word) + star, exactName([word]) + star]);
+
+/** One expression a word, for any part of a name, region or country. The last may be unfinished, and a lone letter says too little. */
 const wordExpressions = (words: string[]) =>
-  [...new Set(words)]
+  words
     .filter((word) => word.length > 1)
-    .map((word) => {
-      const isPrefix =
-        word.length >= MIN_PREFIX_LENGTH || word === words.at(-1);
-      const star = isPrefix ? "*" : "";
-      return anyOf([`"${word}"${star}`, `${exactName([word])}${star}`]);
-    });
+    .map((word, i, all) => anywhere(word, i === all.length - 1 ? "*" : ""));
 
 /** In "portland maine", any leading run of words may be the whole name. */
 const possibleNames = (words: string[]) =>
   words.map((_, index) => words.slice(0, index + 1));
 
-function expressionsAsTyped(words: string[]): string[] {
+function expressionsAsName(words: string[]): string[] {
   const namesWithArea = possibleNames(words).map((name) =>
-    allOf([
-      exactName(name),
-      ...words.slice(name.length).map((word) => `"${word}"`),
-    ])
+    allOf([exactName(name), ...words.slice(name.length).map(exactWord)])
   );
-  const everyWord = wordExpressions(words);
-  return [
-    exactName(words),
-    anyOf([`${exactName(words)}*`, ...namesWithArea]),
-    ...(everyWord.length > 0 ? [allOf(everyWord)] : []),
-  ];
+  return [exactName(words), anyOf([`${exactName(words)}*`, ...namesWithArea])];
 }
 
-/** Every text with one letter added, dropped or changed, or with two swapped. */
-function singleEdits(text: string): string[] {
-  return Array.from({ length: text.length + 1 }, (_, at) => {
-    const [before, after] = [text.slice(0, at), text.slice(at + 1)];
-    return [
-      before + after,
-      before + after.charAt(0) + text.charAt(at) + after.slice(1),
-      ...ALPHABET.map((letter) => before + letter + after),
-      ...ALPHABET.map((letter) => before + letter + text.slice(at)),
-    ];
-  }).flat();
+/** Whole words go first: they stop at the limit, where a prefix reads a whole country. */
+function expressionsAsWords(words: string[]): string[] {
+  const prefixes = wordExpressions(words);
+  return prefixes.length > 0
+    ? [allOf(words.map(exactWord)), allOf(prefixes)]
+    : [];
 }
+
+/** The leading words as a name, whatever follows: a county, a postcode or a misspelt region. */
+const expressionsWithoutArea = (words: string[], minWords = 1): string[] =>
+  possibleNames(words)
+    .slice(minWords - 1, -1)
+    .reverse()
+    .flatMap((name) => [
+      ...wordExpressions(words.slice(name.length, name.length + 1)).map(
+        (region) => allOf([exactName(name), region])
+      ),
+      exactName(name),
+    ]);
 
 function mayHoldTypo(name: string[]) {
   const { length } = name.join("");
@@ -66,17 +64,6 @@ function mayHoldTypo(name: string[]) {
   );
 }
 
-const expressionsWithTypo = (words: string[]): string[] =>
-  possibleNames(words)
-    .filter(mayHoldTypo)
-    .reverse()
-    .map((name) =>
-      allOf([
-        anyOf(singleEdits(name.join("")).map((edit) => exactName([edit]))),
-        ...wordExpressions(words.slice(name.length)),
-      ])
-    );
-
 const citiesMatching = (db: ContentDatabase, expression: string) =>
   readCities(
     db,
@@ -84,6 +71,22 @@ const citiesMatching = (db: ContentDatabase, expression: string) =>
      order by rowid limit ${MAX_CITIES}`,
     [expression]
   );
+
+/** Each costs hundreds of look-ups, so a name is left out if the words after it are no area. */
+async function expressionsWithTypo(db: ContentDatabase, words: string[]) {
+  const names = possibleNames(words).filter(mayHoldTypo).reverse();
+  const expressions = await Promise.all(
+    names.map(async (name) => {
+      const area = wordExpressions(words.slice(name.length));
+      if (area.length > 0 && !(await citiesMatching(db, allOf(area)))[0]) {
+        return [];
+      }
+      const edits = singleEditsOf(name.join(""));
+      return [allOf([anyOf(edits.map((edit) => exactName([edit]))), ...area])];
+    })
+  );
+  return expressions.flat();
+}
 
 /** Adds each expression's matches in turn, until the list is full. */
 async function gather(
@@ -102,16 +105,33 @@ async function gather(
 
 /**
  * Exact names, then names that the query begins or is begun by, then regions and
- * countries; the biggest first in each. Failing those, names that are one typo away.
+ * countries; the biggest first in each. Failing those, names that are one typo away,
+ * then names that are followed by something unknown.
  */
 export async function searchCities(
   db: ContentDatabase,
   query: string
 ): Promise<City[]> {
-  const words = query.length > MAX_QUERY_LENGTH ? [] : foldedWords(query);
+  if (query.length > MAX_QUERY_LENGTH) {
+    return [];
+  }
+  const words = foldedWords(query.replace(INITIALS_DOT, ""));
   if (words.length === 0 || words.length > MAX_QUERY_WORDS) {
     return [];
   }
-  const found = await gather(db, expressionsAsTyped(words));
-  return found.length > 0 ? found : gather(db, expressionsWithTypo(words));
+  const named = await gather(db, expressionsAsName(words));
+  const found = await gather(db, expressionsAsWords(words), named);
+  if (found.length === 0) {
+    return gather(db, [
+      ...(await expressionsWithTypo(db, words)),
+      ...expressionsWithoutArea(words),
+    ]);
+  }
+  // The words of "Cape Town SA" also begin those of a village in Saint Kitts.
+  return named.length === 0 && words.length > 2
+    ? gather(db, [
+        ...expressionsWithoutArea(words, 2),
+        ...expressionsAsWords(words),
+      ])
+    : found;
 }
