@@ -12,7 +12,9 @@ export const PRAYER_ID_PREFIXES = [
 export const isInPrayer = (id: string): boolean =>
   PRAYER_ID_PREFIXES.some((prefix) => id.startsWith(prefix));
 
-const isByAuthor = ({ kind }: Paragraph) => kind === "text" || kind === "verse";
+/** The author's own words, unlike a heading or an editor's note. */
+export const isByAuthor = ({ kind }: Pick<Paragraph, "kind">): boolean =>
+  kind === "text" || kind === "verse";
 
 /** An editor's note or a heading alone is not credited to the book's author. */
 const creditOf = (piece: Piece): string =>

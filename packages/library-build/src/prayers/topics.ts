@@ -1,4 +1,4 @@
-import { countWords, isInPrayer } from "@devotional/library";
+import { countWords, isByAuthor, isInPrayer } from "@devotional/library";
 import { z } from "zod";
 import { prose, readDataFile } from "../authored/data-file";
 import type { Corpus, CorpusSection } from "../corpus";
@@ -71,7 +71,7 @@ export function readPrayerBook(corpus: Corpus): {
     .filter(({ id }) => isInPrayer(id))
     .map((section) => {
       const text = section.paragraphs
-        .filter(({ kind }) => kind === "text" || kind === "verse")
+        .filter(isByAuthor)
         .map((paragraph) => paragraph.text)
         .join(" ");
       const name = {

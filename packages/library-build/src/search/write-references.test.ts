@@ -1,4 +1,8 @@
-import { labelledCitation, sectionIdOf } from "@devotional/library";
+import {
+  labelledCitation,
+  sectionIdOf,
+  shareTextOf,
+} from "@devotional/library";
 import { parseQuery, searchLibrary } from "@devotional/library/search";
 import fc from "fast-check";
 import { beforeAll, describe, expect, it } from "vitest";
@@ -29,6 +33,8 @@ describe.for(["starter", "full"])("references in the %s edition", (edition) => {
   test.for([
     ["Gleanings 27", "gleanings.27.1"],
     ["GWB xxvii:2", "gleanings.27.2"],
+    ["Gleanings, CXXX, pp. 285–286", "gleanings.130.1"],
+    ["Gleanings XXVII, p. 2", "gleanings.27.1"],
     ["gleanings v", "gleanings.5.1"],
     ["hidden words arabic 12", "hidden-words.arabic-12.1"],
     ["Persian Hidden Word no. 3", "hidden-words.persian-3.1"],
@@ -44,6 +50,12 @@ describe.for(["starter", "full"])("references in the %s edition", (edition) => {
     ["SAQ 12.3", "some-answered-questions.12.3"],
     ["will and testament 1.21", "will-testament.1.22"],
     ["tablet of carmel", "tablets.1.1"],
+    ["lawh-i-ahmad", "prayers.special-tablets-1.1"],
+    ["W&T", "will-testament.1.1"],
+    ["ighan 27", "iqan.1.28"],
+    ["dispensation of bahaullah", "world-order.6-1.1"],
+    ["28/12/2010", "messages.20101228_001.1"],
+    ["12/28/2010", "messages.20101228_001.1"],
     ["ridvan 1996", "messages.19960421_001.1"],
     ["Riḍván 167 B.E.", "messages.20100421_001.1"],
     ["Dec 29th, 2015", "messages.20151229_001.1"],
@@ -89,6 +101,35 @@ describe.for(["starter", "full"])("references in the %s edition", (edition) => {
     );
   });
 
+  test("traces a shared text to the book that it cites, among all that hold its words", async () => {
+    const corpus = loadCorpus(edition);
+    for (const { sections } of corpus.books) {
+      const paragraphs = sections.flatMap((section) => section.paragraphs);
+      for (const { id } of fc.sample(fc.constantFrom(...paragraphs), {
+        seed: 19,
+        numRuns: 5,
+      })) {
+        const piece = resolveReference(corpus, id);
+        const [paragraph] = piece.paragraphs;
+        const text = paragraph.text.split(" ").slice(0, 5).join(" ");
+        const excerpt = {
+          ...piece,
+          isExcerpt: true,
+          paragraphs: [{ ...paragraph, text }],
+        };
+        for (const shared of [piece, excerpt].map(shareTextOf)) {
+          const { hits, isApproximate } = await search(
+            shared.replaceAll("\n", " ")
+          );
+          const found = resolveReference(corpus, hits[0].paragraphId);
+          expect(found.citation, id).toBe(piece.citation);
+          expect(found.paragraphs[0].text, id).toContain(text);
+          expect(isApproximate, id).toBe(false);
+        }
+      }
+    }
+  });
+
   test("puts all of a topic's prayers first, however it is asked for", async () => {
     for (const { title, prayers } of readPrayerBook(loadCorpus(edition))
       .topics) {
@@ -108,6 +149,13 @@ describe.for(["starter", "full"])("references in the %s edition", (edition) => {
     ["departed", "the departed"],
     ["prayer for the sick", "healing"],
     ["prayer for heali", "healing"],
+    ["prayer for my sick mother", "healing"],
+    ["i need a prayer for healing please", "healing"],
+    ["prayer for someone who has passed away", "the departed"],
+    ["prayer to say in the morning", "morning"],
+    ["prayer before sleep", "evening"],
+    ["prayer for depression", "tests and difficulties"],
+    ["childrens prayers", "children"],
     ["gratitude", "praise and gratitude"],
   ])("takes %s for the topic %s", async ([typed, topic]) => {
     const prayers = await named(topic);

@@ -44,6 +44,8 @@ function namesInBook(book: CorpusBook, section: CorpusSection): string[] {
       .filter(Boolean)
       .map((name) => `${book.title}, ${name}`),
     ...(KNOWN_BY_TITLE.has(book.id) ? titles : []),
+    // The Dispensation is also published alone.
+    ...(book.id === "world-order" && section.part ? [section.part] : []),
   ];
 }
 
@@ -57,7 +59,12 @@ function namesOfMessage({ id, title, subtitle }: CorpusSection): string[] {
         (n) => `${festival} ${n}`
       )
     : [];
-  return [title, `${year}-${month}-${day}`, ...dates].flatMap((date) => [
+  const numeric = [
+    `${year}-${month}-${day}`,
+    `${day}/${month}/${year}`,
+    `${month}/${day}/${year}`,
+  ];
+  return [title, ...numeric, ...dates].flatMap((date) => [
     date,
     `Message of ${date}`,
     `Letter of ${date}`,

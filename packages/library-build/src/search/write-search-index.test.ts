@@ -81,6 +81,12 @@ describe.for(["starter", "full"])("searching the %s edition", (edition) => {
     }
   });
 
+  test("takes oh for O", async () => {
+    const { hits, isApproximate } = await search("oh son of spirit");
+    expect(hits[0].paragraphId).toBe("hidden-words.arabic-1.1");
+    expect(isApproximate).toBe(false);
+  });
+
   test("holds its results steady at the first letter of a new word", async () => {
     for (const [before, next] of [
       ["o son of spirit my first", " c"],
@@ -120,6 +126,9 @@ describe.for(["starter", "full"])("searching the %s edition", (edition) => {
     ["ancient beauyt", "ancient beauty"],
     ["choice sealed wife", "choice sealed wine"],
     ["daystar thelord", "daystar the-lord"],
+    ["ravalation", "revelation"],
+    ["qibla", "qiblih"],
+    ["imam hussein", "imam husayn"],
     ["gleanigs 27", "gleanings 27"],
   ])("reads %s as %s, and says so", async ([typed, meant]) => {
     const { hits, corrections } = await search(typed);

@@ -1,7 +1,9 @@
+import { isByAuthor } from "@devotional/library";
 import {
   indexColumns,
   modernForms,
   SEARCH_SCHEMA,
+  soundOf,
   spellingsIn,
   TIER,
   TIER_STRIDE,
@@ -13,8 +15,8 @@ import { writeReferences } from "./write-references";
 
 const CENTRAL_FIGURES = new Set([BAHAULLAH, THE_BAB, ABDUL_BAHA]);
 
-const tierOf = (section: CorpusSection, { kind }: CorpusParagraph) =>
-  CENTRAL_FIGURES.has(section.author) && (kind === "text" || kind === "verse")
+const tierOf = (section: CorpusSection, paragraph: CorpusParagraph) =>
+  CENTRAL_FIGURES.has(section.author) && isByAuthor(paragraph)
     ? TIER.scripture
     : TIER.commentary;
 
@@ -33,6 +35,7 @@ function writeVocabulary(db: Database): void {
   db.createFunction("modern_forms", (_, word) =>
     modernForms(String(word)).join(" ")
   );
+  db.createFunction("sound_of", (_, word) => soundOf(String(word)));
   db.exec(`
     create virtual table temp.vocabulary using fts5vocab(main, search, row);
     insert into word (text)
@@ -40,6 +43,8 @@ function writeVocabulary(db: Database): void {
     insert into word_stem (rowid, text)
       select id, text || ' ' || modern_forms(text) from word order by id;
     insert into word_stem (word_stem) values ('optimize');
+    insert into word_sound (rowid, text) select id, sound_of(text) from word order by id;
+    insert into word_sound (word_sound) values ('optimize');
   `);
 }
 

@@ -11,6 +11,7 @@ const IRREGULAR = new Map(
     hadst: ["had"],
     hast: ["have"],
     hath: ["has"],
+    o: ["oh"],
     saith: ["says"],
     shalt: ["shall"],
     shouldst: ["should"],

@@ -3,6 +3,7 @@ import type { Term } from "./query";
 
 /** Each choice of spelling or form multiplies the phrases to try. */
 const MAX_PHRASES = 8;
+const MAX_RELATED_PHRASE_TERMS = 3;
 
 /** A possessive's "s" is never a prefix: it would match much of the library, slowly. */
 const quote = (words: string[], isPrefix = false) =>
@@ -47,8 +48,11 @@ export function archaicPhraseMatch(terms: Term[]): string | null {
     : null;
 }
 
-/** The phrase with one of its words in another form. */
+/** A short phrase with one of its words in another form. */
 export function relatedPhraseMatch(terms: Term[]): string | null {
+  if (terms.length > MAX_RELATED_PHRASE_TERMS) {
+    return null;
+  }
   const phrases = terms.flatMap((changed) =>
     phrasesOf(
       terms.map((term) =>
@@ -59,7 +63,7 @@ export function relatedPhraseMatch(terms: Term[]): string | null {
   return phrases.length > 0 ? either(phrases) : null;
 }
 
-export type WordForm = "archaic" | "related";
+type WordForm = "archaic" | "related";
 
 /** Every word, anywhere in a paragraph, as typed or in one of the given forms. */
 export function everyWordMatch(terms: Term[], forms: WordForm[] = []): string {

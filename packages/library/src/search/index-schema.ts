@@ -3,8 +3,9 @@ import { fold } from "../fold";
 /**
  * `search` holds folded words only; the verbatim text stays in `paragraph`.
  * `spelling` says how it divides each word that has a hyphen or an apostrophe.
- * `word` is its vocabulary, commonest first, and `word_stem` finds those words
- * by their stems. `reference` gives the index rows that a name stands for.
+ * `word` is its vocabulary, commonest first, which `word_stem` and `word_sound`
+ * search by stem and by `soundOf`. `reference` gives the index rows that a
+ * name stands for.
  */
 export const SEARCH_SCHEMA = `
 create virtual table search using fts5(
@@ -14,6 +15,9 @@ create table spelling (joined text primary key, parts text not null) without row
 create table word (id integer primary key, text text not null unique);
 create virtual table word_stem using fts5(
   text, content='', columnsize=0, detail=none, tokenize='porter ascii'
+);
+create virtual table word_sound using fts5(
+  text, content='', columnsize=0, detail=none, tokenize=ascii
 );
 create table reference (key text primary key, rows text not null) without rowid;
 `;

@@ -1,5 +1,4 @@
 export { modernForms } from "./archaic";
-export { MAX_HITS } from "./findings";
 export type { Hit } from "./hits";
 export * from "./index-schema";
 export {
@@ -10,6 +9,8 @@ export {
   type QueryProblem,
 } from "./query";
 export { parseReferenceName, referenceKey } from "./reference-key";
+export { MAX_HITS } from "./result-rows";
 export * from "./search";
 export * from "./snippet";
+export { soundOf } from "./sound";
 export { spellingsIn } from "./spelling";

@@ -1,5 +1,5 @@
 import { finished, fragmentsOf, type Query, type Term } from "./query";
-import { type Token, tokenise } from "./tokens";
+import { type Token, tokenize } from "./tokens";
 
 /** Tokens `from` to `to` inclusive, and which term they match. */
 export interface Match {
@@ -58,7 +58,7 @@ function findRuns(tokens: Token[], terms: Term[]): Match[] {
 }
 
 export const holdsPhrase = (text: string, { terms }: Query): boolean =>
-  findRuns(tokenise(text), terms).length > 0;
+  findRuns(tokenize(text), terms).length > 0;
 
 /** A remembered line may lack a few of the text's words. */
 const SLACK_WORDS = 6;

@@ -8,6 +8,8 @@ export interface Term {
   archaic?: string[];
   /** The last word may be unfinished. */
   isPrefix: boolean;
+  /** The library has it as a whole word. */
+  isWord?: boolean;
   parts: string[];
   /** Its other forms: "bestowed" for "bestows". */
   related?: string[];
@@ -18,6 +20,8 @@ export interface Term {
 export interface Query {
   /** The text as it was given, if it is too long to have been typed. */
   pasted?: string;
+  /** The two parts of a text that ends with its credit, as Copy and Share write it. */
+  shared?: { credit: string; text: string };
   terms: Term[];
 }
 
@@ -29,6 +33,8 @@ export const MAX_QUERY_LENGTH = 40_000;
 const MAX_TYPED_WORDS = 40;
 /** A pasted text is known by its opening words. */
 const MAX_WORDS = 120;
+/** A search field turns the line break before it into a space. */
+const CREDIT = /\s—([^\s—][^—]{0,200})$/;
 
 function wordsOf(typed: string): string[][] {
   const words: string[][] = [];
@@ -55,12 +61,20 @@ export function termOf(parts: string[], isPrefix = false): Term {
 
 export const finished = (term: Term): Term => ({ ...term, isPrefix: false });
 
+/** Whether the vocabulary has it, in today's English or an older one. */
+export const isListed = ({ isWord, archaic }: Term): boolean =>
+  Boolean(isWord || archaic);
+
 /** Keeps only letters and digits, so nothing typed can reach FTS5 as syntax. */
 export function parseQuery(typed: string): Query | QueryProblem {
   if (typed.length > MAX_QUERY_LENGTH) {
     return "too-long";
   }
-  const words = wordsOf(typed);
+  const trimmed = typed.trim();
+  const ending = CREDIT.exec(trimmed);
+  const credit = ending?.[1];
+  const text = trimmed.slice(0, ending?.index).trimEnd();
+  const words = wordsOf(text);
   if (words.flat().join("").length < MIN_LETTERS) {
     return "too-short";
   }
@@ -69,7 +83,8 @@ export function parseQuery(typed: string): Query | QueryProblem {
       // A single letter would match much of the library, slowly.
       termOf(parts, position === words.length - 1 && parts.at(-1)?.length !== 1)
     ),
-    ...(words.length > MAX_TYPED_WORDS && { pasted: typed.trim() }),
+    ...(words.length > MAX_TYPED_WORDS && { pasted: text }),
+    ...(credit && { shared: { text, credit } }),
   };
 }
 

@@ -15,7 +15,7 @@ const BOOK_NAMES: Record<string, [always: string, beforeMore: string]> = {
   gleanings: ["gleanings(?: writings)?|gwb", "gleaning|glean|gl"],
   "god-passes-by": ["god passes|gpb", "gp"],
   "hidden-words": ["hidden ?words|hw", "hidden word"],
-  iqan: ["(?:kitab ?[ie]? ?)?iqan|book certitude", "ki"],
+  iqan: ["(?:kitab ?[ie]? ?)?i(?:q|gh)an|book certitude", "ki"],
   memorials: ["memorials faithful", "memorials|mof|mf"],
   "paris-talks": ["paris talks", "paris|pt"],
   "prayers-meditations": ["prayers? meditations", "meditations|p ?m|pmb"],
@@ -28,7 +28,7 @@ const BOOK_NAMES: Record<string, [always: string, beforeMore: string]> = {
   "some-answered-questions": ["(?:some )?answered questions|saq", "sq"],
   summons: ["summons lord hosts|slh", "summons"],
   tablets: ["tablets bahaullah", "(?<!special )tablets|tob|tb"],
-  "will-testament": ["will testament", "w ?t"],
+  "will-testament": ["will testament|w t", "wt"],
   "world-order": ["world order bahaullah|wob", "world order"],
 };
 
@@ -48,6 +48,10 @@ const SAME_WORDS: [word: string, pattern: string][] = [
   ["question", String.raw`questions(?: answers)?|q ?a?(?= \d)`],
   ["prayer", "(?:bahai )?pray(?:er?s?)?"],
   ["message", "messages"],
+  ["children", "childrens"],
+  ["women", "womens"],
+  ["surih", "sura[ht]?|suriy"],
+  ["tablet", "lawh"],
   ["naw ruz", "nawruz|now ?ruz|noruz"],
   ["ridvan", "ridwan|rezvan|rizvan"],
   ["part 1", "part one"],
@@ -71,6 +75,8 @@ const AUTHOR =
 /** Without one of these, "teachings of Bahá’u’lláh" is about Him and not by Him. */
 const NAMES_A_TEXT = /[@\d]|\b(?:prayer|tablet)\b/;
 
+/** After a section's number, as in "Gleanings, CXXX, p. 285". */
+const PAGE = /(?<=\d) (?:pp?|pages?)(?: \d+)+$/;
 const ORDINAL = /(\d)(?:st|nd|rd|th)\b/g;
 const LETTER_MEETS_DIGIT = /[a-z](?=\d)|\d(?=[a-z])/g;
 const MONTH =
@@ -117,6 +123,7 @@ export function parseReferenceName(folded: string[]): ReferenceName | null {
     .replace(ROMAN, (numeral) => String(fromRoman(numeral)))
     .replace(FILLER, "")
     .trim()
+    .replace(PAGE, "")
     .replace(MONTH, "$1")
     .replace(
       SAME_WORD,

@@ -1,7 +1,7 @@
 import type { ContentDatabase } from "../content-database";
 import { foldedWords } from "../fold";
 import { TIER_STRIDE } from "./index-schema";
-import type { Query } from "./query";
+import type { Query, Term } from "./query";
 import {
   parseReferenceName,
   type ReferenceName,
@@ -12,12 +12,12 @@ interface NamedSection {
   author: string;
   row: number;
   sectionId: string;
-  /** How many of the typed numbers are left over to name a paragraph. */
-  spare: number;
 }
 
 /** As in "¶1.21–1.23". */
 const MAX_SPARE_NUMBERS = 4;
+/** A longer sentence that has "prayer for" in it is a remembered line. */
+const MAX_REQUEST_WORDS = 10;
 
 /** The paragraph with that printed number, or at that place in a numbered section that prints none. */
 async function findParagraph(
@@ -69,35 +69,48 @@ async function completeNeed(
   return found.map(({ key }) => key);
 }
 
+const wordsOf = (terms: Term[]) => terms.flatMap(({ parts }) => parts);
+
+/** A name's key, then the same with ever more of its last numbers left over for a paragraph. */
+const keysOf = ({ words, numbers }: ReferenceName) =>
+  Array.from(
+    { length: Math.min(numbers.length, MAX_SPARE_NUMBERS) + 1 },
+    (_, cut) =>
+      referenceKey({ words, numbers: numbers.slice(0, numbers.length - cut) })
+  );
+
+/** The keys that the library has, in the same order, each with a JSON list of its index rows. */
+const lookUpKeys = (db: ContentDatabase, keys: string[]) =>
+  db.all<{ key: string; rows: string }>(
+    "select r.key, rows from json_each(?) cross join reference r on r.key = value",
+    [JSON.stringify(keys)]
+  );
+
 /** The index rows of the passage, or the prayers of the topic, that a query names. */
 export async function findReference(
   db: ContentDatabase,
   { terms }: Query
 ): Promise<number[]> {
-  const typed = terms.flatMap(({ parts }) => parts);
+  const typed = wordsOf(terms);
   const name = parseReferenceName(typed);
   if (!name) {
     return [];
   }
-  const { author, words, numbers } = name;
-  const keys = Array.from(
-    { length: Math.min(numbers.length, MAX_SPARE_NUMBERS) + 1 },
-    (_, cut) =>
-      referenceKey({ words, numbers: numbers.slice(0, numbers.length - cut) })
-  );
+  const { author, numbers } = name;
   const completed = await completeNeed(db, typed, name);
+  const keys = completed.length > 0 ? completed : keysOf(name);
+  const [found] = await lookUpKeys(db, keys);
+  if (!found) {
+    return [];
+  }
   const sections = await db.all<NamedSection>(
-    `select named.spare, entry.value as row, s.id as sectionId, s.author
-     from (select typed.key as spare, r.rows from json_each(?) typed
-       cross join reference r on r.key = typed.value order by 1 limit 1) named
-     cross join json_each(named.rows) entry
+    `select entry.value as row, s.id as sectionId, s.author from json_each(?) entry
      cross join paragraph p on p.rowid = entry.value % ${TIER_STRIDE}
-     cross join section s on s.id = p.section_id
-     order by entry.key`,
-    [JSON.stringify(completed.length > 0 ? completed : keys)]
+     cross join section s on s.id = p.section_id`,
+    [found.rows]
   );
-  const spare = sections[0]?.spare;
-  if (spare) {
+  const spare = keys.indexOf(found.key);
+  if (spare > 0) {
     const sectionNumber = numbers.at(-spare - 1);
     return findParagraph(db, sections, sectionNumber, numbers.slice(-spare));
   }
@@ -105,4 +118,43 @@ export async function findReference(
     (section) => author && foldedWords(section.author).join("").endsWith(author)
   );
   return [...new Set([...byAuthor, ...sections])].map(({ row }) => row);
+}
+
+/** For each list of terms, whether it names anything. One statement rules out nearly all. */
+export async function areReferences(
+  db: ContentDatabase,
+  rewrites: Term[][]
+): Promise<boolean[]> {
+  const keys = rewrites.map((terms) => {
+    const name = parseReferenceName(wordsOf(terms));
+    return name ? keysOf(name) : [];
+  });
+  const found = await lookUpKeys(db, keys.flat());
+  return Promise.all(
+    rewrites.map(
+      async (terms, i) =>
+        found.some(({ key }) => keys[i]?.includes(key)) &&
+        (await findReference(db, { terms })).length > 0
+    )
+  );
+}
+
+const PRAYER_REQUEST =
+  /\bprayers? (?:about|after|before|during|for|to|when) (.+)/;
+
+/** The prayers for the first need in a sentence such as "a prayer for my sick mother". */
+export async function findMentionedTopic(
+  db: ContentDatabase,
+  { terms }: Query
+): Promise<number[]> {
+  const words = PRAYER_REQUEST.exec(wordsOf(terms).join(" "))?.[1]?.split(" ");
+  if (!words || terms.length > MAX_REQUEST_WORDS) {
+    return [];
+  }
+  const keys = words
+    .flatMap((word, at) => [words.slice(at, at + 2), [word]])
+    .flatMap((need) => parseReferenceName([...need, "prayer"]) ?? [])
+    .map(referenceKey);
+  const [found] = await lookUpKeys(db, keys);
+  return JSON.parse(found?.rows ?? "[]");
 }

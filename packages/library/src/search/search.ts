@@ -5,19 +5,25 @@ import {
   everyWordMatch,
   phraseMatch,
   relatedPhraseMatch,
-  type WordForm,
 } from "./expressions";
-import { CLOSEST_FIRST, Findings, IN_BOOK_ORDER, MAX_HITS } from "./findings";
 import { type Hit, readHits } from "./hits";
 import { holdsPhrase } from "./matches";
-import { finished, type Query, withoutLoneLetter } from "./query";
-import { findReference } from "./references";
+import {
+  finished,
+  isListed,
+  LINE_WORDS,
+  type Query,
+  withoutLoneLetter,
+} from "./query";
+import { findMentionedTopic, findReference } from "./references";
+import { MAX_HITS, ResultRows } from "./result-rows";
+import { findSharedText } from "./shared-text";
 import { respell } from "./spelling";
-import { type Correction, correctTypos } from "./typos";
+import { type Correction, correctAnyWord, correctUnknownWords } from "./typos";
 import { addWordForms } from "./word-forms";
 
 export interface SearchResult {
-  /** The slips that were put right. */
+  /** The typos that were corrected. */
   corrections: Correction[];
   hits: Hit[];
   /** Nothing holds the words as typed, so the first hits only come close. */
@@ -28,96 +34,131 @@ export interface SearchResult {
   query: Query;
 }
 
-/** A reading of what was typed, and what it has found so far. */
+/** One interpretation of what was typed, and what it has found so far. */
 interface Attempt {
   corrections: Correction[];
-  found: Findings;
-  /** Its last word is whole, since it names a passage or is an exact phrase. */
-  isFinished: boolean;
-  namedCount: number;
+  found: ResultRows;
+  /** The whole query is a reference or a topic. */
+  isReference: boolean;
   query: Query;
 }
 
-const MAX_RELATED_PHRASE_TERMS = 3;
 const ALL_BUT_ONE_TERMS = { min: 3, max: 16 };
 
-/** What the query names, then its phrase: exact, with the last word unfinished, and in older English. */
+/** A prefix costs up to ten times a word, so most steps take a last word that is already whole as finished. */
+const settledTerms = ({ terms }: Query) =>
+  terms.map((term) => (term.isWord ? finished(term) : term));
+
+/** What the query names, then its phrase: exact, with the last word unfinished, in older English, and in other forms. */
 async function findPhrase(
   db: ContentDatabase,
   typed: Query,
   corrections: Correction[] = []
 ): Promise<Attempt> {
-  const [named, respelt] = await Promise.all([
+  const [named, query] = await Promise.all([
     findReference(db, typed),
-    respell(db, typed),
+    respell(db, typed).then((respelt) => addWordForms(db, respelt)),
   ]);
-  const { terms } = respelt;
-  const found = new Findings(db, named);
-  await found.addMatching(phraseMatch(terms.map(finished)), IN_BOOK_ORDER);
-  const isFinished = !found.isEmpty;
-  await found.addMatching(phraseMatch(terms), IN_BOOK_ORDER);
-  const query = found.isFull ? respelt : await addWordForms(db, respelt);
-  await found.addMatching(archaicPhraseMatch(query.terms), IN_BOOK_ORDER);
-  return { query, found, corrections, isFinished, namedCount: named.length };
+  const terms = settledTerms(query);
+  const found = new ResultRows(db);
+  found.addNamed(named);
+  await found.addInBookOrder([
+    phraseMatch(terms.map(finished)),
+    phraseMatch(query.terms),
+    archaicPhraseMatch(terms),
+    // "Forgivness" has the stem of a real word, but must be corrected as a typo.
+    terms.every(isListed) ? relatedPhraseMatch(terms) : null,
+  ]);
+  return { query, found, corrections, isReference: named.length > 0 };
 }
 
-/** The query as typed; failing that, without a last lone letter; failing that, with its slips put right. */
-async function understand(db: ContentDatabase, typed: Query): Promise<Attempt> {
+/** If an attempt has found nothing, a new one with its typos corrected. */
+async function retryCorrected(
+  db: ContentDatabase,
+  attempt: Attempt,
+  correct: typeof correctAnyWord
+): Promise<Attempt | null> {
+  const meant = attempt.found.isEmpty && (await correct(db, attempt.query));
+  return meant ? findPhrase(db, meant.query, meant.corrections) : null;
+}
+
+/** The query as typed; failing that, without a last lone letter; failing that, with its unknown words corrected. */
+async function interpret(db: ContentDatabase, typed: Query): Promise<Attempt> {
   const asTyped = await findPhrase(db, typed);
   const shorter = asTyped.found.isEmpty && withoutLoneLetter(typed);
   const attempt = shorter ? await findPhrase(db, shorter) : asTyped;
-  const meant =
-    attempt.found.isEmpty && (await correctTypos(db, attempt.query));
-  return meant ? findPhrase(db, meant.query, meant.corrections) : attempt;
+  return (await retryCorrected(db, attempt, correctUnknownWords)) ?? attempt;
 }
 
-/** Adds ever looser matches, and resolves to whether the list opens with one that lacks a word. */
-async function addLooserMatches({
-  query,
-  found,
-  isFinished,
-  namedCount,
-}: Attempt): Promise<boolean> {
-  const terms = isFinished ? query.terms.map(finished) : query.terms;
-  if (terms.length <= MAX_RELATED_PHRASE_TERMS) {
-    await found.addMatching(relatedPhraseMatch(terms), IN_BOOK_ORDER);
-  }
+/** Failing the phrase, a topic that it mentions or a line like it; then its words anywhere in a paragraph. */
+async function addLooserMatches(
+  db: ContentDatabase,
+  { query, found, isReference }: Attempt
+) {
+  const terms = settledTerms(query);
+  await found.addInBookOrder([relatedPhraseMatch(terms)]);
   // A citation's words, scattered through some other paragraph, are only noise.
-  if (terms.length === 1 || (namedCount > 0 && terms.length > 2)) {
-    return false;
+  if (terms.length === 1 || (isReference && terms.length > 2)) {
+    return;
   }
-
-  let isApproximate = false;
+  const widest = found.isEmpty ? query.terms : terms;
   if (found.isEmpty) {
+    found.addNamed(await findMentionedTopic(db, query));
+  }
+  if (found.isEmpty && terms.length >= LINE_WORDS.min) {
     await found.addOneWordOff(query);
     await found.addResembling(query);
-    isApproximate = !found.isEmpty;
+    found.isApproximate = !found.isEmpty;
   }
-  const addScattered = (forms: WordForm[]) =>
-    found.addMatching(everyWordMatch(terms, forms), CLOSEST_FIRST);
-  await addScattered([]);
-  await addScattered(["archaic"]);
-  await addScattered(["archaic", "related"]);
-  if (
-    found.isEmpty &&
-    terms.length >= ALL_BUT_ONE_TERMS.min &&
-    terms.length <= ALL_BUT_ONE_TERMS.max
-  ) {
-    await found.addMatching(allButOneMatch(terms), CLOSEST_FIRST);
-    isApproximate = !found.isEmpty;
-  }
-  return isApproximate;
+  await found.addRanked(everyWordMatch(widest, ["archaic", "related"]), [
+    everyWordMatch(terms),
+    everyWordMatch(terms, ["archaic"]),
+  ]);
 }
 
-async function findSource(
+async function addAllButOne({ query: { terms }, found }: Attempt) {
+  const { min, max } = ALL_BUT_ONE_TERMS;
+  if (found.isEmpty && terms.length >= min && terms.length <= max) {
+    await found.addRanked(allButOneMatch(terms));
+    found.isApproximate = !found.isEmpty;
+  }
+}
+
+async function searchTyped(
   db: ContentDatabase,
-  query: Query
+  typed: Query
 ): Promise<SearchResult> {
-  const found = new Findings(db);
+  const first = await interpret(db, typed);
+  await addLooserMatches(db, first);
+  const second = await retryCorrected(db, first, correctAnyWord);
+  await (second ? addLooserMatches(db, second) : addAllButOne(first));
+  const { query, corrections, found } = second ?? first;
+  return {
+    query,
+    corrections,
+    hits: await readHits(db, found.rows.slice(0, MAX_HITS), found.namedCount),
+    isApproximate: found.isApproximate,
+    isCapped: found.isFull,
+  };
+}
+
+const resultOf = (
+  query: Query,
+  hits: Hit[],
+  isApproximate = false
+): SearchResult => ({
+  query,
+  hits,
+  isApproximate,
+  corrections: [],
+  isCapped: false,
+});
+
+async function searchPasted(db: ContentDatabase, query: Query) {
+  const found = new ResultRows(db);
   await found.addResembling(query);
   const hits = await readHits(db, found.rows, 0);
-  const isApproximate = hits[0] ? !holdsPhrase(hits[0].text, query) : false;
-  return { query, corrections: [], hits, isApproximate, isCapped: false };
+  return resultOf(query, hits, hits[0] && !holdsPhrase(hits[0].text, query));
 }
 
 /** What the query names, then from the most exact match to the least; scripture before commentary in each. */
@@ -125,17 +166,9 @@ export async function searchLibrary(
   db: ContentDatabase,
   typed: Query
 ): Promise<SearchResult> {
-  if (typed.pasted) {
-    return findSource(db, typed);
+  const shared = await findSharedText(db, typed);
+  if (shared.length > 0) {
+    return resultOf(typed, await readHits(db, shared, shared.length));
   }
-  const attempt = await understand(db, typed);
-  const isApproximate = await addLooserMatches(attempt);
-  const { query, corrections, found, namedCount } = attempt;
-  return {
-    query,
-    corrections,
-    hits: await readHits(db, found.rows.slice(0, MAX_HITS), namedCount),
-    isApproximate,
-    isCapped: found.isFull,
-  };
+  return typed.pasted ? searchPasted(db, typed) : searchTyped(db, typed);
 }

@@ -1,6 +1,6 @@
 import { findMatches, isFormOf, type Match } from "./matches";
 import { formatQuery, type Query, termOf } from "./query";
-import { type Token, tokenise } from "./tokens";
+import { type Token, tokenize } from "./tokens";
 
 /** A stretch of verbatim text. `start` is its offset, and so a stable key. */
 export interface Run {
@@ -68,7 +68,7 @@ function cutIntoRuns({
 
 /** A whole text, cut at the query's matches. */
 export function markMatches(text: string, query: Query): Run[] {
-  const tokens = tokenise(text);
+  const tokens = tokenize(text);
   const matches = findMatches(tokens, query);
   return cutIntoRuns({ text, tokens, matches, from: 0, to: text.length });
 }
@@ -77,7 +77,7 @@ export function markMatches(text: string, query: Query): Run[] {
 export function snippetOf(verbatim: string, query: Query): Run[] {
   // Verse runs on, or its short lines would fill the screen.
   const text = verbatim.replaceAll("\n", " ");
-  const tokens = tokenise(text);
+  const tokens = tokenize(text);
   const matches = findMatches(tokens, query);
   const best = bestMatch(matches) ?? { from: 0, to: 0 };
   const first = Math.min(best.from - WORDS_BEFORE, tokens.length - WORDS_SHOWN);
@@ -95,14 +95,14 @@ export function snippetOf(verbatim: string, query: Query): Run[] {
 
 /** How far through a text its best match begins, from 0 to 1. */
 export function matchDepth(text: string, query: Query): number {
-  const tokens = tokenise(text);
+  const tokens = tokenize(text);
   const best = bestMatch(findMatches(tokens, query));
   return best ? (tokens[best.from]?.start ?? 0) / text.length : 0;
 }
 
 /** The query in the forms that a text uses, so that `parseQuery` alone can mark it there. */
 export function queryAsFound(text: string, query: Query): string {
-  const tokens = tokenise(text);
+  const tokens = tokenize(text);
   const matched = findMatches(tokens, query).flatMap(({ from, to }) =>
     tokens.slice(from, to + 1).map(({ word }) => word)
   );

@@ -37,7 +37,7 @@ export async function respell(
     readingsAt(terms, at).map(({ parts }) => parts.join(""))
   );
   const rows = await db.all<{ joined: string; parts: string }>(
-    "select joined, parts from spelling where joined in (select value from json_each(?))",
+    "select joined, parts from json_each(?) cross join spelling on joined = value",
     [JSON.stringify(candidates)]
   );
   const known = new Map(rows.map(({ joined, parts }) => [joined, parts]));

@@ -22,7 +22,7 @@ export interface Token {
   word: string;
 }
 
-export function tokenise(text: string): Token[] {
+export function tokenize(text: string): Token[] {
   const tokens: Token[] = [];
   for (const { 0: verbatim, index: start } of text.matchAll(WORD)) {
     const gap = text.slice(tokens.at(-1)?.end, start);

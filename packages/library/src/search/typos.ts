@@ -1,11 +1,23 @@
 import type { ContentDatabase } from "../content-database";
+import {
+  ALPHABET,
+  likelyEditsOf,
+  splitsOf,
+  strayEditsOf,
+} from "../single-edits";
 import { everyWordMatch, phraseMatch } from "./expressions";
-import { type Query, type Term, termOf } from "./query";
-import { findReference } from "./references";
+import { isListed, type Query, type Term, termOf } from "./query";
+import { areReferences } from "./references";
+import { soundOf } from "./sound";
 
 export interface Correction {
   meant: string;
   typed: string;
+}
+
+interface CorrectedQuery {
+  corrections: Correction[];
+  query: Query;
 }
 
 interface Word {
@@ -14,66 +26,61 @@ interface Word {
   text: string;
 }
 
-const ALPHABET = [..."abcdefghijklmnopqrstuvwxyz"];
 const CORRECTABLE = /^[a-z]{2,24}$/;
 /** A short word is one letter away from many others. */
-const MIN_LETTERS_TO_DOUBT = 4;
-const MAX_DOUBTED_WORDS = 4;
-const MAX_READINGS = 12;
+const MIN_SUSPECT_LETTERS = 4;
+const MIN_SOUNDS = 5;
+const MAX_SUSPECT_WORDS = 4;
+const MAX_REWRITES = 12;
 
 const wordOf = ({ parts }: Term) => parts.join("");
 
-const splitsOf = (word: string) =>
-  Array.from({ length: word.length + 1 }, (_, at): [string, string] => [
-    word.slice(0, at),
-    word.slice(at),
-  ]);
+/** Finds what a typed word may have been meant as, likeliest first. */
+type Suggest = (db: ContentDatabase, typed: string) => Promise<Term[]>;
 
-/** The word with two letters swapped, one put back, or a doubled one made single. */
-const likelyEditsOf = (word: string): string[] =>
-  splitsOf(word).flatMap(([head, tail]) => [
-    head + tail.charAt(1) + tail.charAt(0) + tail.slice(2),
-    ...ALPHABET.map((letter) => head + letter + tail),
-    ...(head.at(-1) === tail[0] ? [head + tail.slice(1)] : []),
-  ]);
+const termOfWord = ({ text, parts }: Word): Term => ({
+  ...termOf([text]),
+  ...(parts && { spelling: parts.split(" ") }),
+});
 
-/** The word with a stray letter taken out or changed. */
-const strayEditsOf = (word: string): string[] =>
-  splitsOf(word).flatMap(([head, tail]) =>
-    ["", ...ALPHABET].map((letter) => head + letter + tail.slice(1))
-  );
-
-/** The library's words one slip away, likeliest first, then two of them run together. */
-async function findCandidates(db: ContentDatabase, term: Term) {
-  const typed = wordOf(term);
-  if (!CORRECTABLE.test(typed)) {
-    return [];
-  }
-  const likely = new Set(likelyEditsOf(typed));
-  const edits = new Set([...likely, ...strayEditsOf(typed)]);
+/** The library's words one typo away, then two of them run together. */
+const suggestByEdit: Suggest = async (db, typed) => {
+  const likely = likelyEditsOf(typed);
+  const edits = [...likely, ...strayEditsOf(typed)];
   const splits = splitsOf(typed).slice(2, -2);
   const words = await db.all<Word>(
-    `select word.id, text, parts from json_each(?) edit
+    `select distinct word.id, text, parts from json_each(?) edit
      cross join word on text = edit.value left join spelling on joined = text`,
     [JSON.stringify([...edits, ...splits.flat()])]
   );
   // Ids rise with rarity, and a stray letter is only one of an alphabet's worth.
   const oddsAgainst = ({ id, text }: Word) =>
-    likely.has(text) ? id : id * ALPHABET.length;
+    likely.includes(text) ? id : id * ALPHABET.length;
   const known = new Set(words.map(({ text }) => text));
   return [
     ...words
-      .filter(({ text }) => text !== typed && edits.has(text))
+      .filter(({ text }) => text !== typed && edits.includes(text))
       .sort((a, b) => oddsAgainst(a) - oddsAgainst(b))
-      .map(({ text, parts }) => ({
-        ...termOf([text]),
-        ...(parts && { spelling: parts.split(" ") }),
-      })),
+      .map(termOfWord),
     ...splits
       .filter((halves) => halves.every((half) => known.has(half)))
       .map((halves) => termOf(halves)),
   ];
-}
+};
+
+const suggestBySound: Suggest = async (db, typed) => {
+  const sound = soundOf(typed);
+  if (sound.length < MIN_SOUNDS) {
+    return [];
+  }
+  const words = await db.all<Word>(
+    `select word.id, word.text, parts from word_sound
+     cross join word on word.id = word_sound.rowid
+     left join spelling on joined = word.text where word_sound match ?`,
+    [`"${sound}"`]
+  );
+  return words.filter(({ text }) => text !== typed).map(termOfWord);
+};
 
 /** For each expression, whether any paragraph matches it. */
 async function testMatches(db: ContentDatabase, expressions: string[]) {
@@ -91,81 +98,56 @@ async function testMatches(db: ContentDatabase, expressions: string[]) {
 const replacing = (terms: Term[], wrong: Term, right: Term) =>
   terms.map((term) => (term === wrong ? right : term));
 
-/** The query with every one of the unknown words replaced. */
-async function replaceAll(db: ContentDatabase, terms: Term[], unknown: Term[]) {
+/** The query with every one of the wrong words replaced. */
+async function replaceAll(
+  db: ContentDatabase,
+  terms: Term[],
+  wrongTerms: Term[],
+  suggest: Suggest
+) {
   const candidates = await Promise.all(
-    unknown.map((wrong) => findCandidates(db, wrong))
+    wrongTerms
+      .map(wordOf)
+      .map((typed) => (CORRECTABLE.test(typed) ? suggest(db, typed) : []))
   );
-  return unknown.reduce(
-    (readings, wrong, i) =>
+  return wrongTerms.reduce(
+    (rewrites, wrong, i) =>
       (candidates[i] ?? [])
         .flatMap((right) =>
-          readings.map((each) => replacing(each, wrong, right))
+          rewrites.map((each) => replacing(each, wrong, right))
         )
-        .slice(0, MAX_READINGS),
+        .slice(0, MAX_REWRITES),
     [terms]
   );
 }
 
-/** A slip may make another real word, so each word is doubted in turn. */
-async function replaceAny(db: ContentDatabase, terms: Term[]) {
-  const readings = await Promise.all(
-    terms
-      .filter((term) => wordOf(term).length >= MIN_LETTERS_TO_DOUBT)
-      .map((wrong) => replaceAll(db, terms, [wrong]))
-  );
-  return readings.flat();
-}
-
-/** What else the query may have been meant as; nothing if the library holds it as it is. */
-async function findReadings(db: ContentDatabase, terms: Term[]) {
-  const [holdsAll, ...holds] = await testMatches(db, [
-    everyWordMatch(terms, ["archaic", "related"]),
-    ...terms.map((term) => everyWordMatch([term], ["archaic"])),
-  ]);
-  const unknown = terms.filter((_, i) => !holds[i]);
-  if (unknown.length > 0) {
-    return unknown.length > MAX_DOUBTED_WORDS
-      ? []
-      : replaceAll(db, terms, unknown);
-  }
-  return holdsAll || terms.length > MAX_DOUBTED_WORDS
-    ? []
-    : replaceAny(db, terms);
-}
-
-/** The readings that name a passage, then those that are a phrase, then those that share a paragraph. */
-async function rankReadings(db: ContentDatabase, readings: Term[][]) {
+/** The rewrites that name a passage, then those that are a phrase, then those that share a paragraph. */
+async function rankRewrites(db: ContentDatabase, rewrites: Term[][]) {
   const tests = await Promise.all([
-    Promise.all(
-      readings.map(
-        async (terms) => (await findReference(db, { terms })).length > 0
-      )
-    ),
-    testMatches(db, readings.map(phraseMatch)),
-    testMatches(
-      db,
-      readings.map((terms) => everyWordMatch(terms, ["archaic"]))
-    ),
+    areReferences(db, rewrites),
+    testMatches(db, [
+      ...rewrites.map(phraseMatch),
+      ...rewrites.map((terms) => everyWordMatch(terms, ["archaic"])),
+    ]),
   ]);
-  const passed = tests.flatMap((passes) =>
-    readings.filter((_, i) => passes[i])
-  );
-  return [...new Set(passed)];
+  const passes = tests.flat();
+  const tested = [...rewrites, ...rewrites, ...rewrites];
+  return [...new Set(tested.filter((_, i) => passes[i]))];
 }
 
-/** The query that was meant, if it has slips and putting them right finds something. */
-export async function correctTypos(
+/** The likeliest of the rewrites that find something, if any does. */
+async function chooseRewrite(
   db: ContentDatabase,
-  { terms }: Query
-): Promise<{ query: Query; corrections: Correction[] } | null> {
-  const ranked = await rankReadings(db, await findReadings(db, terms));
+  terms: Term[],
+  rewrites: Term[][]
+): Promise<CorrectedQuery | null> {
+  const ranked = rewrites.length > 0 ? await rankRewrites(db, rewrites) : [];
   if (ranked.length === 0) {
     return null;
   }
   const corrections: Correction[] = [];
   const corrected = terms.map((typed, i) => {
-    const [meant = typed, ...others] = ranked.map((reading) => reading[i]);
+    const [meant = typed, ...others] = ranked.map((rewrite) => rewrite[i]);
     if (meant === typed) {
       return typed;
     }
@@ -177,4 +159,43 @@ export async function correctTypos(
     return related.length > 0 ? { ...meant, related } : meant;
   });
   return { query: { terms: corrected }, corrections };
+}
+
+/** Replaces each group of suspect words in turn: by one edit or, failing that, by their sound. */
+async function correct(db: ContentDatabase, terms: Term[], suspects: Term[][]) {
+  async function correctBy(suggest: Suggest) {
+    const rewrites = await Promise.all(
+      suspects.map((wrong) => replaceAll(db, terms, wrong, suggest))
+    );
+    return chooseRewrite(db, terms, rewrites.flat());
+  }
+  return (await correctBy(suggestByEdit)) ?? correctBy(suggestBySound);
+}
+
+/** Corrects the words that the library lacks. */
+export async function correctUnknownWords(
+  db: ContentDatabase,
+  { terms }: Query
+): Promise<CorrectedQuery | null> {
+  // Numbers and unfinished words are in the index, but not in its vocabulary.
+  const unlisted = terms.filter((term) => !isListed(term));
+  const isFound = await testMatches(
+    db,
+    unlisted.map((term) => everyWordMatch([term]))
+  );
+  const unknown = unlisted.filter((_, i) => !isFound[i]);
+  return unknown.length > 0 && unknown.length <= MAX_SUSPECT_WORDS
+    ? correct(db, terms, [unknown])
+    : null;
+}
+
+/** A typo may make another real word, so each word of a short query is tried in turn. */
+export function correctAnyWord(
+  db: ContentDatabase,
+  { terms }: Query
+): Promise<CorrectedQuery | null> {
+  const suspects = (terms.length > MAX_SUSPECT_WORDS ? [] : terms)
+    .filter((term) => wordOf(term).length >= MIN_SUSPECT_LETTERS)
+    .map((term) => [term]);
+  return correct(db, terms, suspects);
 }

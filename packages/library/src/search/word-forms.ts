@@ -55,6 +55,7 @@ export async function addWordForms(
         .slice(0, MAX_RELATED);
       return {
         ...term,
+        isWord: rows.some(({ word }) => own.includes(word)),
         ...(archaic.length > 0 && { archaic }),
         ...(related.length > 0 && { related }),
       };

@@ -16,7 +16,7 @@ export interface Listing {
   status?: string;
 }
 
-export const unready = (
+export const loadingOrError = (
   query: Pick<UseQueryResult, "isError"> & { refetch: () => unknown },
   what: string
 ): Listing => ({

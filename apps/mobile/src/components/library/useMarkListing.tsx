@@ -7,7 +7,7 @@ import { MarkRow } from "@/components/marks/MarkRow";
 import type { OpenMarks } from "@/components/marks/useMarksSheet";
 import { EmptyState } from "@/components/ui/empty-state";
 import { useMarkList } from "@/lib/db/marks";
-import { type Listing, unready } from "./listing";
+import { type Listing, loadingOrError } from "./listing";
 
 const EMPTY = {
   highlight: {
@@ -29,7 +29,7 @@ export function useMarkListing(
     return null;
   }
   if (marks.isError || !marks.data) {
-    return unready(marks, "your marks");
+    return loadingOrError(marks, "your marks");
   }
   const { icon, title, verb } = EMPTY[kind];
   return {

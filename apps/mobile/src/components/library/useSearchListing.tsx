@@ -13,7 +13,7 @@ import { useNoteSearch } from "@/lib/db/marks";
 import { useSearch } from "@/lib/db/search";
 import { FoundNotes } from "./FoundNotes";
 import { HitRow } from "./HitRow";
-import { type Listing, unready } from "./listing";
+import { type Listing, loadingOrError } from "./listing";
 
 const PROBLEMS = {
   "too-short": "Type at least two letters or digits to search.",
@@ -66,7 +66,7 @@ export function useSearchListing(
     return { rows: [], status: PROBLEMS[parsed] };
   }
   if (!search.data) {
-    return unready(search, "the library");
+    return loadingOrError(search, "the library");
   }
   const { hits, prayers, query } = search.data;
   const notes = noteSearch.data ?? [];
@@ -74,7 +74,7 @@ export function useSearchListing(
     hits.length + notes.length === 0 &&
     (noteSearch.isFetching || noteSearch.isError)
   ) {
-    return unready(noteSearch, "your notes");
+    return loadingOrError(noteSearch, "your notes");
   }
   const rows = hits.map((hit) => (
     <HitRow

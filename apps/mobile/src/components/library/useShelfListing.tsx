@@ -1,7 +1,7 @@
 import { PRAYER_BOOK_ID, type Shelf } from "@devotional/library";
 import { Text } from "@/components/ui/text";
 import { useShelves } from "@/lib/db/library";
-import { type Listing, unready } from "./listing";
+import { type Listing, loadingOrError } from "./listing";
 import { ShelfGroup } from "./ShelfGroup";
 
 /** The starter has no prayer book on its shelves, but has its topics. */
@@ -13,7 +13,7 @@ const STARTER_PRAYERS: Shelf = {
 export function useShelfListing(): Listing {
   const library = useShelves();
   if (!library.data) {
-    return unready(library, "the library");
+    return loadingOrError(library, "the library");
   }
   const { shelves, edition } = library.data;
   return {
