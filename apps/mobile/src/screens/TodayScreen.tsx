@@ -1,4 +1,5 @@
 import { wakingDate } from "@devotional/practice";
+import { useDeferredValue } from "react";
 import { PassageCard } from "@/components/devotion/PassageCard";
 import { PlaceBanner } from "@/components/place/PlaceBanner";
 import { DayBanners } from "@/components/today/DayBanners";
@@ -19,6 +20,8 @@ export function TodayScreen() {
   const logs = useRecentDevotions();
   // Large banners would push the due devotion screens down.
   const hasLargeText = useHasLargeText();
+  // What lies below the passage need not delay the first paint.
+  const isPainted = useDeferredValue<boolean>(true, false);
   return (
     // The key opens each new date, and each morning after a late night, at the top.
     <SkyPage day={day} key={`${moment.date} ${wakingDate(moment)}`}>
@@ -28,8 +31,12 @@ export function TodayScreen() {
       <YesterdayOffer logs={logs} moment={moment} />
       <PassageCard piece={passageOn(moment.date)} />
       <PlaceBanner place={place} />
-      <PrayerRows />
-      <PastDays today={moment.date} />
+      {isPainted ? (
+        <>
+          <PrayerRows />
+          <PastDays today={moment.date} />
+        </>
+      ) : null}
     </SkyPage>
   );
 }
