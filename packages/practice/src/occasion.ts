@@ -91,20 +91,6 @@ export function completionTime(
   return wakingDate(clock) <= log.localDate ? clock.time : null;
 }
 
-/** The date of last night's Evening, until 03:00 and while it is not done. */
-export function openLastNight({
-  logs,
-  clock,
-}: {
-  logs: Logs;
-  clock: ClockFace;
-}): CivilDate | null {
-  const date = wakingDate(clock);
-  return date < clock.date && !isCompleted({ logs, date, occasion: "evening" })
-    ? date
-    : null;
-}
-
 /** Yesterday, if it has ended empty after a kept day. It may have been prayed and not recorded. */
 export function unrecordedYesterday({
   logs,
@@ -141,9 +127,9 @@ export function dueDevotion({
   morningTime,
   eveningTime,
 }: DevotionTimes & { logs: Logs; clock: ClockFace }): DevotionKey | null {
-  const lastNight = openLastNight({ logs, clock });
-  if (lastNight) {
-    return { date: lastNight, occasion: "evening" };
+  const lastNight = { date: wakingDate(clock), occasion: "evening" } as const;
+  if (lastNight.date < clock.date && !isCompleted({ ...lastNight, logs })) {
+    return lastNight;
   }
   const now = minutesOf(clock.time);
   const toMorning = Math.abs(minutesOf(morningTime) - now);

@@ -1,7 +1,7 @@
 import { clockIn } from "@devotional/almanac";
 import fc from "fast-check";
 import { expect, it } from "vitest";
-import { type Completion, isCompleted, openLastNight } from "./occasion";
+import { type Completion, dueDevotion, isCompleted } from "./occasion";
 import { streakOn } from "./streak";
 
 const HOUR = 3_600_000;
@@ -96,8 +96,8 @@ const shuffled = (logs, seed) =>
 
 /** Someone who takes last night's Evening when Today offers it. */
 function prayInApp(logs, clock) {
-  const lastNight = openLastNight({ logs, clock });
-  const date = lastNight ?? clock.date;
+  const times = { morningTime: "06:00", eveningTime: "20:00" };
+  const { date } = dueDevotion({ ...times, logs, clock }) ?? clock;
   const occasion =
     date < clock.date || clock.time >= "15:00" ? "evening" : "morning";
   if (!isCompleted({ logs, date, occasion })) {

@@ -8,7 +8,7 @@ import {
   clockIn,
   instantAt,
 } from "@devotional/almanac";
-import { isCompleted, type Occasion, wakingDate } from "../occasion";
+import { devotionDateAt, isCompleted, type Occasion } from "../occasion";
 import { LATEST_DELIVERY_MS, type Notice, type PlanContext } from "./reminder";
 
 const WEEK = 7;
@@ -32,12 +32,11 @@ export function planDaily(
   const time = settings[`${occasion}Time`];
   const ringsAt = (date: CivilDate) =>
     instantAt({ date, time, zone }).getTime();
-  // An Evening reminder just after midnight is for the date before.
   const isDone = (date: CivilDate) =>
     isCompleted({
       logs,
       occasion,
-      date: occasion === "evening" ? wakingDate({ date, time }) : date,
+      date: devotionDateAt(occasion, { date, time }),
     });
 
   // Anyone may see a lock screen, so the words say nothing of faith.

@@ -77,15 +77,19 @@ describe("a day", () => {
     expect(screen.queryByRole("button", { name: "Morning, Done" })).toBeNull();
   });
 
-  it("offers a Holy Day's own Evening, which is logged on its eve", async () => {
-    const { storage } = await launch({
-      link: "calendar/2027-05-24",
-      at: "2027-05-23T20:00Z",
-    });
-    await press(/^The evening before, .*Declaration of the Báb/);
-    await press(/^Mark/);
-    expect(await stored(storage)).toEqual(["2027-05-23 evening"]);
-  });
+  it.each(["2027-05-23T20:00Z", "2027-06-01T20:00Z"])(
+    "at %s logs a Holy Day's own Evening on its eve, and returns to its page",
+    async (at) => {
+      const { storage } = await launch({ link: "calendar/2027-05-24", at });
+      await press(/^The evening before, .*Declaration of the Báb/);
+      await press(/^Mark/);
+      expect(await stored(storage)).toEqual(["2027-05-23 evening"]);
+      await press("Back to that day");
+      expect(
+        screen.getByRole("heading", { name: "Declaration of the Báb" })
+      ).toBeVisible();
+    }
+  );
 
   it("gives a Holy Day's hour on the user's clock", async () => {
     await launch({ link: "calendar/2027-07-10", zone: "America/Chicago" });

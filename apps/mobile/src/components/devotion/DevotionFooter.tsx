@@ -43,6 +43,9 @@ function Completed({ log, texts, isFullDay }: CompletedProps) {
   const showTime = useTimeFormat();
   const { localDate: date, occasion } = log;
   const isPast = date < wakingDate(useMoment());
+  const [isFromDay] = useState(
+    () => navigation.getState()?.routes.at(-2)?.name === "Day"
+  );
   const { name, accent } = OCCASIONS[occasion];
   const time = completionTime(log);
   const undoDevotion = useUndoDevotion({ date, occasion });
@@ -56,8 +59,8 @@ function Completed({ log, texts, isFullDay }: CompletedProps) {
 
   const leave = () =>
     navigation.dispatch(
-      isPast
-        ? StackActions.popTo("Day", { date })
+      isFromDay
+        ? StackActions.pop()
         : StackActions.popTo("Tabs", { screen: "Today" })
     );
 
@@ -97,7 +100,7 @@ function Completed({ log, texts, isFullDay }: CompletedProps) {
         />
       ) : null}
       <Button
-        label={isPast ? "Back to that day" : "Back to Today"}
+        label={isFromDay ? "Back to that day" : "Back to Today"}
         onPress={leave}
         variant="plain"
       />

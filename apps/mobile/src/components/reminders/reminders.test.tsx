@@ -2,6 +2,7 @@ import { clockIn } from "@devotional/almanac";
 import { listScheduledReminders, readSettings } from "@devotional/storage";
 import { act, screen } from "@testing-library/react-native";
 import { Linking } from "react-native";
+import { keep } from "@/test/devotions";
 import { LONDON, launch, press, resume, wait } from "@/test/launch";
 import { deviceReminders, tapReminder } from "@/test/reminders";
 
@@ -227,6 +228,14 @@ describe("a tapped reminder", () => {
     expect(
       await (await driver).run("select local_date from devotion_log", [])
     ).toEqual([["2027-01-06"]]);
+  });
+
+  it("never opens the coming night's, though last night's is done", async () => {
+    await launchAllowed({ at: "2027-01-06T23:50Z" });
+    await keep("Evening");
+    await resume({ at: "2027-01-07T00:10Z" });
+    await tap({ occasion: "evening" });
+    expect(await screen.findByText("Completed at 23:50")).toBeVisible();
   });
 
   it("opens its Feast in the calendar", async () => {
