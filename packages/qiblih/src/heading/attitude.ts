@@ -52,6 +52,15 @@ export const rotateNorth = (
   north: rotate(north, scale(up, radians)),
 });
 
+/** Degrees clockwise that the phone has turned about `up`, judged by a vector that is fixed in the room. */
+export const turnAbout = (
+  up: Vector3,
+  { from, to }: { from: Vector3; to: Vector3 }
+) =>
+  toDegrees(
+    Math.atan2(dot(cross(from, to), up), dot(perpendicular(from, up), to))
+  );
+
 /** The same attitude in the axes of a page that is turned on its device by these degrees. */
 export const inScreenAxes = (attitude: Attitude, screenAngle: number) =>
   rotateAttitude(attitude, [0, 0, toRadians(screenAngle)]);

@@ -262,7 +262,7 @@ describe("the filter", () => {
       mag: vector,
       gyro: option(vector, { nil: undefined }),
     });
-    const good = simulate({ field: LONDON, pose: still, seconds: 5 });
+    const good = simulate({ field: LONDON, pose: still, rate: 20, seconds: 5 });
     assert(
       property(array(junk, { maxLength: 30 }), (samples) => {
         const filter = createHeadingFilter(LONDON);

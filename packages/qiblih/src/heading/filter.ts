@@ -92,23 +92,27 @@ function advance(run: Run, { accel, mag, gyro }: ValidSample, t: number): Step {
 
 function doubtOf(
   run: Run,
-  { roomDeviation, offsetDeviation }: Tracked,
+  { isFlung, roomDeviation, offsetDeviation }: Tracked,
   { expected, turns }: TrackerContext
 ): Doubt | null {
   if (isTooWeak(expected)) {
     return "weak-field";
   }
+  // A turn that a silent gyroscope missed must not be blamed on the room.
+  if (Math.min(run.sensedAt, run.gyroAt ?? run.last) < run.last) {
+    return "settling";
+  }
   if (turns.isInDoubt() || run.last - run.disturbedAt < SETTLING_SECONDS) {
     return "interference";
   }
   const age = run.last - run.began;
-  const isSensorSilent =
-    Math.min(run.sensedAt, run.gyroAt ?? run.last) < run.last;
-  if (isSensorSilent || age < SETTLING_SECONDS) {
+  if (age < SETTLING_SECONDS) {
     return "settling";
   }
   if (marginOf(roomDeviation) > MAX_MARGIN) {
-    return age < SETTLING_TIMEOUT_SECONDS ? "settling" : "interference";
+    return isFlung || age < SETTLING_TIMEOUT_SECONDS
+      ? "settling"
+      : "interference";
   }
   return marginOf(roomDeviation, offsetDeviation) > MAX_MARGIN
     ? "unchecked"

@@ -26,6 +26,8 @@ export interface Tracked {
   attitude: Attitude;
   /** The field is unlike the Earth's, or swings when the phone does not. */
   isDisturbed: boolean;
+  /** A brisk turn may have thrown the tilt, so a wide deviation is not the room's fault. */
+  isFlung?: boolean;
   /** The standard deviation of north, in radians, that more turning would remove. */
   offsetDeviation: number;
   /** The rest of it, which is the room's doing. */

@@ -1,5 +1,4 @@
 import { describe, expect, it } from "vitest";
-import { toRadians } from "../angles";
 import {
   CAPE_TOWN,
   during,
@@ -13,17 +12,39 @@ import {
 const directions = (size) =>
   Array.from({ length: 16 }, (_, index) => offsetAt(index, size));
 const twoTurns = { pose: turning([1, 17, 720]), seconds: 27 };
+/** Half a turn in a second and a half, gathering and losing speed. */
+const aboutTurn = (t) =>
+  90 - 90 * Math.cos(turning([2, 3.5, Math.PI])(t).heading);
 
 describe("a magnet that the phone carries", () => {
-  it("is doubted at rest, though 10 µT sideways hardly alter the strength or dip", () => {
-    const span = run({
-      pose: turning([5, 7, 90]),
-      offset: () => [10, 0, 0],
-      seconds: 9,
-    });
-    expect(span(0.6, 5).doubts).toEqual(["unchecked"]);
-    expect(span(8).doubts).toEqual([null]);
-    expect(span(8).worst).toBeLessThan(4);
+  it.each([10, -10])(
+    "is doubted until it is learnt, though %d µT sideways hardly alter the strength or dip",
+    (sideways) => {
+      const span = run({
+        pose: turning([20, 22, 90]),
+        offset: () => [sideways, 0, 0],
+        seconds: 24,
+      });
+      expect(span(0.6, 20).doubts).toEqual(["unchecked"]);
+      expect(span(0).worstTrusted).toBeLessThan(10);
+      expect(span(23).doubts).toEqual([null]);
+      expect(span(23).worst).toBeLessThan(4);
+    }
+  );
+
+  it("stays doubted when the phone creeps round to where the dip looks right", () => {
+    const scene = { pose: turning([2, 12, 30]), offset: () => [10, 0, 0] };
+    expect(run({ ...scene, seconds: 12 })(0.6).doubts).toEqual(["unchecked"]);
+  });
+
+  it("is doubted, then learnt, though the gyroscope rounds rest to zeros", () => {
+    const zeros = { gyro: [0, 0, 0] };
+    const span = run(
+      { pose: turning([10, 18, 360]), offset: () => [10, 0, 0], seconds: 28 },
+      (samples) => during(0, 10, zeros)(during(18, 28, zeros)(samples))
+    );
+    expect(span(0.6, 10).doubts).toEqual(["unchecked"]);
+    expect(span(12).doubts).toEqual([null]);
   });
 
   it.each([6, 12, 25, 50])(
@@ -127,14 +148,29 @@ describe("a room", () => {
     }
   );
 
-  it("that is clean stays trusted when a brisk turn flings the phone outwards", () => {
-    const flung = during(2, 4, {
-      accel: [0, -0.35 * toRadians(120) ** 2, 9.81],
-    });
-    const span = run({ pose: turning([2, 4, 240]), seconds: 8 }, flung)(1);
+  it("that is clean stays trusted when a brisk turn flings the phone", () => {
+    const span = run({ pose: turning([2, 4, 240]), reach: 0.3, seconds: 8 })(1);
     expect(span.doubts).toEqual([null]);
     expect(span.worst).toBeLessThan(4);
   });
+
+  it.each([LONDON, CAPE_TOWN, SINGAPORE])(
+    "is not blamed for a brisk turn with no gyroscope, at a dip of $inclination°",
+    (field) => {
+      for (let start = 0; start < 360; start += 45) {
+        const span = run({
+          field,
+          gyroscope: false,
+          pose: (t) => ({ heading: start + aboutTurn(t) }),
+          reach: 0.3,
+          seconds: 8,
+        });
+        expect(span(0).doubts).not.toContain("interference");
+        expect(span(5).doubts).toEqual([null]);
+        expect(span(5).worst).toBeLessThan(5);
+      }
+    }
+  );
 });
 
 describe("a stale heading is not trusted", () => {
@@ -162,6 +198,7 @@ describe("a stale heading is not trusted", () => {
   ])("when the gyroscope %s", (_, from) => {
     const span = run(scene, during(from, 10, { gyro: [0, 0, 0] }));
     expect(span(8).doubts).toEqual([null]);
+    expect(span(0).doubts).not.toContain("interference");
     expect(span(0).worstTrusted).toBeLessThan(15);
   });
 

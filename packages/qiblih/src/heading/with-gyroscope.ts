@@ -3,7 +3,6 @@ import { horizontalIntensity } from "../earth-field";
 import { type Attitude, rotateNorth } from "./attitude";
 import {
   createMismatchMemory,
-  dipError,
   JUMP,
   MAX_MISMATCH,
   mismatchOf,
@@ -19,6 +18,7 @@ import { createLevelFrame, type Motion } from "./level-frame";
 import { multiplyTransposed } from "./matrix";
 import { createNorthFilter } from "./north-filter";
 import { warmUpFactor } from "./smoothing";
+import { createSuspectedOffset } from "./suspected-offset";
 import type { Step, Tracker, TrackerContext } from "./tracker";
 import { length, subtract, type Vector3 } from "./vector";
 
@@ -30,8 +30,6 @@ const DISTURBED = 1.3;
 const CLEARING_TURN = 45;
 /** µT by which a good room alters the vertical field. */
 const ROOM_VERTICAL = 2.5;
-/** The sideways field, which cannot be seen, is feared to be this many times the part that alters the dip. */
-const UNSEEN_OFFSET = 1.3;
 /** The bend that averaging cannot remove, as a fraction of the Earth's field for a mismatch of 1. */
 const UNSEEN_BEND = 0.07;
 
@@ -45,6 +43,7 @@ export function trackWithGyroscope(
     -expected.intensity * Math.sin(toRadians(expected.inclination));
   const level = createLevelFrame(start);
   const recentMismatch = createMismatchMemory();
+  const suspectedOffset = createSuspectedOffset(expected);
   let fast = toLevelField(start.mag, start.attitude);
   let slow = fast;
   const north = createNorthFilter(fast, expected);
@@ -116,8 +115,10 @@ export function trackWithGyroscope(
       Math.sin(angle),
       0,
     ]);
-    const suspected =
-      UNSEEN_OFFSET * expected.intensity * dipError(slow.field, expected);
+    const suspected = suspectedOffset(slow.field, {
+      turned: turns.turned(),
+      age: step.age,
+    });
     const bend =
       UNSEEN_BEND * expected.intensity * roomMismatch(field, motion.frame.up);
     return {

@@ -1,5 +1,5 @@
-import { toDegrees, toRadians } from "../angles";
-import { type Attitude, attitudeFrom } from "./attitude";
+import { toRadians } from "../angles";
+import { type Attitude, attitudeFrom, turnAbout } from "./attitude";
 import {
   createMismatchMemory,
   JUMP,
@@ -8,16 +8,9 @@ import {
 } from "./field-mismatch";
 import { toLevelField } from "./level-field";
 import { createAdaptiveSmoother, warmUpFactor } from "./smoothing";
+import { createTiltBeforeTurn } from "./tilt-before-turn";
 import type { Tracker, TrackerContext } from "./tracker";
-import {
-  cross,
-  dot,
-  GRAVITY,
-  length,
-  normalize,
-  subtract,
-  type Vector3,
-} from "./vector";
+import { GRAVITY, length, normalize, subtract, type Vector3 } from "./vector";
 
 /** Gravity is muddied by every step; the field only by the sensor's own noise. */
 const GRAVITY_SMOOTHING = { seconds: 0.5, deadband: 0.04 };
@@ -48,6 +41,13 @@ export function trackWithoutGyroscope(
     ...FIELD_SMOOTHING,
   });
   const recentMismatch = createMismatchMemory();
+  const tiltBeforeTurn = createTiltBeforeTurn(
+    {
+      up: start.attitude.up,
+      field: subtract(start.mag, offset),
+    },
+    expected
+  );
   let { attitude } = start;
   let lastMag = start.mag;
   let meanStrength = 0;
@@ -75,15 +75,15 @@ export function trackWithoutGyroscope(
     const mag = subtract(smoothField(step.mag, step), offset);
     const lastNorth = attitude.north;
     attitude = attitudeFrom({ up, field: mag }) ?? attitude;
-    const turn = Math.atan2(
-      dot(cross(lastNorth, attitude.north), up),
-      dot(lastNorth, attitude.north)
-    );
-    turns.turn(toDegrees(turn), step.dt);
+    turns.turn(turnAbout(up, { from: lastNorth, to: attitude.north }), step.dt);
+    const { upBefore, isFlung } = tiltBeforeTurn({ up, field: mag }, step);
+    const unflung = attitudeFrom({ up: upBefore, field: mag }) ?? attitude;
 
     meanStrength += (length(mag) - meanStrength) * factor;
     const change = length(mag) - meanStrength;
-    const now = mismatchOf(toLevelField(mag, attitude).field, expected, change);
+    const mismatchAt = (held: Attitude) =>
+      mismatchOf(toLevelField(mag, held).field, expected, change);
+    const now = Math.min(mismatchAt(attitude), mismatchAt(unflung));
     const mismatch =
       step.age < STRIDE_SECONDS ? now : recentMismatch(now, step.dt);
     const isDisturbed = mismatch > MISMATCH.warns;
@@ -94,13 +94,18 @@ export function trackWithoutGyroscope(
     ) {
       turns.doubtUntilTurned(CLEARING_TURN);
     }
+    const fling = turnAbout(up, { from: unflung.north, to: attitude.north });
+    const stray =
+      STRAY.least + STRAY.perMismatch * mismatch + STRAY.perShake * shake;
     return {
       attitude,
       isDisturbed,
+      isFlung,
       offsetDeviation: 0,
-      roomDeviation:
-        (STRAY.least + STRAY.perMismatch * mismatch + STRAY.perShake * shake) /
-        Math.cos(toRadians(expected.inclination)),
+      roomDeviation: Math.hypot(
+        stray / Math.cos(toRadians(expected.inclination)),
+        isFlung ? toRadians(fling) : 0
+      ),
     };
   };
 }

@@ -30,6 +30,8 @@ export interface Scene {
   offset?: (t: number) => Vector3 | null;
   pose: (t: number) => Pose;
   rate?: number;
+  /** Metres from the body's axis to the phone, which a turn then flings. */
+  reach?: number;
   seconds: number;
   seed?: number;
 }
@@ -41,6 +43,8 @@ const AXES: Vector3[] = [
 ];
 const PRIME = 2_147_483_647;
 const INSTANT = 1e-4;
+/** An arm spreads a sudden start or stop over about this long. */
+const ARM_SECONDS = 0.2;
 
 function noiseSource(seed: number) {
   let state = seed;
@@ -78,6 +82,14 @@ function fieldVector({ declination, inclination, intensity }: EarthField) {
   return rotate(dipped, [0, 0, -toRadians(declination)]);
 }
 
+/** The acceleration (east, north, up) of a point one metre ahead of someone who turns. */
+function flingAt(pose: Scene["pose"], t: number) {
+  const ahead = (by: number) =>
+    rotate([0, 1, 0], [0, 0, -toRadians(pose(t + by).heading)]);
+  const ends = addScaled(ahead(-ARM_SECONDS), ahead(ARM_SECONDS), 1);
+  return scale(addScaled(ends, ahead(0), -2), ARM_SECONDS ** -2);
+}
+
 /** What a phone's sensors would report in a scene, with the true heading. */
 export function simulate({
   bias = 0,
@@ -88,6 +100,7 @@ export function simulate({
   offset,
   pose,
   rate = 50,
+  reach = 0,
   seconds,
   seed = 1,
 }: Scene): (SensorSample & { truth: number })[] {
@@ -103,9 +116,11 @@ export function simulate({
       drift,
       1
     );
+    const fling = reach ? flingAt(pose, t) : ZERO;
+    const force = addScaled([0, 0, 9.81], fling, reach);
     return {
       t,
-      accel: blur(inPhone([0, 0, 9.81], held), 0.03 * noise),
+      accel: blur(inPhone(force, held), 0.03 * noise),
       mag: blur(
         addScaled(inPhone(local, held), offset?.(t) ?? ZERO, 1),
         0.5 * noise
