@@ -2,6 +2,8 @@ import { turnBetween } from "./angles";
 
 /** Higher than this, nobody can tell by eye or by shadow which way a body lies. */
 const MAX_ALTITUDE = 75;
+/** The sun's centre, with refraction, once its rim has set and that minute is over. */
+const SET_ALTITUDE = -0.5;
 /** A lower moon is lost in haze, and a thinner one in twilight. */
 const VISIBLE_MOON = { altitude: 3, illumination: 0.05 };
 
@@ -17,7 +19,8 @@ export interface Sighting {
   turn: number;
 }
 
-export type SkyCheck = Sighting | { kind: "dark" | "sun-overhead" };
+/** The sky is "unknown" while the user may be somewhere else. */
+export type SkyCheck = Sighting | { kind: "dark" | "sun-overhead" | "unknown" };
 
 /** Finds the Qiblih from the sun or, once that is down, the moon. No magnet can deceive either. */
 export function checkBySky({
@@ -34,7 +37,7 @@ export function checkBySky({
     azimuth,
     turn: Math.round(turnBetween({ from: azimuth, to: bearing })),
   });
-  if (sun.altitude >= 0) {
+  if (sun.altitude >= SET_ALTITUDE) {
     return sun.altitude > MAX_ALTITUDE
       ? { kind: "sun-overhead" }
       : sighting("sun", sun);

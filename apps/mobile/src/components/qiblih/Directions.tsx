@@ -20,8 +20,9 @@ function Bearing({
   way: Way & { kind: "bearing" };
 }) {
   const { bearing } = way;
-  const { field, sky } = useFieldAndSky({ ...place, bearing });
   const { mayHaveTravelled } = useTimeZoneMismatch(place);
+  const isConfirmed = !(place.isOld || mayHaveTravelled);
+  const { field, sky } = useFieldAndSky({ ...place, bearing, isConfirmed });
   return (
     <>
       {isTooWeak(field) ? (
@@ -31,7 +32,7 @@ function Bearing({
           bearing={bearing}
           field={field}
           sky={sky}
-          unconfirmedPlace={place.isOld || mayHaveTravelled ? place.name : null}
+          unconfirmedPlace={isConfirmed ? null : place.name}
         />
       )}
       <BearingCard place={place} way={way} />

@@ -155,6 +155,11 @@ export function skyAdvice(sky: SkyCheck): Advice {
         title: sightingTitle(sky),
         message: "Face the moon, then turn.",
       };
+    case "unknown":
+      return {
+        title: "Check by the sun or moon",
+        message: "Their direction is shown once your place is confirmed.",
+      };
     case "dark":
       return {
         title: "The sun is down",

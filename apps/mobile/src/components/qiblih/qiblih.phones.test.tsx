@@ -1,3 +1,4 @@
+import { fastingHours } from "@devotional/almanac";
 import { earthField, qiblihFrom } from "@devotional/qiblih";
 import { simulate } from "@devotional/qiblih/simulator";
 import { act, screen } from "@testing-library/react-native";
@@ -161,6 +162,13 @@ it("checks by the moon once the sun is down", async () => {
   lacks("The sun is down");
 });
 
+it("does not call the sun down before the minute that ends the Fast", async () => {
+  const place = { ...LONDON, zone: LONDON.tz };
+  const { ends } = fastingHours({ date: "2027-03-06", place });
+  await open({}, { at: new Date(ends.instant - 20_000).toISOString() });
+  shows(/of the sun$/);
+});
+
 it("asks for calibration when the field stays all zeros", async () => {
   await open();
   const zerosAt = (t) =>
@@ -214,18 +222,20 @@ it.each([
   ["Have you travelled?", "I am still there", {}, { zone: "America/New_York" }],
   ["Still in London?", "Still here", { locationMode: "device" }, {}],
 ])(
-  "gives no tick until “%s” is answered",
+  "gives no tick and no sunset until “%s” is answered",
   async (question, answer, place, phone) => {
-    await open(place, phone);
+    await open(place, { ...phone, at: "2027-01-06T16:30:00Z" });
     await stage({ pose: () => ({ heading: bearing }) })(3);
     shows(question);
     shows("Place not yet confirmed");
     lacks("Facing the Qiblih");
     lacks("Begin the prayer");
+    lacks("The sun is down");
     expect(selectionAsync).not.toHaveBeenCalled();
 
     await press(answer);
     lacks(question);
+    shows("The sun is down");
     shows("Facing the Qiblih");
     expect(selectionAsync).toHaveBeenCalledTimes(1);
   }

@@ -1,5 +1,10 @@
 import { moonPosition, sunPosition } from "@devotional/almanac";
-import { type Coordinates, checkBySky, earthField } from "@devotional/qiblih";
+import {
+  type Coordinates,
+  checkBySky,
+  earthField,
+  type SkyCheck,
+} from "@devotional/qiblih";
 import { useMemo } from "react";
 import { useMoment } from "@/hooks/useMoment";
 
@@ -8,19 +13,16 @@ export function useFieldAndSky({
   lat,
   lon,
   bearing,
-}: Coordinates & { bearing: number }) {
+  isConfirmed,
+}: Coordinates & { bearing: number; isConfirmed: boolean }) {
   const { instant, date } = useMoment();
   const field = useMemo(
     () => earthField({ lat, lon, date: new Date(date) }),
     [lat, lon, date]
   );
   const here = { instant, lat, lon };
-  return {
-    field,
-    sky: checkBySky({
-      bearing,
-      sun: sunPosition(here),
-      moon: moonPosition(here),
-    }),
-  };
+  const sky: SkyCheck = isConfirmed
+    ? checkBySky({ bearing, sun: sunPosition(here), moon: moonPosition(here) })
+    : { kind: "unknown" };
+  return { field, sky };
 }
