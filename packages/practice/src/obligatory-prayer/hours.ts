@@ -1,8 +1,8 @@
 import {
   addDays,
   type CivilDate,
-  type Clock,
   clockIn,
+  type FastingHours,
   fastingHours,
   instantAt,
   type Place,
@@ -12,18 +12,9 @@ import {
 export type ObligatoryPrayer = "short" | "medium" | "long";
 export type PrayerWindowName = "morning" | "noon" | "evening";
 
-/** A whole minute, and what the place's clock shows at it. */
-interface Boundary extends Clock {
-  instant: Date;
-}
-
-export interface PrayerWindow {
-  begins: Boundary;
-  /** True where the sun does not both rise and set, so fixed hours stand in. */
-  byClock: boolean;
+export interface PrayerWindow extends FastingHours {
   /** The day that it belongs to, though it may begin or end on the next. */
   date: CivilDate;
-  ends: Boundary;
   name: PrayerWindowName;
 }
 
@@ -50,7 +41,7 @@ export function prayerWindows({
   date,
 }: PrayerAtPlace & { date: CivilDate }): PrayerWindow[] {
   const { zone } = place;
-  const boundaryAt = (ms: number): Boundary => {
+  const boundaryAt = (ms: number) => {
     const instant = new Date(Math.round(ms / MS_PER_MINUTE) * MS_PER_MINUTE);
     return { ...clockIn({ instant, zone }), instant };
   };
