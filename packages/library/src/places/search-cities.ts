@@ -15,14 +15,23 @@ const allOf = (expressions: string[]) => `(${expressions.join(" AND ")})`;
 const exactWord = (word: string) => `"${word}"`;
 const exactName = (words: string[]) => `"${nameToken(words)}"`;
 
-const anywhere = (word: string, star = "") =>
-  anyOf([exactWord(word) + star, exactName([word]) + star]);
-
-/** One expression a word, for any part of a name, region or country. The last may be unfinished, and a lone letter says too little. */
-const wordExpressions = (words: string[]) =>
+/** One expression a word. The last may be unfinished, and a lone letter says too little. */
+const wordExpressions = (
+  words: string[],
+  tokensOf: (word: string) => string[]
+) =>
   words
     .filter((word) => word.length > 1)
-    .map((word, i, all) => anywhere(word, i === all.length - 1 ? "*" : ""));
+    .map((word, i, all) =>
+      anyOf(
+        tokensOf(word).map((token) =>
+          i === all.length - 1 ? `${token}*` : token
+        )
+      )
+    );
+
+const areaExpressions = (words: string[]) =>
+  wordExpressions(words, (word) => [exactWord(word)]);
 
 /** In "portland maine", any leading run of words may be the whole name. */
 const possibleNames = (words: string[]) =>
@@ -37,19 +46,22 @@ function expressionsAsName(words: string[]): string[] {
 
 /** Whole words go first: they stop at the limit, where a prefix reads a whole country. */
 function expressionsAsWords(words: string[]): string[] {
-  const prefixes = wordExpressions(words);
+  const prefixes = wordExpressions(words, (word) => [
+    exactWord(word),
+    exactName([word]),
+  ]);
   return prefixes.length > 0
     ? [allOf(words.map(exactWord)), allOf(prefixes)]
     : [];
 }
 
 /** The leading words as a name, whatever follows: a county, a postcode or a misspelt region. */
-const expressionsWithoutArea = (words: string[], minWords = 1): string[] =>
+const expressionsWithoutArea = (words: string[]): string[] =>
   possibleNames(words)
-    .slice(minWords - 1, -1)
+    .slice(0, -1)
     .reverse()
     .flatMap((name) => [
-      ...wordExpressions(words.slice(name.length, name.length + 1)).map(
+      ...areaExpressions(words.slice(name.length, name.length + 1)).map(
         (region) => allOf([exactName(name), region])
       ),
       exactName(name),
@@ -77,7 +89,7 @@ async function expressionsWithTypo(db: ContentDatabase, words: string[]) {
   const names = possibleNames(words).filter(mayHoldTypo).reverse();
   const expressions = await Promise.all(
     names.map(async (name) => {
-      const area = wordExpressions(words.slice(name.length));
+      const area = areaExpressions(words.slice(name.length));
       if (area.length > 0 && !(await citiesMatching(db, allOf(area)))[0]) {
         return [];
       }
@@ -121,17 +133,10 @@ export async function searchCities(
   }
   const named = await gather(db, expressionsAsName(words));
   const found = await gather(db, expressionsAsWords(words), named);
-  if (found.length === 0) {
-    return gather(db, [
-      ...(await expressionsWithTypo(db, words)),
-      ...expressionsWithoutArea(words),
-    ]);
-  }
-  // The words of "Cape Town SA" also begin those of a village in Saint Kitts.
-  return named.length === 0 && words.length > 2
-    ? gather(db, [
-        ...expressionsWithoutArea(words, 2),
-        ...expressionsAsWords(words),
-      ])
-    : found;
+  return found.length > 0
+    ? found
+    : gather(db, [
+        ...(await expressionsWithTypo(db, words)),
+        ...expressionsWithoutArea(words),
+      ]);
 }
