@@ -66,6 +66,12 @@ export function hasSeen(row: Versioned, earlier: Versioned): boolean {
     .some(({ run, count }) => run === sought.run && count >= sought.count);
 }
 
+/** Two copies of one edit can differ in what else they have seen, since a merge adds to that. */
+export const hasSeenAll = (row: Versioned, other: Versioned): boolean =>
+  versionOf(other)
+    .split(" ")
+    .every((version) => hasSeen(row, { version }));
+
 /** One version that has seen them all, and ends in the last one's run. */
 export function joinVersions(versions: string[]): string {
   const counts = new Map<string, number>();

@@ -2,6 +2,7 @@
 // dropped. Of the rest the later wins, and a different text is kept beside it.
 import {
   hasSeen,
+  hasSeenAll,
   isLater,
   joinVersions,
   lastEdit,
@@ -33,7 +34,7 @@ function hasMovedOnFrom(
   );
 }
 
-/** Both phones must settle a tie alike. */
+/** Both phones order different edits alike. Of two copies of one edit ours stays first, since the file's may be garbled. */
 const winnerFirst = (limit: string) => (a: RowVersion, b: RowVersion) => {
   const by = (wins: (one: RowVersion, other: RowVersion) => boolean) =>
     Number(wins(b, a)) - Number(wins(a, b));
@@ -42,16 +43,16 @@ const winnerFirst = (limit: string) => (a: RowVersion, b: RowVersion) => {
     by((one, other) => isLater(one, other, limit)) ||
     // Salvage can leave a shorter copy of the very same edit.
     (b.text?.length ?? 0) - (a.text?.length ?? 0) ||
-    by((one, other) => lastEdit(one) + one.text > lastEdit(other) + other.text)
+    by((one, other) => lastEdit(one) > lastEdit(other))
   );
 };
 
-/** `winner`, marked as having seen `loser`. */
+/** `winner`, marked as having seen all that `loser` has. */
 export const superseding = <Winner extends Versioned>(
   winner: Winner,
   loser: Versioned
 ): Winner =>
-  hasSeen(winner, loser)
+  hasSeenAll(winner, loser)
     ? winner
     : {
         ...winner,

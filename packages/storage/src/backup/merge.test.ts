@@ -114,6 +114,17 @@ describe.each(KINDS)("$list", ({ list, drafts, save, type, remove }) => {
     expect((await exchange(a, b))[list]).toEqual(["More"]);
   });
 
+  it("stay deleted when each phone deleted a different wording", async () => {
+    const [a, b] = await sharing("First");
+    await save(a, "More");
+    const backup = await createBackup(a);
+    await remove(a);
+    await remove(b);
+    await exchange(b, a);
+    await restore(b, backup);
+    expect((await b.texts())[list]).toEqual([]);
+  });
+
   it("do not get back the draft that they were finished from", async () => {
     const phone = await aPhone();
     await type(phone, "A thoguht not yet");

@@ -120,6 +120,16 @@ it("lets later reading beat a position that release 1 saved in 2037", async () =
   }
 });
 
+it.each(["AAAAAAAA", "zzzzzzzz"])(
+  "keeps an entry in its place when the old backup, which has no checksum, is garbled with %s",
+  async (bytes) => {
+    const phone = await upgraded();
+    const { entry } = await phone.writer.open("entry-1");
+    await restore(phone, BACKUP.replace("Planned ", bytes));
+    expect((await phone.writer.open("entry-1")).entry).toEqual(entry);
+  }
+);
+
 it("claims no backup on release 1's word, since a cancelled share gave it a date too", async () => {
   const phone = await upgraded(
     "update settings set last_backup_at = '2027-02-28T12:00:00.000Z'"
