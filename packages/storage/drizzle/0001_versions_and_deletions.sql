@@ -52,7 +52,7 @@ INSERT INTO `stale_search_text` SELECT `id` FROM `journal_entry`;--> statement-b
 -- Release 1 could not tell a saved backup from a cancelled one, so its date goes, and all its texts await one.
 UPDATE `settings` SET `last_backup_at` = NULL;--> statement-breakpoint
 INSERT OR IGNORE INTO `pending_backup`
-SELECT `updated_at` || '#0', `created_at` FROM `journal_entry`
-UNION ALL SELECT `updated_at` || '#0', `updated_at` FROM `journal_draft`
-UNION ALL SELECT `updated_at` || '#0', strftime('%Y-%m-%dT%H:%M:%fZ') FROM `note_draft`
-UNION ALL SELECT `updated_at` || '#0', `created_at` FROM `annotation` WHERE `kind` = 'note';
+SELECT `updated_at` || '~' || length(`body`) || '#0', `created_at` FROM `journal_entry`
+UNION ALL SELECT `updated_at` || '~' || length(`body`) || '#0', `updated_at` FROM `journal_draft`
+UNION ALL SELECT `updated_at` || '~' || length(`body`) || '#0', strftime('%Y-%m-%dT%H:%M:%fZ') FROM `note_draft`
+UNION ALL SELECT `updated_at` || '~' || length(`note_text`) || '#0', `created_at` FROM `annotation` WHERE `kind` = 'note';

@@ -8,9 +8,12 @@ const MAX_RUNS = 100;
 const RUN_NAME_LENGTH = 12;
 
 export interface Versioned {
+  body?: string;
   completedAt?: string;
   createdAt?: string;
   deletedAt?: string;
+  noteText?: string | null;
+  text?: string | null;
   updatedAt?: string;
   version?: string | null;
 }
@@ -39,11 +42,15 @@ export function isLater(
     : otherTime > limit;
 }
 
-/** A row from release 1 has no version, so its time names its one known edit. */
+/**
+ * A row from release 1 has no version, so its time and length name its one known edit. The
+ * time alone would not do: its note drafts had none, and it joined notes without changing theirs.
+ */
 export const versionOf = (row: Versioned): string =>
-  row.version ?? `${changedAt(row)}#0`;
+  row.version ??
+  `${changedAt(row)}~${[...(row.text ?? row.noteText ?? row.body ?? "")].length}#0`;
 
-/** A row's first edit, as release 1 would name it. */
+/** A name for a row that all its wordings share. */
 export const creationOf = (row: Versioned): Versioned =>
   row.createdAt ? { updatedAt: row.createdAt } : row;
 

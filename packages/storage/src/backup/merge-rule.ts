@@ -43,7 +43,9 @@ const winnerFirst = (limit: string) => (a: RowVersion, b: RowVersion) => {
     by((one, other) => isLater(one, other, limit)) ||
     // Salvage can leave a shorter copy of the very same edit.
     (b.text?.length ?? 0) - (a.text?.length ?? 0) ||
-    by((one, other) => lastEdit(one) > lastEdit(other))
+    ((a.version ?? b.version)
+      ? by((one, other) => lastEdit(one) > lastEdit(other))
+      : 0)
   );
 };
 

@@ -4,6 +4,7 @@ import { describe, expect, it } from "vitest";
 import {
   readSettings,
   removeMark,
+  saveNoteDraft,
   saveReadingPosition,
   undoDevotion,
   undoLesson,
@@ -71,6 +72,26 @@ describe.each([
   });
 });
 
+it.each([
+  [
+    "joined copy of a note",
+    "update annotation set note_text = note_text || ' Theirs.' where kind = 'note'",
+  ],
+  ["own draft of a note", "update note_draft set body = 'Theirs.'"],
+])(
+  "keeps another phone's %s from release 1 when ours is edited",
+  async (_, script) => {
+    const [phone, other] = [await upgraded(), await upgraded(script)];
+    await phone.note("Ours.");
+    await saveNoteDraft(phone, {
+      paragraphId: "gleanings.5.1",
+      body: "Ours, too.",
+    });
+    await phone.take(other);
+    expect(await createBackup(phone)).toContain("Theirs.");
+  }
+);
+
 describe("a deleted note", () => {
   async function notesAfter(script) {
     const [phone, other] = [await upgraded(), await upgraded(script)];
@@ -120,7 +141,7 @@ it("lets later reading beat a position that release 1 saved in 2037", async () =
   }
 });
 
-it.each(["AAAAAAAA", "zzzzzzzz"])(
+it.each(["ÃÂ¿½ÃÂ¿½ÃÂ", "AAAAAAAA", "zzzzzzzz"])(
   "keeps an entry in its place when the old backup, which has no checksum, is garbled with %s",
   async (bytes) => {
     const phone = await upgraded();
