@@ -1,5 +1,6 @@
 // The one rule. A version that the other phone has edited or deleted since is
 // dropped. Of the rest the later wins, and a different text is kept beside it.
+import { hasGap } from "../salvage/mend-row";
 import {
   hasSeen,
   hasSeenAll,
@@ -41,8 +42,8 @@ const winnerFirst = (limit: string) => (a: RowVersion, b: RowVersion) => {
   return (
     by(hasSeen) ||
     by((one, other) => isLater(one, other, limit)) ||
-    // Salvage can leave a shorter copy of the very same edit.
-    (b.text?.length ?? 0) - (a.text?.length ?? 0) ||
+    // Salvage can leave a copy of the very same edit with a gap in it.
+    by((_, other) => hasGap(other.text)) ||
     ((a.version ?? b.version)
       ? by((one, other) => lastEdit(one) > lastEdit(other))
       : 0)

@@ -10,7 +10,9 @@ const wasReworded = ({ versions }: Side, { row, updatedAt }: RowVersion) =>
     (own) =>
       own.row.id === row.id &&
       own.row.createdAt === updatedAt &&
-      own.row.updatedAt !== updatedAt
+      own.row.updatedAt !== updatedAt &&
+      // Where our ancestry names that wording, any other of its time is a joined copy.
+      !own.version?.includes(updatedAt)
   );
 
 /** Two phones' notes on one paragraph may be unrelated, so a deletion must name the note's creation. */
