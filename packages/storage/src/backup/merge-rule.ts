@@ -1,6 +1,6 @@
 // The one rule. A version that the other phone has edited or deleted since is
 // dropped. Of the rest the later wins, and a different text is kept beside it.
-import { hasGap } from "../salvage/mend-row";
+import { hasGap } from "../salvage/repair-row";
 import {
   hasSeen,
   hasSeenAll,
