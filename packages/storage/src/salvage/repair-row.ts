@@ -70,4 +70,4 @@ export function rowRepairer(spec: TableSpec, columns: string[]) {
 }
 
 export const hasGap = (value: unknown): boolean =>
-  typeof value === "string" && value.includes(GAP);
+  typeof value === "string" && value.includes(GAP.trim());
