@@ -1,4 +1,4 @@
-import { addDays } from "@devotional/almanac";
+import { addDays, formatCivil } from "@devotional/almanac";
 import { expect, type Page } from "@playwright/test";
 import { button, chooseCity, onboard, resumeAt } from "./support/steps";
 import { test } from "./support/test";
@@ -30,19 +30,17 @@ async function cardsOutOfReach(
   for (const date of visits.dates) {
     for (const time of visits.times) {
       await resumeAt(page, `${date}T${time}Z`);
+      await page.getByText(formatCivil(date), { exact: true }).waitFor();
       const screens = await page
         .locator(`[aria-label^="${DUE[time]}"]`)
-        .evaluate(
-          (card, day) => {
-            const scroller = card.parentElement?.closest("[tabindex]");
-            if (!scroller?.textContent?.includes(`day ${day} `)) {
-              throw new Error("Today has not turned to the new date");
-            }
-            const { top, height } = scroller.getBoundingClientRect();
-            return (card.getBoundingClientRect().bottom - top) / height;
-          },
-          Number(date.slice(8))
-        );
+        .evaluate((card) => {
+          const scroller = card.parentElement?.closest("[tabindex]");
+          if (!scroller) {
+            throw new Error("The card is in no scrolling page");
+          }
+          const { top, height } = scroller.getBoundingClientRect();
+          return (card.getBoundingClientRect().bottom - top) / height;
+        });
       if (screens > visits.screens) {
         faults.push(`${date} ${time}: ${screens.toFixed(2)} screens`);
       }
