@@ -35,6 +35,8 @@ const HARMLESS = [
   { path: "/drizzle-orm/cache/core/cache.js", use: "crypto.s" },
   // Behind `typeof crypto`.
   { path: "/react-hook-form/dist/", use: "crypto.r" },
+  // Behind `crypto?.getRandomValues`.
+  { path: "/@tanstack/pacer/dist/async-retryer.js", use: "crypto.g" },
 ];
 
 const COMMENTS = /^\s*\/\*[\s\S]*?\*\/|(^|\s)\/\/.*/gm;
