@@ -1,4 +1,9 @@
-import { addDays, type BadiMonth, type CivilDate } from "@devotional/almanac";
+import {
+  addDays,
+  type BadiMonth,
+  type CivilDate,
+  fromBadi,
+} from "@devotional/almanac";
 import {
   calendarMonth,
   formatSpan,
@@ -29,10 +34,11 @@ export function MonthCard({ shown, today, onChange }: Props) {
     () => calendarMonth({ year: shown.year, month: shown.month }),
     [shown.year, shown.month]
   );
-  // With the months on either side, a step shows its marks at once.
+  // The year and a month on either side, so that a step shows its marks at once.
+  const nawRuz = fromBadi({ year: shown.year, month: 1, day: 1 });
   const states = useDayStates({
-    from: addDays(month.first, -19),
-    to: addDays(month.last, 19),
+    from: addDays(nawRuz, -19),
+    to: addDays(nawRuz, 366 + 19),
   });
   // A run of marked days is a streak by another name.
   const { hideStreak } = useSettings();
