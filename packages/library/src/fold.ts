@@ -1,3 +1,5 @@
+import { EASTERN_DIGIT, toWesternDigit } from "./eastern-digits";
+
 export const APOSTROPHES = "'’‘ʼʻ`´\u1ffd";
 const APOSTROPHE = new RegExp(`[${APOSTROPHES}]`, "g");
 /** Every apostrophe but a possessive's. */
@@ -11,7 +13,6 @@ const ACCENT =
 const INVISIBLE = /[\p{Cf}\u0640]|\ufe0e|\ufe0f/gu;
 /** Persian's half space, which people also type as a space or leave out. */
 const HALF_SPACE = /([\u0600-\u06ff])\u200c+/g;
-const ARABIC_DIGIT = /[٠-٩۰-۹]/g;
 
 /** Forms that keyboards use for one another, and that Unicode keeps apart. */
 const PLAIN: Record<string, string> = {
@@ -60,8 +61,7 @@ export const fold = (text: string): string =>
       .replace(HALF_SPACE, "$1-")
       .replace(INVISIBLE, "")
       .replace(VARIANT, (letter) => PLAIN[letter] ?? letter)
-      // Both sets of digits start at a multiple of sixteen.
-      .replace(ARABIC_DIGIT, (digit) => String(digit.charCodeAt(0) % 16))
+      .replace(EASTERN_DIGIT, toWesternDigit)
       .replace(SILENT_APOSTROPHE, ""),
     "NFC"
   );

@@ -1,3 +1,5 @@
+import { EASTERN_DIGIT, toWesternDigit } from "../eastern-digits";
+
 export type Hemisphere = "n" | "s" | "e" | "w";
 
 /** One coordinate as it was written, not yet checked. */
@@ -20,16 +22,12 @@ const REPLACEMENTS: [RegExp, string][] = [
   [/(n)orth|(s)outh|(e)ast|(w)est/g, "$1$2$3$4"],
   [/\s+/g, " "],
 ];
-/** Arabic and Persian digits; both runs begin at a multiple of 16. */
-const EASTERN_DIGIT = /[٠-٩۰-۹]/g;
 
 /** Reduces the many ways of typing signs, quotes and digits to one each. */
 export const tidyAngles = (text: string): string =>
   REPLACEMENTS.reduce(
     (tidied, [pattern, plain]) => tidied.replace(pattern, plain),
-    text
-      .toLowerCase()
-      .replace(EASTERN_DIGIT, (digit) => String(digit.charCodeAt(0) % 16))
+    text.toLowerCase().replace(EASTERN_DIGIT, toWesternDigit)
   ).trim();
 
 const NUMBER = String.raw`(\d+(?:[.,]\d+)?|\.\d+)`;
