@@ -1,11 +1,5 @@
 const { withEntitlementsPlist, withInfoPlist } = require("expo/config-plugins");
-
-const without = (keys) => (config) => {
-  config.modResults = Object.fromEntries(
-    Object.entries(config.modResults).filter(([key]) => !keys.includes(key))
-  );
-  return config;
-};
+const removeKeys = require("./remove-keys");
 
 /**
  * expo-notifications and expo-widgets declare push and Live Activities whatever
@@ -13,8 +7,8 @@ const without = (keys) => (config) => {
  */
 module.exports = (config) =>
   withInfoPlist(
-    withEntitlementsPlist(config, without(["aps-environment"])),
-    without([
+    withEntitlementsPlist(config, removeKeys(["aps-environment"])),
+    removeKeys([
       "NSSupportsLiveActivities",
       "NSSupportsLiveActivitiesFrequentUpdates",
     ])
