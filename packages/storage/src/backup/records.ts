@@ -1,7 +1,7 @@
 import { or, type SQL, sql } from "drizzle-orm";
 import { putEntries } from "../journal/entry";
 import { isAmong, putRows } from "../put-rows";
-import { GarbledValueError } from "../salvage/damage";
+import { GarbledValueError, rowHasHole } from "../salvage/damage";
 import type { Database } from "../storage";
 import {
   BACKED_UP,
@@ -32,18 +32,26 @@ function isAbout(spec: TableSpec, subjects: string[]) {
     : isAmong(sql`${first}`, subjects);
 }
 
-const selectRows = (db: Database, spec: TableSpec, subjects?: string[]) =>
-  db
-    .select(backedUpColumns(spec))
+async function selectRows(db: Database, spec: TableSpec, subjects?: string[]) {
+  const rows = await db
+    .select({ ...backedUpColumns(spec), hasHole: sql.raw(rowHasHole(spec)) })
     .from(spec.table)
     .where(subjects && isAbout(spec, subjects))
-    .orderBy(...keyColumns(spec))
+    // A search in key order would jump between pages, and a review needs no order.
+    .orderBy(...(subjects ? [] : keyColumns(spec)))
     .catch((error: unknown) => {
       // JSON.parse's message would quote the user's words.
       throw error instanceof SyntaxError
         ? new GarbledValueError("A stored value is not JSON")
         : error;
     });
+  return rows.map(({ hasHole, ...row }) => {
+    if (hasHole) {
+      throw new GarbledValueError("A stored value has a hole");
+    }
+    return row;
+  });
+}
 
 /** Every row; or, given `subjects`, the rows about them and all the deletions. */
 export async function selectRecords(

@@ -141,11 +141,11 @@ function settingsFrom(
   return hasPlace && !isFollowedHere ? withPlace : withoutPlace;
 }
 
+/** Reads only the rows that the backup bears on, so years of others cost little. */
 export async function previewRestore(
   storage: Storage,
   backup: Backup
 ): Promise<RestorePreview> {
-  await storage.repair();
   const { before, after, settings } = await storage.read((db) =>
     plan(db, storage, { backup, subjects: subjectsOf(backup) })
   );
@@ -164,7 +164,7 @@ export async function previewRestore(
 }
 
 /** Merges a backup in one transaction, and gives the settings as they then stand. */
-export const restoreBackup = (
+export async function restoreBackup(
   storage: Storage,
   {
     backup,
@@ -176,8 +176,9 @@ export const restoreBackup = (
     /** Whether this device has a passcode, so that a locked journal can stay locked. */
     canLock: boolean;
   }
-): Promise<Settings> =>
-  storage.write(async (db) => {
+): Promise<Settings> {
+  await storage.repair();
+  return storage.write(async (db) => {
     const { before, after, settings } = await plan(db, storage, { backup });
     for (const name of TABLE_NAMES) {
       const changes = compare(
@@ -194,3 +195,4 @@ export const restoreBackup = (
         settings.journalLock || (canLock && backup.settings.journalLock),
     });
   });
+}

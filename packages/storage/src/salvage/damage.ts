@@ -25,6 +25,12 @@ export const ALL_TABLES: TableSpec[] = [
 export const hasHole = (column: string): string =>
   `instr(cast("${column}" as blob), x'00') > 0`;
 
+/** SQL for whether any of a row's values does. */
+export const rowHasHole = ({ table }: TableSpec): string =>
+  Object.values(getTableColumns(table))
+    .map((column) => hasHole(column.name))
+    .join(" or ");
+
 /** Whether the query, a search for faults, finds one or cannot be run for damage. */
 const findsFault = (driver: SqlDriver, query: string) =>
   driver.run(query, []).then(
@@ -38,14 +44,11 @@ export const isFileDamaged = (driver: SqlDriver): Promise<boolean> =>
 /** Zeroed bytes can read as empty rows or a shortened text, with no error. */
 export function isTableDamaged(
   driver: SqlDriver,
-  { table }: TableSpec
+  spec: TableSpec
 ): Promise<boolean> {
-  const name = getTableName(table);
-  const holes = Object.values(getTableColumns(table)).map((column) =>
-    hasHole(column.name)
-  );
+  const name = getTableName(spec.table);
   return findsFault(
     driver,
-    `select 1 from pragma_integrity_check('${name}') where integrity_check != 'ok' union all select 1 from ${name} where ${holes.join(" or ")} limit 1`
+    `select 1 from pragma_integrity_check('${name}') where integrity_check != 'ok' union all select 1 from ${name} where ${rowHasHole(spec)} limit 1`
   );
 }

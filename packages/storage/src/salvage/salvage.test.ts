@@ -2,7 +2,12 @@ import { addDays } from "@devotional/almanac";
 import fc from "fast-check";
 import { describe, expect, it, vi } from "vitest";
 import { readSettings, saveSettings } from "..";
-import { createBackup, readBackup } from "../backup";
+import {
+  createBackup,
+  previewRestore,
+  readBackup,
+  restoreBackup,
+} from "../backup";
 import { createJournalWriter, listEntries } from "../journal";
 import { migrate } from "../migrate";
 import migrations from "../migrations.json";
@@ -218,15 +223,56 @@ it("keeps the streak when the logs' own pages are gone", async () => {
   expect(report.devotions.lost).toBe(0);
 });
 
-it("keeps both ends of a long entry with a hole in it, and marks the gap", async () => {
+describe("a long entry with a hole in it", () => {
   const start = Buffer.from(sound).lastIndexOf("Day 400. A walk");
   const file = Uint8Array.from(sound).fill(0, start + 100, start + 200);
-  const { backup, report } = await openAndBackUp(file);
-  const body = bodyOf(400);
-  expect(
-    backup.entries.find(({ localDate }) => localDate === dates[400]).body
-  ).toBe(`${body.slice(0, 100)} […] ${body.slice(200)}`);
-  expect(report.entries).toEqual({ saved: 730, partial: 1, lost: 0 });
+
+  it("keeps both its ends, with the gap marked", async () => {
+    const { backup, report } = await openAndBackUp(file);
+    const body = bodyOf(400);
+    expect(
+      backup.entries.find(({ localDate }) => localDate === dates[400]).body
+    ).toBe(`${body.slice(0, 100)} […] ${body.slice(200)}`);
+    expect(report.entries).toEqual({ saved: 730, partial: 1, lost: 0 });
+  });
+
+  it("shows in a backup's review as one to replace", async () => {
+    const { backup } = await openAndBackUp(sound);
+    const storage = await openTestStorage(sqlite, { file });
+    expect((await previewRestore(storage, backup)).counts.entries).toEqual({
+      added: 0,
+      replaced: 1,
+      removed: 0,
+    });
+  });
+
+  it("is made whole by a restore, even one with no review", async () => {
+    const { backup } = await openAndBackUp(sound);
+    const storage = await openTestStorage(sqlite, { file });
+    await restoreBackup(storage, {
+      backup,
+      withSettings: false,
+      canLock: false,
+    });
+    const { entries } = JSON.parse(await createBackup(storage));
+    expect(
+      entries.find(
+        ({ localDate, otherVersionOf }) =>
+          localDate === dates[400] && !otherVersionOf
+      ).body
+    ).toBe(bodyOf(400));
+  });
+});
+
+it("leaves damage that a review does not meet for the restore to mend, before it writes", async () => {
+  const onSalvage = vi.fn();
+  const { backup } = await openAndBackUp(sound);
+  const file = zeroed(sound, await firstBlockOf("journal_entry_by_date"));
+  const storage = await openTestStorage(sqlite, { file, onSalvage });
+  await previewRestore(storage, backup);
+  expect(onSalvage).not.toHaveBeenCalled();
+  await restoreBackup(storage, { backup, withSettings: false, canLock: false });
+  expect(onSalvage).toHaveBeenCalledOnce();
 });
 
 it("leaves the damaged file as it was when there is no room for a fresh one", async () => {
