@@ -11,20 +11,26 @@ import { DeviceRoot } from "@/components/start-up/DeviceRoot";
 import { StartUp } from "@/components/start-up/StartUp";
 import { DoubleTapShield } from "@/components/ui/double-tap";
 import { createQueryClient } from "@/lib/db/query-client";
+import { SettingsProvider } from "@/lib/db/settings";
 import { Navigation } from "@/navigation/Navigation";
+
+const ThemedStatusBar = () => (
+  <StatusBar style={useUniwind().theme === "dark" ? "light" : "dark"} />
+);
 
 export function App() {
   const [queryClient] = useState(createQueryClient);
-  const { theme } = useUniwind();
   return (
     <Provider>
       <QueryClientProvider client={queryClient}>
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
           <DeviceRoot>
-            <StatusBar style={theme === "dark" ? "light" : "dark"} />
-            <StartUp>
-              <Navigation />
-            </StartUp>
+            <ThemedStatusBar />
+            <SettingsProvider>
+              <StartUp>
+                <Navigation />
+              </StartUp>
+            </SettingsProvider>
             <DoubleTapShield />
           </DeviceRoot>
         </SafeAreaProvider>

@@ -1,6 +1,8 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { memo } from "react";
+import { WhenReady } from "@/components/start-up/WhenReady";
 import { useReducedMotion } from "@/hooks/useReducedMotion";
-import { useSettings } from "@/lib/db/settings";
+import { useSettingsIfRead } from "@/lib/db/settings";
 import type { StackParams } from "@/lib/routes";
 import { AboutScreen } from "@/screens/AboutScreen";
 import { BookScreen } from "@/screens/BookScreen";
@@ -26,13 +28,14 @@ import { Tabs } from "./Tabs";
 const { Navigator, Screen } = createNativeStackNavigator<StackParams>();
 
 // `getComponent` leaves a screen's modules unloaded until it is first opened.
-export function RootStack() {
-  const { onboarded } = useSettings();
+const Stack = memo(({ onboarded }: { onboarded: boolean }) => {
   const reduceMotion = useReducedMotion();
   return (
     <Navigator
       screenLayout={({ children }) => (
-        <ScreenBoundary>{children}</ScreenBoundary>
+        <ScreenBoundary>
+          <WhenReady>{children}</WhenReady>
+        </ScreenBoundary>
       )}
       screenOptions={{
         headerShown: false,
@@ -41,7 +44,13 @@ export function RootStack() {
     >
       {onboarded ? (
         <>
-          <Screen component={Tabs} name="Tabs" />
+          <Screen
+            component={Tabs}
+            layout={({ children }) => (
+              <ScreenBoundary>{children}</ScreenBoundary>
+            )}
+            name="Tabs"
+          />
           <Screen
             getComponent={() => DevotionScreen}
             getId={({ params }) => `${params.occasion} ${params.date}`}
@@ -68,11 +77,20 @@ export function RootStack() {
         </>
       ) : (
         <>
-          <Screen getComponent={() => WelcomeScreen} name="Welcome" />
+          <Screen
+            getComponent={() => WelcomeScreen}
+            name="Welcome"
+            options={{ animation: "none" }}
+          />
           <Screen getComponent={() => WelcomePlaceScreen} name="WelcomePlace" />
           <Screen getComponent={() => WelcomeTimesScreen} name="WelcomeTimes" />
         </>
       )}
     </Navigator>
   );
-}
+});
+
+/** The tabs are set up while the settings are read, since every launch but the first needs them. */
+export const RootStack = () => (
+  <Stack onboarded={useSettingsIfRead()?.onboarded ?? true} />
+);

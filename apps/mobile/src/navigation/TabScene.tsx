@@ -1,6 +1,7 @@
 import { useIsFocused } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { WhenReady } from "@/components/start-up/WhenReady";
 import { cn } from "@/lib/theme/cn";
 import { ScreenBoundary } from "./ScreenBoundary";
 
@@ -9,7 +10,9 @@ export function TabScene({ children }: { children: ReactNode }) {
   const isFocused = useIsFocused();
   return (
     <View className={cn("flex-1", !isFocused && "web:invisible")}>
-      <ScreenBoundary>{children}</ScreenBoundary>
+      <ScreenBoundary>
+        <WhenReady>{children}</WhenReady>
+      </ScreenBoundary>
     </View>
   );
 }

@@ -5,6 +5,7 @@ import CalendarDays from "lucide-react-native/icons/calendar-days";
 import GraduationCap from "lucide-react-native/icons/graduation-cap";
 import NotebookPen from "lucide-react-native/icons/notebook-pen";
 import Sun from "lucide-react-native/icons/sun";
+import { WhenReady } from "@/components/start-up/WhenReady";
 import type { TabParams } from "@/lib/routes";
 import { CalendarScreen } from "@/screens/CalendarScreen";
 import { JournalScreen } from "@/screens/JournalScreen";
@@ -29,7 +30,11 @@ export function Tabs() {
     <Navigator
       screenLayout={({ children }) => <TabScene>{children}</TabScene>}
       screenOptions={{ headerShown: false }}
-      tabBar={(props) => <TabBar {...props} icons={ICONS} />}
+      tabBar={(props) => (
+        <WhenReady>
+          <TabBar {...props} icons={ICONS} />
+        </WhenReady>
+      )}
     >
       <Screen component={TodayScreen} name="Today" />
       <Screen getComponent={() => LibraryScreen} name="Library" />

@@ -1,6 +1,11 @@
-import { type ReactNode, useEffect, useLayoutEffect } from "react";
+import {
+  type ReactNode,
+  useDeferredValue,
+  useEffect,
+  useLayoutEffect,
+} from "react";
 import { View } from "react-native";
-import { useSettings } from "@/lib/db/settings";
+import { useSettingsIfRead } from "@/lib/db/settings";
 import { applyTheme, paintRoot } from "@/lib/device/appearance";
 import { releaseSplash } from "@/lib/device/splash";
 import { useColor } from "@/lib/theme/colors";
@@ -9,20 +14,31 @@ import { StartUpNotice } from "./StartUpNotice";
 import { useFonts } from "./useFonts";
 import { useStartUp } from "./useStartUp";
 import { useTickingClock } from "./useTickingClock";
+import { ReadyContext } from "./WhenReady";
 
-function ChosenTheme() {
-  const { theme } = useSettings();
-  useLayoutEffect(() => applyTheme(theme), [theme]);
-  return null;
+/** Applied before any screen renders, or each would render twice. */
+function useChosenTheme() {
+  const theme = useSettingsIfRead()?.theme;
+  useLayoutEffect(() => {
+    if (theme) {
+      applyTheme(theme);
+    }
+  }, [theme]);
 }
 
-/** Shows its children once the user database is open, or says why it is not. */
+/**
+ * Opens the user database, or says why it cannot. Its children mount meanwhile,
+ * and must keep whatever needs data or fonts inside `WhenReady`.
+ */
 export function StartUp({ children }: { children: ReactNode }) {
   const { phase, tryAgain, salvageReport, dismissSalvageReport } = useStartUp();
   const hasFonts = useFonts();
   const pageColor = useColor("page");
+  useChosenTheme();
   useTickingClock();
   const isWaiting = !hasFonts || phase === "opening";
+  // The database is asked first, and its answers may interrupt the children's first render.
+  const hasAsked: boolean = useDeferredValue(true, false);
 
   useEffect(() => {
     if (!isWaiting) {
@@ -31,18 +47,16 @@ export function StartUp({ children }: { children: ReactNode }) {
     }
   }, [isWaiting, pageColor]);
 
-  if (isWaiting) {
-    return <View aria-label="Opening" role="progressbar" />;
+  if (!isWaiting && phase !== "open") {
+    return <StartUpNotice onRetry={tryAgain} problem={phase} />;
   }
-  return phase === "open" ? (
-    <>
-      <ChosenTheme />
-      {children}
-      {salvageReport ? (
+  return (
+    <ReadyContext value={!isWaiting}>
+      {isWaiting ? <View aria-label="Opening" role="progressbar" /> : null}
+      {hasAsked ? children : null}
+      {salvageReport && !isWaiting ? (
         <SalvageNotice onClose={dismissSalvageReport} report={salvageReport} />
       ) : null}
-    </>
-  ) : (
-    <StartUpNotice onRetry={tryAgain} problem={phase} />
+    </ReadyContext>
   );
 }

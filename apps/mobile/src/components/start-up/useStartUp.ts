@@ -54,7 +54,7 @@ export function useStartUp() {
         setPhase("open");
       } catch (error) {
         console.warn("The user database did not open", error);
-        client.clear();
+        client.resetQueries();
         setPhase(problemOf(error));
       }
     },

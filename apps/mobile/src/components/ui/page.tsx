@@ -1,13 +1,13 @@
 import type { Ref } from "react";
 import {
-  type ScrollView,
+  ScrollView,
   type ScrollViewProps,
   View,
   type ViewProps,
 } from "react-native";
-import Animated from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { cn } from "@/lib/theme/cn";
+import { AnimatedScrollView } from "./animated-scroll-view";
 
 /** The ground of every screen, clear of the status bar and any notch. */
 export function Page({ className, ...rest }: ViewProps) {
@@ -35,8 +35,10 @@ export function PageScroll({
   children,
   ...rest
 }: Props) {
+  // Scroll handlers are worklets. A page without one, such as Today, needs none of Reanimated.
+  const Scroller = rest.onScroll ? AnimatedScrollView : ScrollView;
   return (
-    <Animated.ScrollView
+    <Scroller
       contentContainerStyle={{ flexGrow: 1, paddingBottom: bottomInset }}
       keyboardShouldPersistTaps="handled"
       scrollEventThrottle={16}
@@ -52,6 +54,6 @@ export function PageScroll({
       >
         {children}
       </View>
-    </Animated.ScrollView>
+    </Scroller>
   );
 }

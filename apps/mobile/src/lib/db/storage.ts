@@ -16,3 +16,5 @@ export const storageAtom = atom(
 );
 
 export const useStorage = (): Storage => useAtomValue(storageAtom);
+
+export const useStorageIfOpen = () => useAtomValue(openedAtom);

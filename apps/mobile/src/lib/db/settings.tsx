@@ -6,23 +6,38 @@ import {
 } from "@devotional/storage";
 import {
   queryOptions,
+  skipToken,
+  useQuery,
   useQueryClient,
-  useSuspenseQuery,
 } from "@tanstack/react-query";
-import { useCallback } from "react";
-import { useStorage } from "./storage";
+import { createContext, type ReactNode, use, useCallback } from "react";
+import { useStorage, useStorageIfOpen } from "./storage";
 import { useWrite } from "./write";
 
-/** Start-up reads it, so `useSettings` never suspends. */
-export const settingsQuery = (storage: Storage) =>
+export const settingsQuery = (storage: Storage | null) =>
   queryOptions({
     queryKey: ["settings"],
-    queryFn: () => readSettings(storage),
-    gcTime: Number.POSITIVE_INFINITY,
+    queryFn: storage ? () => readSettings(storage) : skipToken,
   });
 
-export const useSettings = (): Settings =>
-  useSuspenseQuery(settingsQuery(useStorage())).data;
+const SettingsContext = createContext<Settings | undefined>(undefined);
+
+/** One observer serves all, since every paragraph on a screen asks for the settings. */
+export function SettingsProvider({ children }: { children: ReactNode }) {
+  const { data } = useQuery(settingsQuery(useStorageIfOpen()));
+  return <SettingsContext value={data}>{children}</SettingsContext>;
+}
+
+/** For what renders while the database is still opening. */
+export const useSettingsIfRead = () => use(SettingsContext);
+
+export function useSettings(): Settings {
+  const settings = useSettingsIfRead();
+  if (!settings) {
+    throw new Error("The settings were used before they were read");
+  }
+  return settings;
+}
 
 /** For code that has waited, during which the rendered settings may have changed. */
 export function useLatestSettings(): () => Promise<Settings> {
