@@ -88,6 +88,13 @@ for (const [platform, widget, otherWidget] of [
       assert.deepEqual(modules.flatMap(problemsIn), []);
     });
 
+    it("holds one copy of the form library", () => {
+      const copies = modules.filter(({ path }) =>
+        path.includes("/react-hook-form/")
+      );
+      assert.equal(copies.length, 1);
+    });
+
     it("holds its own widget library, and not the other platform's", () => {
       assert.ok(holds(`/${widget}/`));
       assert.ok(!holds(`/${otherWidget}/`));
