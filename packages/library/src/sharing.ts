@@ -1,5 +1,5 @@
 import { openingWordsOf } from "./books";
-import { labelledCitation, textOf } from "./references";
+import { authorAndCitation, labelledCitation, textOf } from "./references";
 import type { Paragraph, Piece } from "./texts";
 
 export const PRAYER_ID_PREFIXES = [
@@ -19,7 +19,7 @@ export const isByAuthor = ({ kind }: Pick<Paragraph, "kind">): boolean =>
 /** An editor's note or a heading alone is not credited to the book's author. */
 const creditOf = (piece: Piece): string =>
   piece.paragraphs.some(isByAuthor)
-    ? `${piece.author}, ${labelledCitation(piece)}`
+    ? authorAndCitation(piece)
     : labelledCitation(piece);
 
 /** Whether the text itself ends with its author's name, as the prayer book's prayers do. */

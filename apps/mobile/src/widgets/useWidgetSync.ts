@@ -1,5 +1,5 @@
 import type { CivilDate } from "@devotional/almanac";
-import { labelledCitation } from "@devotional/library";
+import { authorAndCitation } from "@devotional/library";
 import {
   type WidgetQuote,
   widgetDates,
@@ -19,7 +19,7 @@ function quoteOn(date: CivilDate): WidgetQuote {
   return {
     date,
     quote: passage.paragraphs.map(({ text }) => text).join("\n"),
-    source: `${passage.author}, ${labelledCitation(passage)}`,
+    source: authorAndCitation(passage),
   };
 }
 

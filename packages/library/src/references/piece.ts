@@ -19,21 +19,26 @@ export const isRecordedTalk = (sectionId: string): boolean =>
 export const textOf = ({ paragraphs }: Pick<Piece, "paragraphs">): string =>
   paragraphs.map(({ text }) => text).join("\n\n");
 
+interface Cited {
+  citation: string;
+  isExcerpt?: boolean;
+  isTalk?: boolean;
+}
+
 /** "Paris Talks, 6 (recorded talk, excerpt)" */
 export function labelledCitation({
   citation,
   isExcerpt,
   isTalk,
-}: {
-  citation: string;
-  isExcerpt?: boolean;
-  isTalk?: boolean;
-}): string {
+}: Cited): string {
   const labels = [isTalk && "recorded talk", isExcerpt && "excerpt"]
     .filter(Boolean)
     .join(", ");
   return labels ? `${citation} (${labels})` : citation;
 }
+
+export const authorAndCitation = (cited: Cited & { author: string }): string =>
+  `${cited.author}, ${labelledCitation(cited)}`;
 
 const numbersOf = (paragraphs: NumberedParagraph[]) =>
   paragraphs.flatMap(({ printedNumber }) => printedNumber ?? []);

@@ -1,11 +1,11 @@
 import { FAST_EXEMPTIONS } from "@devotional/almanac/calendar";
 import { useNavigation } from "@react-navigation/native";
 import { useQuery } from "@tanstack/react-query";
+import { SourceRow } from "@/components/scripture/SourceRow";
 import { Group } from "@/components/ui/card";
 import { QueryState } from "@/components/ui/query-state";
 import { Row } from "@/components/ui/row";
 import { citedTextQuery } from "@/lib/db/day-plan";
-import { SourceRow } from "./SourceRow";
 
 export function FastLinks() {
   const navigation = useNavigation();

@@ -7,6 +7,7 @@ import type { Programme } from "@devotional/library";
 import { useAtomValue } from "jotai";
 import Clock from "lucide-react-native/icons/clock";
 import { View } from "react-native";
+import { SourceRow } from "@/components/scripture/SourceRow";
 import { Group } from "@/components/ui/card";
 import { Part } from "@/components/ui/part";
 import { QueryState } from "@/components/ui/query-state";
@@ -17,7 +18,6 @@ import { useTimeFormat } from "@/hooks/useTimeFormat";
 import { useProgramme } from "@/lib/db/programmes";
 import { zoneAtom } from "@/lib/store/moment";
 import { Readings } from "./Readings";
-import { SourceRow } from "./SourceRow";
 
 function CustomaryTime({ holyDay }: { holyDay: HolyDay }) {
   const showTime = useTimeFormat();

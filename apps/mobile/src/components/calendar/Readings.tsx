@@ -1,11 +1,10 @@
 import type { ProgrammeReading } from "@devotional/library";
 import { View } from "react-native";
 import { PieceView } from "@/components/scripture/PieceView";
+import { IN_FULL_LIBRARY } from "@/components/scripture/SourceRow";
 import { Divider } from "@/components/ui/card";
 import { Text } from "@/components/ui/text";
 import { useScreenAwake } from "@/hooks/useScreenAwake";
-
-export const IN_FULL_LIBRARY = "In the full library";
 
 /** Each reading whole and in order, so that a gathering can read straight through. */
 export function Readings({ readings }: { readings: ProgrammeReading[] }) {

@@ -1,12 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
 import { View } from "react-native";
+import { SourceRow } from "@/components/scripture/SourceRow";
 import { Group } from "@/components/ui/card";
 import { Row } from "@/components/ui/row";
 import { Segmented } from "@/components/ui/segmented";
 import { Text } from "@/components/ui/text";
 import type { PrayerText } from "@/lib/db/obligatory-prayers";
 import { useSaveSettings } from "@/lib/db/settings";
-import { LawRow } from "./LawRow";
 import { PrayerHours } from "./PrayerHours";
 
 const PRAYERS = [
@@ -34,7 +34,7 @@ export function PrayerHeader({ prayer, ablutions }: PrayerText) {
         <View className="gap-1.5 px-4 py-3.5">
           <PrayerHours prayer={prayer} />
         </View>
-        <LawRow {...ablutions} />
+        <SourceRow {...ablutions} />
         <Row
           onPress={() => navigation.navigate("GreatestName")}
           title="Count 95 Alláh-u-Abhás"

@@ -3,12 +3,12 @@ import { View } from "react-native";
 import { Citation } from "@/components/scripture/Citation";
 import { FootnoteText } from "@/components/scripture/Footnotes";
 import { ScriptureText } from "@/components/scripture/ScriptureText";
+import { SourceRow } from "@/components/scripture/SourceRow";
 import { Group } from "@/components/ui/card";
 import { PageScroll } from "@/components/ui/page";
 import { Text } from "@/components/ui/text";
 import type { PrayerText } from "@/lib/db/obligatory-prayers";
 import { cn } from "@/lib/theme/cn";
-import { LawRow } from "./LawRow";
 import { PrayerControls } from "./PrayerControls";
 import { PrayerHeader } from "./PrayerHeader";
 import { splitIntoParts } from "./parts";
@@ -84,7 +84,7 @@ export function PrayerView({ text }: { text: PrayerText }) {
         </View>
         <Group title="In the texts">
           {laws.map((law) => (
-            <LawRow key={law.title} {...law} />
+            <SourceRow key={law.title} {...law} />
           ))}
         </Group>
       </PageScroll>

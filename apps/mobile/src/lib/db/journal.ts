@@ -1,7 +1,7 @@
 import {
+  authorAndCitation,
   type CitedText,
   foldJoined,
-  labelledCitation,
   listDailyQuestions,
   readCitedText,
   readDailyQuestion,
@@ -151,8 +151,8 @@ export function useEntryWrites(id: string) {
   };
 }
 
-export const sourceOf = ({ author, citation, piece }: CitedText): string =>
-  `${author}, ${labelledCitation(piece ?? { citation })}`;
+export const sourceOf = (cited: CitedText): string =>
+  authorAndCitation(cited.piece ?? cited);
 
 async function readPassage(reference: string) {
   const cited = await readCitedText(content, reference);

@@ -57,13 +57,11 @@ async function readLaw({ title, reference }: typeof ABLUTIONS) {
   const cited = await readCitedText(content, reference);
   return {
     title,
-    citation: cited?.citation,
+    caption: cited?.citation,
     /** Absent where the text is only in the full library. */
     paragraphId: cited?.piece?.paragraphs[0]?.id,
   };
 }
-
-export type Law = Awaited<ReturnType<typeof readLaw>>;
 
 /** The prayer with its rubrics and, apart from it, the editors' notes and the texts on its law. */
 async function readPrayerText(prayer: ObligatoryPrayer) {

@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { Row } from "@/components/ui/row";
-import { IN_FULL_LIBRARY } from "./Readings";
+
+export const IN_FULL_LIBRARY = "In the full library";
 
 interface Props {
   caption?: string;
