@@ -1,6 +1,6 @@
 import fc from "fast-check";
 import { expect, it } from "vitest";
-import { removeMark, saveNoteDraft } from "../marks";
+import { removeMark, saveMark, saveNoteDraft } from "../marks";
 import {
   aPhone,
   fileOf,
@@ -8,6 +8,7 @@ import {
   recordsOf,
   restore,
 } from "../test/user-data";
+import { aMark } from "../testing";
 import { createBackup, previewRestore, readBackup } from ".";
 
 const HOUR = 3_600_000;
@@ -25,6 +26,12 @@ async function idAt(phone, pick) {
   return ids[pick % ids.length];
 }
 
+async function otherVersionAt(phone, pick) {
+  const { marks, noteDrafts } = await recordsOf(phone);
+  const others = [...marks, ...noteDrafts].flatMap((row) => row.otherVersions);
+  return others[pick % others.length]?.text;
+}
+
 const EDITS = {
   write: async (phone, text, pick) => phone.save(text, await idAt(phone, pick)),
   type: async (phone, text, pick) => phone.type(text, await idAt(phone, pick)),
@@ -35,6 +42,13 @@ const EDITS = {
     saveNoteDraft(phone, { paragraphId: PARAGRAPH, body }),
   removeNote: (phone) =>
     removeMark(phone, { paragraphId: PARAGRAPH, kind: "note" }),
+  chooseVersion: (phone, noteText) =>
+    noteText &&
+    saveMark(phone, aMark({ paragraphId: PARAGRAPH }), {
+      kind: "note",
+      noteText,
+      keepsPresent: true,
+    }),
 };
 
 const steps = fc.array(
@@ -71,6 +85,7 @@ async function restoreAsReviewed(phone, file) {
 /** Plays the steps, and gives the texts that no user has edited away or deleted. */
 async function play(phones, given) {
   const wanted = new Set();
+  const chosen = new Set();
   const files = [await createBackup(phones[0])];
   for (const [at, { on, pick, action, shift }] of given.entries()) {
     const phone = phones[on];
@@ -87,7 +102,11 @@ async function play(phones, given) {
       await restoreAsReviewed(phone, files[pick % files.length]);
     } else {
       // Each text is a shortening of all those before it.
-      const text = "a".repeat(given.length - at);
+      let text = "a".repeat(given.length - at);
+      if (action === "chooseVersion") {
+        text = await otherVersionAt(phone, pick);
+        chosen.add(text);
+      }
       const before = await allTexts(phone);
       await EDITS[action](phone, text, pick);
       const after = await allTexts(phone);
@@ -99,19 +118,23 @@ async function play(phones, given) {
       }
     }
   }
-  return { wanted: [...wanted].sort(), files };
+  return { wanted: [...wanted].sort(), chosen, files };
 }
 
 it("leaves both phones with just the texts that neither edited away or deleted, whatever their clocks say", () =>
   fc.assert(
     fc.asyncProperty(steps, async (given) => {
       const phones = [await aPhone(), await aPhone()];
-      const { wanted, files } = await play(phones, given);
+      const { wanted, chosen, files } = await play(phones, given);
       const [a, b] = phones;
       await a.take(b);
       await b.take(a);
-      expect(await allTexts(a)).toEqual(wanted);
-      expect(await allTexts(b)).toEqual(wanted);
+      const left = await allTexts(a);
+      // Choosing a version is a new edit, which outlives a deletion that never saw it.
+      expect(
+        left.filter((text) => wanted.includes(text) || !chosen.has(text))
+      ).toEqual(wanted);
+      expect(await allTexts(b)).toEqual(left);
 
       const settled = await a.texts();
       for (const file of files) {

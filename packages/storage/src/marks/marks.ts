@@ -1,7 +1,7 @@
 import type { SQL } from "drizzle-orm";
 import { recordDeletion, recordEdit } from "../history";
 import { problemWith, storable } from "../journal/entry";
-import { annotation, noteDraft } from "../schema";
+import { annotation, noteDraft, type OtherVersion } from "../schema";
 import type { Database, Storage } from "../storage";
 import { BACKED_UP } from "../tables";
 import { MAX_ENTRY_LENGTH } from "../vocabulary";
@@ -20,7 +20,12 @@ export type MarkTarget = Pick<
 
 export type MarkContent =
   | { kind: "highlight"; colour: MarkColour }
-  | { kind: "note"; noteText: string }
+  | {
+      kind: "note";
+      noteText: string;
+      /** Whether the present note and its draft stay, as other versions. */
+      keepsPresent?: boolean;
+    }
   | { kind: "bookmark" };
 
 /** Why a note cannot be saved, in words for its writer. */
@@ -41,6 +46,15 @@ const writeMark = (
   kind === "note"
     ? noteDraftQueue(storage).end(paragraphId, work)
     : storage.write(work);
+
+/** A note or draft as an other version; none if it is blank. */
+const asOtherVersion = (
+  row?: Omit<OtherVersion, "text">,
+  text?: string | null
+): OtherVersion[] =>
+  row && text?.trim()
+    ? [{ text, updatedAt: row.updatedAt, version: row.version }]
+    : [];
 
 /** Adds the mark, or changes the paragraph's mark of that kind. A saved note replaces its draft. */
 export async function saveMark(
@@ -64,9 +78,16 @@ export async function saveMark(
       return;
     }
     const others = [mark, draft].flatMap((row) => row?.otherVersions ?? []);
+    if (isNote && content.keepsPresent) {
+      others.unshift(
+        ...asOtherVersion(mark, mark?.noteText),
+        ...asOtherVersion(draft, draft?.body)
+      );
+    }
     const now = storage.now().toISOString();
     const set = {
-      ...content,
+      kind: content.kind,
+      colour: content.kind === "highlight" ? content.colour : null,
       noteText,
       citation,
       openingWords,

@@ -1,11 +1,15 @@
-import type { MarkTarget, ParagraphMarks } from "@devotional/storage";
+import {
+  type MarkTarget,
+  noteProblem,
+  type ParagraphMarks,
+} from "@devotional/storage";
 import PenLine from "lucide-react-native/icons/pen-line";
 import { View } from "react-native";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { confirm } from "@/components/ui/confirm";
 import { Text } from "@/components/ui/text";
-import { useMarkActions, useSaveNoteDraft } from "@/lib/db/marks";
+import { useMarkActions } from "@/lib/db/marks";
 
 interface Props {
   marks: ParagraphMarks;
@@ -17,21 +21,9 @@ interface Props {
 export function WholeNote({ target, marks, onEdit }: Props) {
   const { note, draft, otherVersions = [] } = marks;
   const actions = useMarkActions(target);
-  const saveDraft = useSaveNoteDraft(target.paragraphId);
 
-  const adopt = async (text: string) => {
-    const isSure =
-      draft === undefined ||
-      (await confirm({
-        title: "Replace your draft?",
-        message: "It was never saved.",
-        action: "Replace",
-      }));
-    if (isSure) {
-      await saveDraft(text);
-      onEdit();
-    }
-  };
+  const choose = (noteText: string) =>
+    actions.save({ kind: "note", noteText, keepsPresent: true });
   const remove = async (text: string) =>
     (await confirm({
       title: "Delete this version?",
@@ -66,12 +58,14 @@ export function WholeNote({ target, marks, onEdit }: Props) {
               tone="danger"
               variant="outline"
             />
-            <Button
-              className="grow"
-              label="Use this version"
-              onPress={() => adopt(text)}
-              variant="outline"
-            />
+            {noteProblem(text) ? null : (
+              <Button
+                className="grow"
+                label="Use this version"
+                onPress={() => choose(text)}
+                variant="outline"
+              />
+            )}
           </View>
         </Card>
       ))}
