@@ -2,6 +2,7 @@ import {
   getStateFromPath,
   type LinkingOptions,
 } from "@react-navigation/native";
+import { Linking } from "react-native";
 import type { StackParams } from "@/lib/routes";
 
 const LATER_WELCOME_STEP = /^\/?welcome\/.*/;
@@ -10,6 +11,8 @@ const isTrue = (text: string) => text === "true";
 
 export const linking: LinkingOptions<StackParams> = {
   prefixes: ["devotional://"],
+  // The default gives up after 150 ms, and a busy launch would then lose a widget's tap.
+  getInitialURL: () => Linking.getInitialURL(),
   // A later step opened by itself would have nothing to go back to.
   getStateFromPath: (path, options) =>
     getStateFromPath(path.replace(LATER_WELCOME_STEP, "/welcome"), options),

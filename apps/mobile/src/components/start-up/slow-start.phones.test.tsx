@@ -1,5 +1,6 @@
 import { screen } from "@testing-library/react-native";
 import { hide } from "expo-splash-screen";
+import { Linking } from "react-native";
 import { Uniwind } from "uniwind";
 import { loadFonts } from "@/lib/theme/fonts";
 import { launch, press, wait } from "@/test/launch";
@@ -13,7 +14,7 @@ beforeEach(() => {
 });
 
 function gate() {
-  let open: () => void;
+  let open: (value?: string) => void;
   const opened = new Promise((resolve) => {
     open = resolve;
   });
@@ -67,6 +68,18 @@ describe.each(["database", "fonts"])("waiting for the %s", (slow) => {
     expect(screen.getByText("Works offline")).toBeOnTheScreen();
     expect(screen.queryByRole("tab")).toBeNull();
   });
+});
+
+it("opens a link that the system is slow to hand over", async () => {
+  const { opened, open } = gate();
+  await launch({
+    prepare() {
+      Linking.getInitialURL.mockReturnValue(opened);
+    },
+  });
+  open("devotional://devotion/morning");
+  await wait();
+  expect(await screen.findByText("Mark complete")).toBeOnTheScreen();
 });
 
 it("applies the chosen theme once, before any screen renders", async () => {
