@@ -146,6 +146,22 @@ test("a dropped connection is not taken for damage", async ({
   faults.length = 0;
 });
 
+test("a slow start is not taken for another tab", async ({ page }) => {
+  await page.addInitScript(() => {
+    const request = navigator.locks.request.bind(navigator.locks);
+    navigator.locks.request = async (...args) => {
+      await new Promise((resume) => addEventListener("click", resume));
+      return request(...args);
+    };
+  });
+  await page.goto("/");
+  await expect(page.getByLabel("Opening")).toBeAttached();
+  await page.waitForTimeout(1500);
+  await expect(page.getByText("The app is open in another tab")).toBeHidden();
+  await page.mouse.click(1, 1);
+  await expect(button(page, "Continue")).toBeVisible();
+});
+
 test("a reload in onboarding starts from its first step", async ({ page }) => {
   await page.goto("/");
   await button(page, "Continue").click();

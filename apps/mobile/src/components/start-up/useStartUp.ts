@@ -37,6 +37,7 @@ export function useStartUp() {
       try {
         await prepare?.();
         await claimUserFile(() => setPhase("open-elsewhere"));
+        setPhase("opening");
         setStorage(
           await openUserDatabase({
             firstRead: (storage) =>

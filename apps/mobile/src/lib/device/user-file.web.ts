@@ -24,7 +24,12 @@ export async function claimUserFile(onBusy?: () => void): Promise<string> {
       })
       .catch(failed);
   });
-  const timer = setTimeout(() => onBusy?.(), BUSY_AFTER_MS);
+  const timer = setTimeout(async () => {
+    // A slow device can take this long with no other tab.
+    if ((await navigator.locks.query()).pending?.length) {
+      onBusy?.();
+    }
+  }, BUSY_AFTER_MS);
   await claim.finally(() => clearTimeout(timer));
   return currentName();
 }
