@@ -8,13 +8,12 @@ import { Toaster } from "@/components/ui/toaster";
 import { useToday } from "@/hooks/useMoment";
 import { dayPlanQuery } from "@/lib/db/day-plan";
 import { useSettings } from "@/lib/db/settings";
-import { useStorage } from "@/lib/db/storage";
 import { askToKeepUserFile } from "@/lib/device/user-file";
 import { useWidgetSync } from "@/widgets/useWidgetSync";
+import { useDamageCheck } from "./useDamageCheck";
 
 /** Long enough for the first screen to paint. */
 const DELAY_MS = 250;
-const CHECK_DELAY_MS = 10_000;
 
 function FollowPosition() {
   useFollowPosition();
@@ -33,16 +32,8 @@ function KeepUserFile() {
   return null;
 }
 
-/** Finds damage that raises no error, once the user has had time to open a devotion. */
-function CheckUserFile() {
-  const storage = useStorage();
-  useEffect(() => {
-    const timer = setTimeout(
-      () => storage.repair().catch(console.warn),
-      CHECK_DELAY_MS
-    );
-    return () => clearTimeout(timer);
-  }, [storage]);
+function DamageCheck() {
+  useDamageCheck();
   return null;
 }
 
@@ -66,7 +57,7 @@ export function Background() {
     return null;
   }
   const tasks = {
-    CheckUserFile,
+    DamageCheck,
     DevotionPrefetch,
     Toaster,
     JournalHousekeeping,

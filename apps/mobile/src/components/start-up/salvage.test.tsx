@@ -84,6 +84,17 @@ describe("a damaged database", () => {
     ).toBe(0);
   });
 
+  it("is looked for only once the user pauses", async () => {
+    await install({ damaged: "journal_entry" });
+    await launch();
+    await wait(8000);
+    await press(/^Morning,/);
+    await wait(8000);
+    expect(screen.queryByText(DAMAGED)).toBeNull();
+    await wait(3000);
+    expect(screen.getByText(DAMAGED)).toBeOnTheScreen();
+  });
+
   it("is found soon after launch where no screen reads it, and the loss is told", async () => {
     await install({ damaged: "journal_entry" });
     await launch();
