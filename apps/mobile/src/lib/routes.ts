@@ -29,6 +29,8 @@ export type StackParams = {
     search?: string;
     isReading?: boolean;
     place?: string;
+    /** The prayer topic through which Previous and Next lead. */
+    topic?: string;
   };
   Day: { date: CivilDate };
   Print: { year: number };

@@ -13,9 +13,10 @@ interface Props {
   /** A line above the prayer's own words. */
   label: string | null;
   prayer: Prayer;
+  topicId?: string;
 }
 
-export function PrayerRow({ prayer, label }: Props) {
+export function PrayerRow({ prayer, label, topicId }: Props) {
   const navigation = useNavigation();
   return (
     <Touchable
@@ -24,6 +25,7 @@ export function PrayerRow({ prayer, label }: Props) {
         navigation.navigate("Reader", {
           paragraphId: prayer.firstParagraphId,
           isReading: false,
+          topic: topicId,
         })
       }
       testID="prayer"

@@ -19,6 +19,7 @@ export function TopicPrayers({ topicId }: { topicId: string }) {
                   key={prayer.id}
                   label={prayer.name}
                   prayer={prayer}
+                  topicId={topicId}
                 />
               ))}
             </View>

@@ -27,6 +27,22 @@ it("lists a topic's prayers by first line, author and length, and heads the book
   });
 });
 
+it("leads from each prayer to the next of its topic, and no further", async () => {
+  await launch({ link: "prayers?topic=healing" });
+  const { prayers } = await readPrayerTopic(content, "healing");
+  fireEvent.press(rows()[0]);
+  await wait();
+  expect(screen.queryByText("Previous prayer")).toBeNull();
+  for (const { firstParagraphId } of prayers.slice(1)) {
+    await press(/^Next prayer/);
+    expect(
+      screen.getByTestId(`paragraph-${firstParagraphId}`)
+    ).toBeOnTheScreen();
+  }
+  expect(screen.getByText("Previous prayer")).toBeOnTheScreen();
+  expect(screen.queryByText("Next prayer")).toBeNull();
+});
+
 it("shows the latest kept prayers, then all of them, but no other bookmark", async () => {
   const marks = [
     "gleanings.5.1",

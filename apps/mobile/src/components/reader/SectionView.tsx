@@ -60,7 +60,11 @@ export function SectionView({
         keyboardShouldPersistTaps="handled"
         keyExtractor={idOf}
         ListFooterComponent={
-          <SectionFooter onTurn={onTurn} section={section} />
+          <SectionFooter
+            onTurn={onTurn}
+            section={section}
+            topicId={params.topic}
+          />
         }
         ListHeaderComponent={<SectionHeader section={section} />}
         renderItem={({ item, index }) => (

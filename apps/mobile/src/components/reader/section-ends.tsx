@@ -15,6 +15,7 @@ import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { useHasLargeText } from "@/hooks/useHasLargeText";
 import { cn } from "@/lib/theme/cn";
+import { useNeighbours } from "./useNeighbours";
 
 export function SectionHeader({ section }: { section: Section }) {
   const { part, title, subtitle } = section;
@@ -67,9 +68,11 @@ const LONGEST_SHARED = 100_000;
 
 export function SectionFooter({
   section,
+  topicId,
   onTurn,
-}: { section: Section } & Pick<StepProps, "onTurn">) {
+}: { section: Section; topicId?: string } & Pick<StepProps, "onTurn">) {
   const hasLargeText = useHasLargeText();
+  const { previous, next } = useNeighbours(section, topicId);
   const piece = useMemo(() => selectPiece(section, section.id), [section]);
   const noun = isInPrayer(section.id) ? "prayer" : "section";
   const length = piece.paragraphs.reduce(
@@ -93,16 +96,11 @@ export function SectionFooter({
       <View className="flex-row flex-wrap gap-3">
         <Step
           direction="Previous"
-          neighbour={section.previous}
+          neighbour={previous}
           noun={noun}
           onTurn={onTurn}
         />
-        <Step
-          direction="Next"
-          neighbour={section.next}
-          noun={noun}
-          onTurn={onTurn}
-        />
+        <Step direction="Next" neighbour={next} noun={noun} onTurn={onTurn} />
       </View>
     </View>
   );

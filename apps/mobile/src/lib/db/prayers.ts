@@ -1,5 +1,5 @@
 import { listPrayerTopics, readPrayerTopic } from "@devotional/library";
-import { useQuery } from "@tanstack/react-query";
+import { skipToken, useQuery } from "@tanstack/react-query";
 import { content } from "./content";
 
 export const usePrayerTopics = () =>
@@ -8,8 +8,8 @@ export const usePrayerTopics = () =>
     queryFn: () => listPrayerTopics(content),
   });
 
-export const usePrayerTopic = (topicId: string) =>
+export const usePrayerTopic = (topicId?: string) =>
   useQuery({
     queryKey: ["prayers", "topic", topicId],
-    queryFn: () => readPrayerTopic(content, topicId),
+    queryFn: topicId ? () => readPrayerTopic(content, topicId) : skipToken,
   });
