@@ -49,7 +49,7 @@ export function DoubleTapShield() {
   return tap ? (
     <View
       aria-hidden
-      className="absolute"
+      className="absolute web:select-none"
       collapsable={false}
       onStartShouldSetResponder={() => true}
       style={{
