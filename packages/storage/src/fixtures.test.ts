@@ -6,9 +6,13 @@ import { listEntries } from "./journal";
 import { contentsOf, restore, sqlite } from "./test/user-data";
 import { createTestDriver, openTestStorage } from "./testing";
 
-describe.each([1, 2])("version %i", (number) => {
+describe.each([
+  [1, 1],
+  [2, 2],
+  [3, 2],
+])("version %i", (number, backupVersion) => {
   const file = readFileSync(`fixtures/user-v${number}.sqlite`);
-  const backup = readFileSync(`fixtures/backup-v${number}.json`, "utf8");
+  const backup = readFileSync(`fixtures/backup-v${backupVersion}.json`, "utf8");
   const { format, version, encoding, createdAt, checksum, ...everything } =
     JSON.parse(backup);
 

@@ -209,6 +209,8 @@ export const journalEntry = sqliteTable(
       table.createdAt,
       table.id
     ),
+    // Lets a backup's review find these few rows without reading the whole journal.
+    index("journal_entry_other_versions").on(table.otherVersionOf),
     check(
       "journal_entry_length",
       within(sql`length(${table.body})`, 1, MAX_ENTRY_LENGTH)

@@ -23,13 +23,13 @@ function keyColumns(spec: TableSpec): SQL[] {
 function isAbout(spec: TableSpec, subjects: string[]) {
   const [first] = keyColumns(spec);
   const { otherVersionOf } = backedUpColumns(spec);
-  return otherVersionOf
-    ? or(
-        isAmong(sql`coalesce(${otherVersionOf}, ${first})`, subjects),
-        // Release 1 marked an other version only in its id.
-        sql`instr(${first}, '~')`
-      )
-    : isAmong(sql`${first}`, subjects);
+  return or(
+    isAmong(sql`${first}`, subjects),
+    otherVersionOf && isAmong(otherVersionOf, subjects),
+    // Release 1 marked an other version only in its id. The inner search reads just the index of ids.
+    otherVersionOf &&
+      sql`${first} in (select ${first} from ${spec.table} where instr(${first}, '~'))`
+  );
 }
 
 async function selectRows(db: Database, spec: TableSpec, subjects?: string[]) {

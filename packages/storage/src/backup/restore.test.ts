@@ -210,4 +210,21 @@ describe("the preview", () => {
     });
     expect(Buffer.compare(here.driver.bytes(), before)).toBe(0);
   });
+
+  it("reads no large table from end to end", async () => {
+    const { driver, ...storage } = await openTestStorage(sqlite);
+    const backup = await readBackup(fileOf(await createBackup(storage)));
+    driver.statements.length = 0;
+    await previewRestore(storage, backup);
+    const plans = await Promise.all(
+      driver.statements.map((sql) =>
+        driver.run(`explain query plan ${sql}`, [])
+      )
+    );
+    const steps = plans.flat().join("\n");
+    expect(steps).toMatch(/SEARCH journal_entry USING INDEX/);
+    expect(steps).not.toMatch(
+      /SCAN (journal_entry|annotation|devotion_log)(?! USING COVERING INDEX)/
+    );
+  });
 });

@@ -1,0 +1,1 @@
+CREATE INDEX `journal_entry_other_versions` ON `journal_entry` (`other_version_of`);
