@@ -16,7 +16,7 @@ const config: ExpoConfig = {
   name: isDevelopment ? "Devotional Dev" : "Devotional Journal",
   slug: "devotional-journal",
   scheme: "devotional",
-  version: "1.1.0",
+  version: "1.1.1",
   orientation: "portrait",
   userInterfaceStyle: "automatic",
   icon: "./assets/images/icon.png",
