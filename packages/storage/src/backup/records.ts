@@ -37,8 +37,7 @@ async function selectRows(db: Database, spec: TableSpec, subjects?: string[]) {
     .select({ ...backedUpColumns(spec), hasHole: sql.raw(rowHasHole(spec)) })
     .from(spec.table)
     .where(subjects && isAbout(spec, subjects))
-    // A search in key order would jump between pages, and a review needs no order.
-    .orderBy(...(subjects ? [] : keyColumns(spec)))
+    .orderBy(...keyColumns(spec))
     .catch((error: unknown) => {
       // JSON.parse's message would quote the user's words.
       throw error instanceof SyntaxError
