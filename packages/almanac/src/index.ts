@@ -15,6 +15,7 @@ export {
   dayNumber,
   daysBetween,
   isCivilDate,
+  MS_PER_DAY,
 } from "./civil-date";
 export {
   type HolyDay,

@@ -46,6 +46,7 @@ const Stack = memo(({ onboarded }: { onboarded: boolean }) => {
         <>
           <Screen
             component={Tabs}
+            // Without `WhenReady`, so that the tabs mount while the database opens.
             layout={({ children }) => (
               <ScreenBoundary>{children}</ScreenBoundary>
             )}

@@ -12,6 +12,7 @@ import {
   holyDayOn,
   instantAt,
   MONTH_OF_FASTING,
+  MS_PER_DAY,
   monthOf,
   type ObservanceHour,
   observanceHour,
@@ -28,7 +29,7 @@ const MINUTES_BEFORE_SUNSET = 60;
 export const MINUTES_BEFORE_SUNRISE = 90;
 const DAYS_OF_FASTING = 19;
 /** One Fast is enough, and each day costs a sunrise and a sunset to plan. */
-const FAST_HORIZON_MS = 364 * 86_400_000;
+const FAST_HORIZON_MS = 364 * MS_PER_DAY;
 
 function clockBefore(instant: Date, minutes: number, zone: string) {
   const { date, time } = clockIn({

@@ -1,12 +1,12 @@
+import { MS_PER_DAY } from "@devotional/almanac";
 import { describe, expect, it } from "vitest";
 import { readSettings } from "..";
 import { aPhone } from "../test/user-data";
-import { DAY_MS } from "../wrong-clock";
 import { createBackup, isBackupDue, recordBackup } from ".";
 
 describe("writing that is in no backup", () => {
   const isDueAfter = (phone, days) => {
-    phone.clock.time += days * DAY_MS;
+    phone.clock.time += days * MS_PER_DAY;
     return isBackupDue(phone);
   };
 

@@ -1,4 +1,5 @@
 // Which of the user's texts no backup holds. `recordEdit` adds to the table.
+import { MS_PER_DAY } from "@devotional/almanac";
 import { notBetween } from "drizzle-orm";
 import { isAmong, putRows } from "../put-rows";
 import { pendingBackup } from "../schema";
@@ -6,7 +7,7 @@ import { type Settings, updateSettings } from "../settings";
 import type { Database, Storage } from "../storage";
 import { type Records, TABLE_NAMES } from "../tables";
 import { lastEdit } from "../versions";
-import { DAY_MS, latestPlausible } from "../wrong-clock";
+import { latestPlausible } from "../wrong-clock";
 import type { Backup } from "./format";
 import { textVersionsIn } from "./row-versions";
 
@@ -61,7 +62,7 @@ export async function recordRestore(
 /** Whether some writing has been in no backup for over 30 days, or since a wrong clock's date. */
 export async function isBackupDue(storage: Storage): Promise<boolean> {
   const now = storage.now();
-  const oldest = new Date(now.getTime() - DAYS_BEFORE_NOTICE * DAY_MS);
+  const oldest = new Date(now.getTime() - DAYS_BEFORE_NOTICE * MS_PER_DAY);
   const found = await storage.read((db) =>
     db
       .select()

@@ -48,7 +48,7 @@ const writeMark = (
     : storage.write(work);
 
 /** A note or draft as an other version; none if it is blank. */
-const asOtherVersion = (
+const wordingOf = (
   row?: Omit<OtherVersion, "text">,
   text?: string | null
 ): OtherVersion[] =>
@@ -80,8 +80,8 @@ export async function saveMark(
     const others = [mark, draft].flatMap((row) => row?.otherVersions ?? []);
     if (isNote && content.keepsPresent) {
       others.unshift(
-        ...asOtherVersion(mark, mark?.noteText),
-        ...asOtherVersion(draft, draft?.body)
+        ...wordingOf(mark, mark?.noteText),
+        ...wordingOf(draft, draft?.body)
       );
     }
     const now = storage.now().toISOString();

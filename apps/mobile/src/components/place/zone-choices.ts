@@ -1,4 +1,4 @@
-import { clockIn, isKnownZone } from "@devotional/almanac";
+import { clockIn, isKnownZone, MS_PER_DAY } from "@devotional/almanac";
 import type { City } from "@devotional/library";
 import type { Moment } from "@devotional/practice";
 
@@ -8,7 +8,6 @@ export interface ZoneChoice extends Pick<City, "zone" | "utcOffsetMinutes"> {
   time: string;
 }
 
-const MS_PER_DAY = 86_400_000;
 /** Some neighbours change their clocks only two days apart. */
 const FINE_STEP_DAYS = 2;
 const COARSE_STEP_DAYS = 28;

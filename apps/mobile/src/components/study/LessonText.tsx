@@ -3,6 +3,7 @@ import LibraryBig from "lucide-react-native/icons/library-big";
 import { Fragment } from "react";
 import { View } from "react-native";
 import { PieceView } from "@/components/scripture/PieceView";
+import { IN_FULL_LIBRARY } from "@/components/scripture/SourceRow";
 import { Card, Divider } from "@/components/ui/card";
 import { Icon } from "@/components/ui/icon";
 import { Part } from "@/components/ui/part";
@@ -14,7 +15,7 @@ function AbsentPassages({ passages }: { passages: CitedText[] }) {
       <View className="flex-row items-center gap-2">
         <Icon icon={LibraryBig} />
         <Text className="flex-1" variant="strong">
-          In the full library
+          {IN_FULL_LIBRARY}
         </Text>
       </View>
       {passages.map(({ author, citation }) => (
